@@ -1,0 +1,15 @@
+export * from './applyRingCommand.ts';
+export * from './applyRingEvent.ts';
+export {createBoutResult} from './boutCommands.ts';
+export * from './bouts.ts';
+export * from './bracket.ts';
+export {checkRingDeletion, findCloseBlocker, getPlacements, type CloseBlocker} from './closing.ts';
+export type * from './commands.ts';
+export {getOpenConflicts} from './conflicts.ts';
+export * from './creation.ts';
+export type {RingEvent} from './events.ts';
+export * from './refusals.ts';
+export {getActiveResults, getParticipantIds, hasResult} from './results.ts';
+export {getCountedEntries, getRingNotation, getTotalForTopThree} from './scoredRanking.ts';
+export type * from './state.ts';
+export * from './summary.ts';
