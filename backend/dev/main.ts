@@ -1,0 +1,64 @@
+import {once} from 'node:events';
+import {parseArgs} from 'node:util';
+import type {Logger} from 'pino';
+import type {Database} from '../src/database/database.ts';
+import {migrateDatabase} from '../src/database/migrations.ts';
+import {createPostgresDatabase} from '../src/database/postgres.ts';
+import type {Dependencies} from '../src/dependencies.ts';
+import {createLogger} from '../src/logger.ts';
+import {createSmtpMailer} from '../src/mail/mailer.ts';
+import {startServer} from '../src/server.ts';
+import {
+  createDatabaseIfMissing,
+  getDevDatabaseUrl,
+  PostgresUnavailableError,
+} from './localPostgres.ts';
+import {createMemoryDatabase} from './memoryDatabase.ts';
+import {seedOnce, TEST_LOGINS} from './seed/index.ts';
+import {startSmtpInbox} from './smtpInbox.ts';
+
+const HOST = '127.0.0.1';
+
+async function openDevDatabase(logger: Logger): Promise<Database> {
+  const databaseUrl = getDevDatabaseUrl();
+  try {
+    await createDatabaseIfMissing(databaseUrl);
+  } catch (error) {
+    if (!(error instanceof PostgresUnavailableError)) {
+      throw error;
+    }
+    console.error(error.message);
+    process.exit(1);
+  }
+  await migrateDatabase(databaseUrl);
+  return createPostgresDatabase(databaseUrl, logger);
+}
+
+const {values: options} = parseArgs({options: {'in-memory': {type: 'boolean'}}});
+const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');
+const database = options['in-memory']
+  ? createMemoryDatabase(logger)
+  : await openDevDatabase(logger);
+const inbox = await startSmtpInbox(({to, subject, code}) =>
+  console.log(code ? `Sign-in code for ${to}: ${code}` : `Mail to ${to}: ${subject}`),
+);
+const dependencies: Dependencies = {
+  database,
+  mailer: createSmtpMailer(inbox.url, 'RingTally <sign-in@ringtally.test>'),
+  logger,
+  authSecret: 'development-only',
+  getNow: () => new Date(),
+};
+const server = await startServer(dependencies, {
+  host: HOST,
+  port: Number(process.env.PORT ?? 3000),
+});
+await seedOnce({services: server.services, dependencies});
+
+console.log(`Server: http://${HOST}:${server.port}`);
+console.log('Test logins (the sign-in code appears here when you request it):');
+TEST_LOGINS.forEach(({email, description}) => console.log(`  ${email}: ${description}`));
+
+await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+await server.stop();
+await inbox.stop();

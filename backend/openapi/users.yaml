@@ -1,0 +1,41 @@
+paths:
+  me:
+    get:
+      operationId: getUser
+      summary: Returns the caller.
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/schemas/User'}}}}
+        default: {$ref: 'common.yaml#/responses/Problem'}
+    patch:
+      operationId: updateUser
+      summary: Changes the given fields of the caller.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              type: object
+              additionalProperties: false
+              properties:
+                displayName: {$ref: 'common.yaml#/schemas/Name'}
+                pushToken: {type: string, nullable: true, maxLength: 400}
+                notifyRingClose: {type: boolean}
+                notifyPlacement: {type: boolean}
+                notifyLinks: {type: boolean}
+              minProperties: 1
+      responses:
+        '200': {description: OK, content: {application/json: {schema: {$ref: '#/schemas/User'}}}}
+        default: {$ref: 'common.yaml#/responses/Problem'}
+schemas:
+  User:
+    type: object
+    required: [id, email, displayName, premiumUntil, pushToken, notifyRingClose, notifyPlacement, notifyLinks]
+    properties:
+      id: {$ref: 'common.yaml#/schemas/Id'}
+      email: {type: string}
+      displayName: {type: string, description: Empty until the user chooses one.}
+      premiumUntil: {type: string, nullable: true, format: date-time}
+      pushToken: {type: string, nullable: true}
+      notifyRingClose: {type: boolean}
+      notifyPlacement: {type: boolean}
+      notifyLinks: {type: boolean}

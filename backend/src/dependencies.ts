@@ -1,0 +1,12 @@
+import type {Logger} from 'pino';
+import type {Database} from './database/database.ts';
+import type {Mailer} from './mail/mailer.ts';
+
+/** Everything that an entry point passes to the server. */
+export interface Dependencies {
+  database: Database;
+  mailer: Mailer;
+  logger: Logger;
+  authSecret: string;
+  getNow: () => Date;
+}

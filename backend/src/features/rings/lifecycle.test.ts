@@ -1,0 +1,55 @@
+import {describe, expect, test} from 'vitest';
+import {createRing, enterScore, finishRing, joinRing} from '../../../test/rings.ts';
+import {openTestSocket} from '../../../test/testSocket.ts';
+import {useTestServer} from '../../../test/useTestServer.ts';
+
+const servers = [
+  {name: 'PostgreSQL', server: await useTestServer()},
+  {name: 'the in-memory server', server: await useTestServer({isInMemory: true})},
+];
+
+describe.each(servers)('a ring on $name', ({server}) => {
+  test("a scorer's entry reaches a watcher's socket", async () => {
+    const [scorer, watcher] = [await server.createUser(), await server.createUser()];
+    const ring = await createRing(scorer);
+    await joinRing(watcher, ring, 'watcher').expect(200);
+    const socket = await openTestSocket(server.url, watcher.token);
+    socket.send({type: 'ring.join', ringId: ring.id});
+    await socket.receive('ring.snapshot');
+
+    await enterScore(scorer, ring, 'Maya', [9.5, 9.6, 9.4]).expect(200);
+
+    const {events} = await socket.receive('ring.events');
+    expect(events).toMatchObject([
+      {type: 'entry.added'},
+      {type: 'ranking.updated', ranking: [{competitorId: ring.ids.Maya, place: 1, total: 28.5}]},
+    ]);
+  });
+
+  test('a closed ring is listed with its winner', async () => {
+    const scorer = await server.createUser();
+    const ring = await createRing(scorer);
+
+    await finishRing(scorer, ring, ['Zoe', 'Ava', 'Maya', 'Priya']);
+
+    const {body} = await scorer.get(`/rings?date=${ring.tournament.date}`).expect(200);
+    expect(body.rings).toMatchObject([
+      {ring: {status: 'closed'}, leaders: [{name: 'Zoe', place: 1}, {name: 'Ava'}, {name: 'Maya'}]},
+    ]);
+  });
+
+  test('the next event keeps the watchers', async () => {
+    const [scorer, watcher] = [await server.createUser(), await server.createUser()];
+    const ring = await createRing(scorer);
+    await joinRing(watcher, ring, 'watcher').expect(200);
+
+    const {body} = await scorer
+      .post(`/rings/${ring.id}/next-events`, {eventType: 'point_sparring', withdrawnIds: []})
+      .expect(200);
+
+    expect((await watcher.get(`/rings/${body.ring.id}`)).body).toMatchObject({
+      role: 'watcher',
+      ring: {format: 'bracket'},
+    });
+  });
+});

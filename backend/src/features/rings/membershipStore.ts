@@ -1,0 +1,75 @@
+import type {Knex} from 'knex';
+import type {Role} from '../../domain/index.ts';
+
+export interface Membership {
+  ringId: string;
+  userId: string;
+  role: Role;
+  /** True after creating the ring or joining it by code. Only these members can score and see the code. */
+  hasJoinCode: boolean;
+  joinedAt: string;
+}
+
+/** How a user relates to an existing ring. */
+export interface RingAccess {
+  sequenceNumber: number;
+  role: Role | null;
+  hasJoinCode: boolean;
+  /** Every member of a ring is also a member of its tournament. */
+  isTournamentMember: boolean;
+}
+
+export interface MembershipStore {
+  findAccess(ringId: string, userId: string): Promise<RingAccess | undefined>;
+  listByRing(ringId: string): Promise<Membership[]>;
+  listByUser(userId: string, ringIds: string[]): Promise<Membership[]>;
+  listScoredOpenRingIds(userId: string): Promise<string[]>;
+  /** Inserts the membership, or updates its role and hasJoinCode. */
+  save(membership: Membership): Promise<void>;
+  /** Adds the members of `sourceRingId` to `ringId` as watchers, keeping existing memberships. */
+  copyAsWatchers(sourceRingId: string, ringId: string, joinedAt: string): Promise<void>;
+  setRole(userId: string, ringIds: string[], role: Role): Promise<void>;
+  delete(ringId: string, userId: string): Promise<void>;
+}
+
+const FIND_ACCESS_SQL = `
+  select r.sequence_number as "sequenceNumber", m.role, coalesce(m.has_join_code, false) as "hasJoinCode",
+    t.user_id is not null as "isTournamentMember"
+  from rings r
+  left join memberships m on m.ring_id = r.id and m.user_id = :userId
+  left join tournament_members t on t.tournament_id = r.tournament_id and t.user_id = :userId
+  where r.id = :ringId`;
+
+const COPY_AS_WATCHERS_SQL = `
+  insert into memberships (ring_id, user_id, role, has_join_code, joined_at)
+  select :ringId, user_id, 'watcher', has_join_code, :joinedAt from memberships where ring_id = :sourceRingId
+  on conflict do nothing`;
+
+export function createMembershipStore(knex: Knex): MembershipStore {
+  return {
+    async findAccess(ringId, userId) {
+      const {rows} = await knex.raw<{rows: RingAccess[]}>(FIND_ACCESS_SQL, {ringId, userId});
+      return rows[0];
+    },
+    listByRing: ringId => knex<Membership>('memberships').where({ringId}),
+    listByUser: (userId, ringIds) =>
+      knex<Membership>('memberships').where({userId}).whereIn('ringId', ringIds),
+    listScoredOpenRingIds: userId =>
+      knex('memberships')
+        .join('rings', 'rings.id', 'ringId')
+        .where({userId, role: 'scorer', status: 'open'})
+        .pluck('id'),
+    async save(membership) {
+      await knex('memberships')
+        .insert(membership)
+        .onConflict(['ringId', 'userId'])
+        .merge(['role', 'hasJoinCode']);
+    },
+    async copyAsWatchers(sourceRingId, ringId, joinedAt) {
+      await knex.raw(COPY_AS_WATCHERS_SQL, {sourceRingId, ringId, joinedAt});
+    },
+    setRole: (userId, ringIds, role) =>
+      knex('memberships').where({userId}).whereIn('ringId', ringIds).update({role}),
+    delete: (ringId, userId) => knex('memberships').where({ringId, userId}).delete(),
+  };
+}

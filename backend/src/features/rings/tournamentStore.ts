@@ -1,0 +1,30 @@
+import type {Knex} from 'knex';
+import type {Tournament} from '../../domain/index.ts';
+
+export interface TournamentStore {
+  /** Returns false when the id exists. */
+  insert(tournament: Tournament, createdBy: string): Promise<boolean>;
+  findForMember(tournamentId: string, userId: string): Promise<Tournament | undefined>;
+  addMember(tournamentId: string, userId: string): Promise<void>;
+}
+
+export function createTournamentStore(knex: Knex): TournamentStore {
+  return {
+    async insert(tournament, createdBy) {
+      const rows = await knex('tournaments')
+        .insert({...tournament, createdBy})
+        .onConflict('id')
+        .ignore()
+        .returning('id');
+      return rows.length > 0;
+    },
+    findForMember: (tournamentId, userId) =>
+      knex('tournaments')
+        .join('tournamentMembers', 'tournamentId', 'id')
+        .where({tournamentId, userId})
+        .first<Tournament>('id', 'name', 'date'),
+    async addMember(tournamentId, userId) {
+      await knex('tournamentMembers').insert({tournamentId, userId}).onConflict().ignore();
+    },
+  };
+}

@@ -1,0 +1,18 @@
+import {createAuthRoutes} from './features/auth/routes.ts';
+import {createHealthRoutes} from './features/health/routes.ts';
+import {createRingCommandRoutes} from './features/rings/commandRoutes.ts';
+import {createRingRoutes} from './features/rings/routes.ts';
+import {createUserRoutes} from './features/users/routes.ts';
+import type {OperationId, Routes} from './http/api.ts';
+import type {Services} from './services.ts';
+
+/** The return type requires a handler for every operation in openapi.yaml. */
+export function createRoutes(services: Services): Routes<OperationId> {
+  return {
+    ...createAuthRoutes(services),
+    ...createHealthRoutes(services),
+    ...createRingCommandRoutes(services),
+    ...createRingRoutes(services),
+    ...createUserRoutes(services),
+  };
+}

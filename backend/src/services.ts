@@ -1,0 +1,47 @@
+import type {Dependencies} from './dependencies.ts';
+import {AuthService} from './features/auth/service.ts';
+import {HealthService} from './features/health/service.ts';
+import {RingCommandService} from './features/rings/commandService.ts';
+import {RingCreationService} from './features/rings/creationService.ts';
+import {MembershipService} from './features/rings/membershipService.ts';
+import type {RingObserver} from './features/rings/observer.ts';
+import {RingService} from './features/rings/service.ts';
+import {UserService} from './features/users/service.ts';
+import type {Jobs} from './jobs/jobs.ts';
+import {RingChannels} from './realtime/ringChannels.ts';
+
+export interface Services {
+  auth: AuthService;
+  health: HealthService;
+  memberships: MembershipService;
+  ringChannels: RingChannels;
+  ringCommands: RingCommandService;
+  ringCreation: RingCreationService;
+  rings: RingService;
+  users: UserService;
+}
+
+export function createServices(dependencies: Dependencies): Services {
+  const ringObservers: RingObserver[] = [];
+  const ringChannels = new RingChannels(dependencies);
+  const ringCommands = new RingCommandService(dependencies, ringChannels, ringObservers);
+  return {
+    auth: new AuthService(dependencies),
+    health: new HealthService(dependencies),
+    memberships: new MembershipService(dependencies),
+    ringChannels,
+    ringCommands,
+    ringCreation: new RingCreationService(dependencies, ringCommands, ringChannels, ringObservers),
+    rings: new RingService(dependencies),
+    users: new UserService(dependencies),
+  };
+}
+
+export function createJobs(services: Services): Jobs {
+  return {
+    tasks: {
+      pruneSignInData: () => services.auth.pruneExpiredRows(),
+    },
+    hourlyTaskNames: ['pruneSignInData'],
+  };
+}

@@ -1,0 +1,9 @@
+import {afterAll} from 'vitest';
+import {startTestServer, type TestServer, type TestServerOptions} from './testServer.ts';
+
+/** Starts a server for the calling test file: `const server = await useTestServer()`. */
+export async function useTestServer(options?: TestServerOptions): Promise<TestServer> {
+  const server = await startTestServer(options);
+  afterAll(() => server.stop());
+  return server;
+}
