@@ -1,4 +1,6 @@
 import type {Dependencies} from './dependencies.ts';
+import type {AthleteObserver} from './features/athletes/observer.ts';
+import {AthleteService} from './features/athletes/service.ts';
 import {AuthService} from './features/auth/service.ts';
 import {HealthService} from './features/health/service.ts';
 import {RingCommandService} from './features/rings/commandService.ts';
@@ -11,6 +13,7 @@ import type {Jobs} from './jobs/jobs.ts';
 import {RingChannels} from './realtime/ringChannels.ts';
 
 export interface Services {
+  athletes: AthleteService;
   auth: AuthService;
   health: HealthService;
   memberships: MembershipService;
@@ -22,10 +25,12 @@ export interface Services {
 }
 
 export function createServices(dependencies: Dependencies): Services {
+  const athleteObservers: AthleteObserver[] = [];
   const ringObservers: RingObserver[] = [];
   const ringChannels = new RingChannels(dependencies);
   const ringCommands = new RingCommandService(dependencies, ringChannels, ringObservers);
   return {
+    athletes: new AthleteService(dependencies, athleteObservers),
     auth: new AuthService(dependencies),
     health: new HealthService(dependencies),
     memberships: new MembershipService(dependencies),

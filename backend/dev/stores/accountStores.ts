@@ -30,6 +30,8 @@ export function createMemoryUserStore(tables: MemoryTables): UserStore {
     find: findUser,
     lock: findUser,
     findByEmail: async email => users.find({email}),
+    listByIds: async ids => users.list(({id, email}) => ids.includes(id) && Boolean(email)),
+    listByEmails: async emails => users.list(({email}) => emails.includes(email)),
     listDisplayNames: async ids =>
       users.list(({id}) => ids.includes(id)).map(({id, displayName}) => ({id, displayName})),
     insert: async user => users.insert(user),

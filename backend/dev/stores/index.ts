@@ -1,11 +1,21 @@
 import type {Stores} from '../../src/database/stores.ts';
 import {createMemoryAuthStore, createMemoryUserStore} from './accountStores.ts';
+import {
+  createMemoryAthleteStore,
+  createMemoryBadgeStore,
+  createMemoryLinkStore,
+  createMemoryMarkStore,
+} from './athleteStores.ts';
 import {createMemoryRingStores} from './ringStores.ts';
 import type {MemoryTables} from './tables.ts';
 
 export function createMemoryStores(tables: MemoryTables): Omit<Stores, 'jobs' | 'signals'> {
   return {
+    athletes: createMemoryAthleteStore(tables),
     auth: createMemoryAuthStore(tables),
+    badges: createMemoryBadgeStore(tables),
+    links: createMemoryLinkStore(tables),
+    marks: createMemoryMarkStore(tables),
     ...createMemoryRingStores(tables),
     users: createMemoryUserStore(tables),
   };

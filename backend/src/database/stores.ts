@@ -1,5 +1,9 @@
 import type {Knex} from 'knex';
+import {createMarkStore, type MarkStore} from '../features/athletes/markStore.ts';
+import {createAthleteStore, type AthleteStore} from '../features/athletes/store.ts';
 import {createAuthStore, type AuthStore} from '../features/auth/store.ts';
+import {createBadgeStore, type BadgeStore} from '../features/history/badgeStore.ts';
+import {createLinkStore, type LinkStore} from '../features/links/store.ts';
 import {createCommandStore, type CommandStore} from '../features/rings/commandStore.ts';
 import {createMembershipStore, type MembershipStore} from '../features/rings/membershipStore.ts';
 import {createRingStore, type RingStore} from '../features/rings/ringStore.ts';
@@ -9,9 +13,13 @@ import {createJobStore, type JobStore} from '../jobs/jobs.ts';
 import {createSignalStore, type SignalStore} from '../realtime/signals.ts';
 
 export interface Stores {
+  athletes: AthleteStore;
   auth: AuthStore;
+  badges: BadgeStore;
   commands: CommandStore;
   jobs: JobStore;
+  links: LinkStore;
+  marks: MarkStore;
   memberships: MembershipStore;
   rings: RingStore;
   signals: SignalStore;
@@ -21,9 +29,13 @@ export interface Stores {
 
 export function createStores(knex: Knex): Stores {
   return {
+    athletes: createAthleteStore(knex),
     auth: createAuthStore(knex),
+    badges: createBadgeStore(knex),
     commands: createCommandStore(knex),
     jobs: createJobStore(knex),
+    links: createLinkStore(knex),
+    marks: createMarkStore(knex),
     memberships: createMembershipStore(knex),
     rings: createRingStore(knex),
     signals: createSignalStore(knex),

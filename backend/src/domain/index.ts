@@ -1,3 +1,5 @@
+export * from './athletes.ts';
+export * from './badges.ts';
 export * from './collections.ts';
 export * from './divisions.ts';
 export * from './eventTypes.ts';
@@ -7,3 +9,4 @@ export * from './names.ts';
 export * from './plans.ts';
 export * from './ring/index.ts';
 export * from './scores.ts';
+export * from './seasons.ts';
