@@ -15,6 +15,7 @@ paths:
   /auth/session: {$ref: 'openapi/auth.yaml#/paths/session'}
 
   /users/me: {$ref: 'openapi/users.yaml#/paths/me'}
+  /purchases: {$ref: 'openapi/billing.yaml#/paths/purchases'}
 
   /rings: {$ref: 'openapi/rings.yaml#/paths/rings'}
   /rings/{ringId}: {$ref: 'openapi/rings.yaml#/paths/ring'}

@@ -8,6 +8,7 @@ import type {Dependencies} from '../src/dependencies.ts';
 import {createLogger} from '../src/logger.ts';
 import {createSmtpMailer} from '../src/mail/mailer.ts';
 import {startServer} from '../src/server.ts';
+import {createFakeReceiptVerifiers} from './fakeReceiptVerifiers.ts';
 import {
   createDatabaseIfMissing,
   getDevDatabaseUrl,
@@ -42,12 +43,14 @@ const database = options['in-memory']
 const inbox = await startSmtpInbox(({to, subject, code}) =>
   console.log(code ? `Sign-in code for ${to}: ${code}` : `Mail to ${to}: ${subject}`),
 );
+const getNow = (): Date => new Date();
 const dependencies: Dependencies = {
   database,
   mailer: createSmtpMailer(inbox.url, 'RingTally <sign-in@ringtally.test>'),
+  receiptVerifiers: createFakeReceiptVerifiers(getNow),
   logger,
   authSecret: 'development-only',
-  getNow: () => new Date(),
+  getNow,
 };
 const server = await startServer(dependencies, {
   host: HOST,

@@ -1,4 +1,5 @@
 import {createAuthRoutes} from './features/auth/routes.ts';
+import {createBillingRoutes} from './features/billing/routes.ts';
 import {createHealthRoutes} from './features/health/routes.ts';
 import {createRingCommandRoutes} from './features/rings/commandRoutes.ts';
 import {createRingRoutes} from './features/rings/routes.ts';
@@ -10,6 +11,7 @@ import type {Services} from './services.ts';
 export function createRoutes(services: Services): Routes<OperationId> {
   return {
     ...createAuthRoutes(services),
+    ...createBillingRoutes(services),
     ...createHealthRoutes(services),
     ...createRingCommandRoutes(services),
     ...createRingRoutes(services),

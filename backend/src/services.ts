@@ -2,6 +2,7 @@ import type {Dependencies} from './dependencies.ts';
 import type {AthleteObserver} from './features/athletes/observer.ts';
 import {AthleteService} from './features/athletes/service.ts';
 import {AuthService} from './features/auth/service.ts';
+import {BillingService, type RecheckJob} from './features/billing/service.ts';
 import {HealthService} from './features/health/service.ts';
 import {RingCommandService} from './features/rings/commandService.ts';
 import {RingCreationService} from './features/rings/creationService.ts';
@@ -15,6 +16,7 @@ import {RingChannels} from './realtime/ringChannels.ts';
 export interface Services {
   athletes: AthleteService;
   auth: AuthService;
+  billing: BillingService;
   health: HealthService;
   memberships: MembershipService;
   ringChannels: RingChannels;
@@ -32,6 +34,7 @@ export function createServices(dependencies: Dependencies): Services {
   return {
     athletes: new AthleteService(dependencies, athleteObservers),
     auth: new AuthService(dependencies),
+    billing: new BillingService(dependencies),
     health: new HealthService(dependencies),
     memberships: new MembershipService(dependencies),
     ringChannels,
@@ -45,7 +48,9 @@ export function createServices(dependencies: Dependencies): Services {
 export function createJobs(services: Services): Jobs {
   return {
     tasks: {
+      acknowledgePurchase: job => services.billing.acknowledgePurchase(job as {purchaseId: string}),
       pruneSignInData: () => services.auth.pruneExpiredRows(),
+      recheckPurchase: job => services.billing.recheckPurchase(job as RecheckJob),
     },
     hourlyTaskNames: ['pruneSignInData'],
   };

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Knex} from 'knex';
+import {createFakeReceiptVerifiers} from '../dev/fakeReceiptVerifiers.ts';
 import {dropDatabase} from '../dev/localPostgres.ts';
 import {createMemoryDatabase} from '../dev/memoryDatabase.ts';
 import {startSmtpInbox, type SmtpInbox} from '../dev/smtpInbox.ts';
@@ -63,14 +64,16 @@ export async function startTestServer({
   const logLines: string[] = [];
   const logger = createLogger('info', {write: line => logLines.push(line)});
   let clockOffsetMs = 0;
+  const getNow = (): Date => new Date(Date.now() + clockOffsetMs);
   const dependencies: Dependencies = {
     database: isInMemory
       ? createMemoryDatabase(logger)
       : createPostgresDatabase(databaseUrl, logger),
     mailer: createSmtpMailer(inbox.url, 'sign-in@ringtally.test'),
+    receiptVerifiers: createFakeReceiptVerifiers(getNow),
     logger,
     authSecret: 'test-secret',
-    getNow: () => new Date(Date.now() + clockOffsetMs),
+    getNow,
     ...overrides,
   };
   const server = await startServer(dependencies, {

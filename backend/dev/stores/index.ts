@@ -6,6 +6,7 @@ import {
   createMemoryLinkStore,
   createMemoryMarkStore,
 } from './athleteStores.ts';
+import {createMemoryPurchaseStore} from './purchaseStore.ts';
 import {createMemoryRingStores} from './ringStores.ts';
 import type {MemoryTables} from './tables.ts';
 
@@ -16,6 +17,7 @@ export function createMemoryStores(tables: MemoryTables): Omit<Stores, 'jobs' | 
     badges: createMemoryBadgeStore(tables),
     links: createMemoryLinkStore(tables),
     marks: createMemoryMarkStore(tables),
+    purchases: createMemoryPurchaseStore(tables),
     ...createMemoryRingStores(tables),
     users: createMemoryUserStore(tables),
   };

@@ -2,6 +2,7 @@ import type {Knex} from 'knex';
 import {createMarkStore, type MarkStore} from '../features/athletes/markStore.ts';
 import {createAthleteStore, type AthleteStore} from '../features/athletes/store.ts';
 import {createAuthStore, type AuthStore} from '../features/auth/store.ts';
+import {createPurchaseStore, type PurchaseStore} from '../features/billing/store.ts';
 import {createBadgeStore, type BadgeStore} from '../features/history/badgeStore.ts';
 import {createLinkStore, type LinkStore} from '../features/links/store.ts';
 import {createCommandStore, type CommandStore} from '../features/rings/commandStore.ts';
@@ -21,6 +22,7 @@ export interface Stores {
   links: LinkStore;
   marks: MarkStore;
   memberships: MembershipStore;
+  purchases: PurchaseStore;
   rings: RingStore;
   signals: SignalStore;
   tournaments: TournamentStore;
@@ -37,6 +39,7 @@ export function createStores(knex: Knex): Stores {
     links: createLinkStore(knex),
     marks: createMarkStore(knex),
     memberships: createMembershipStore(knex),
+    purchases: createPurchaseStore(knex),
     rings: createRingStore(knex),
     signals: createSignalStore(knex),
     tournaments: createTournamentStore(knex),
