@@ -36,6 +36,13 @@ paths:
   /rings/{ringId}/bouts/{boutId}: {$ref: 'openapi/ringCommands.yaml#/paths/bout'}
   /rings/{ringId}/resolutions: {$ref: 'openapi/ringCommands.yaml#/paths/resolutions'}
   /rings/{ringId}/close: {$ref: 'openapi/ringCommands.yaml#/paths/close'}
+
+  /clips: {$ref: 'openapi/clips.yaml#/paths/clips'}
+  /clips/{clipId}: {$ref: 'openapi/clips.yaml#/paths/clip'}
+  /clips/{clipId}/video: {$ref: 'openapi/clips.yaml#/paths/video'}
+  /clips/{clipId}/thumbnail: {$ref: 'openapi/clips.yaml#/paths/thumbnail'}
+  /athletes/{athleteId}/clips: {$ref: 'openapi/clips.yaml#/paths/athleteClips'}
+  /users/me/clip-usage: {$ref: 'openapi/clips.yaml#/paths/usage'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer}

@@ -1,10 +1,12 @@
 import {once} from 'node:events';
+import {fileURLToPath} from 'node:url';
 import {parseArgs} from 'node:util';
 import type {Logger} from 'pino';
 import type {Database} from '../src/database/database.ts';
 import {migrateDatabase} from '../src/database/migrations.ts';
 import {createPostgresDatabase} from '../src/database/postgres.ts';
 import type {Dependencies} from '../src/dependencies.ts';
+import {createDiskStorage} from '../src/features/clips/storage/diskStorage.ts';
 import {createLogger} from '../src/logger.ts';
 import {createSmtpMailer} from '../src/mail/mailer.ts';
 import {startServer} from '../src/server.ts';
@@ -14,11 +16,13 @@ import {
   getDevDatabaseUrl,
   PostgresUnavailableError,
 } from './localPostgres.ts';
+import {createMemoryClipStorage} from './memoryClipStorage.ts';
 import {createMemoryDatabase} from './memoryDatabase.ts';
 import {seedOnce, TEST_LOGINS} from './seed/index.ts';
 import {startSmtpInbox} from './smtpInbox.ts';
 
 const HOST = '127.0.0.1';
+const DEFAULT_CLIP_DIRECTORY = fileURLToPath(new URL('../.data/clips', import.meta.url));
 
 async function openDevDatabase(logger: Logger): Promise<Database> {
   const databaseUrl = getDevDatabaseUrl();
@@ -46,6 +50,9 @@ const inbox = await startSmtpInbox(({to, subject, code}) =>
 const getNow = (): Date => new Date();
 const dependencies: Dependencies = {
   database,
+  clipStorage: options['in-memory']
+    ? createMemoryClipStorage()
+    : createDiskStorage(process.env.CLIP_DIRECTORY ?? DEFAULT_CLIP_DIRECTORY),
   mailer: createSmtpMailer(inbox.url, 'RingTally <sign-in@ringtally.test>'),
   receiptVerifiers: createFakeReceiptVerifiers(getNow),
   logger,

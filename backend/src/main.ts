@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {readConfig} from './config.ts';
 import {createPostgresDatabase} from './database/postgres.ts';
 import {createReceiptVerifiers} from './features/billing/config.ts';
+import {createConfiguredStorage} from './features/clips/storage/configuredStorage.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
 import {startServer} from './server.ts';
@@ -11,6 +12,7 @@ const logger = createLogger(config.LOG_LEVEL);
 const server = await startServer(
   {
     database: createPostgresDatabase(config.DATABASE_URL, logger),
+    clipStorage: createConfiguredStorage(process.env),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
     receiptVerifiers: createReceiptVerifiers(process.env),
     logger,

@@ -1,5 +1,6 @@
 import {createAuthRoutes} from './features/auth/routes.ts';
 import {createBillingRoutes} from './features/billing/routes.ts';
+import {createClipRoutes} from './features/clips/routes.ts';
 import {createHealthRoutes} from './features/health/routes.ts';
 import {createRingCommandRoutes} from './features/rings/commandRoutes.ts';
 import {createRingRoutes} from './features/rings/routes.ts';
@@ -12,6 +13,7 @@ export function createRoutes(services: Services): Routes<OperationId> {
   return {
     ...createAuthRoutes(services),
     ...createBillingRoutes(services),
+    ...createClipRoutes(services),
     ...createHealthRoutes(services),
     ...createRingCommandRoutes(services),
     ...createRingRoutes(services),

@@ -2,6 +2,7 @@ import {once} from 'node:events';
 import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {Dependencies} from './dependencies.ts';
+import {UPLOAD_TIMEOUT_MS} from './features/clips/uploadService.ts';
 import {loadApiDocument} from './http/apiDocument.ts';
 import {createApp, type AppOptions} from './http/app.ts';
 import {startSocketServer} from './realtime/socketServer.ts';
@@ -29,7 +30,10 @@ export async function startServer(
   const {database, logger} = dependencies;
   const apiDocument = await loadApiDocument();
   const services = createServices(dependencies);
-  const httpServer = createServer(createApp(services, logger, apiDocument, options));
+  const httpServer = createServer(
+    {requestTimeout: UPLOAD_TIMEOUT_MS},
+    createApp(services, logger, apiDocument, options),
+  );
   const stopSockets = await startSocketServer(httpServer, services, dependencies, apiDocument);
   const stopJobs = await database.runJobs(createJobs(services));
   await once(httpServer.listen(options.port, options.host), 'listening');

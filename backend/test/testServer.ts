@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import type {Knex} from 'knex';
 import {createFakeReceiptVerifiers} from '../dev/fakeReceiptVerifiers.ts';
 import {dropDatabase} from '../dev/localPostgres.ts';
+import {createMemoryClipStorage} from '../dev/memoryClipStorage.ts';
 import {createMemoryDatabase} from '../dev/memoryDatabase.ts';
 import {startSmtpInbox, type SmtpInbox} from '../dev/smtpInbox.ts';
 import {createKnex} from '../src/database/knex.ts';
@@ -69,6 +70,7 @@ export async function startTestServer({
     database: isInMemory
       ? createMemoryDatabase(logger)
       : createPostgresDatabase(databaseUrl, logger),
+    clipStorage: createMemoryClipStorage(),
     mailer: createSmtpMailer(inbox.url, 'sign-in@ringtally.test'),
     receiptVerifiers: createFakeReceiptVerifiers(getNow),
     logger,

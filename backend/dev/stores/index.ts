@@ -6,6 +6,7 @@ import {
   createMemoryLinkStore,
   createMemoryMarkStore,
 } from './athleteStores.ts';
+import {createMemoryClipStore} from './clipStore.ts';
 import {createMemoryPurchaseStore} from './purchaseStore.ts';
 import {createMemoryRingStores} from './ringStores.ts';
 import type {MemoryTables} from './tables.ts';
@@ -15,6 +16,7 @@ export function createMemoryStores(tables: MemoryTables): Omit<Stores, 'jobs' | 
     athletes: createMemoryAthleteStore(tables),
     auth: createMemoryAuthStore(tables),
     badges: createMemoryBadgeStore(tables),
+    clips: createMemoryClipStore(tables),
     links: createMemoryLinkStore(tables),
     marks: createMemoryMarkStore(tables),
     purchases: createMemoryPurchaseStore(tables),

@@ -3,6 +3,7 @@ import {createMarkStore, type MarkStore} from '../features/athletes/markStore.ts
 import {createAthleteStore, type AthleteStore} from '../features/athletes/store.ts';
 import {createAuthStore, type AuthStore} from '../features/auth/store.ts';
 import {createPurchaseStore, type PurchaseStore} from '../features/billing/store.ts';
+import {createClipStore, type ClipStore} from '../features/clips/store.ts';
 import {createBadgeStore, type BadgeStore} from '../features/history/badgeStore.ts';
 import {createLinkStore, type LinkStore} from '../features/links/store.ts';
 import {createCommandStore, type CommandStore} from '../features/rings/commandStore.ts';
@@ -17,6 +18,7 @@ export interface Stores {
   athletes: AthleteStore;
   auth: AuthStore;
   badges: BadgeStore;
+  clips: ClipStore;
   commands: CommandStore;
   jobs: JobStore;
   links: LinkStore;
@@ -34,6 +36,7 @@ export function createStores(knex: Knex): Stores {
     athletes: createAthleteStore(knex),
     auth: createAuthStore(knex),
     badges: createBadgeStore(knex),
+    clips: createClipStore(knex),
     commands: createCommandStore(knex),
     jobs: createJobStore(knex),
     links: createLinkStore(knex),

@@ -1,5 +1,6 @@
 export * from './athletes.ts';
 export * from './badges.ts';
+export * from './clips.ts';
 export * from './collections.ts';
 export * from './divisions.ts';
 export * from './eventTypes.ts';
