@@ -35,9 +35,15 @@ export interface Division {
 /** Returns `unknown` for custom text that names no age or spans both groups. */
 export function getAgeGroup(ageBand: string): 'junior' | 'adult' | 'unknown' {
   const ages = (ageBand.match(/\d+/g) ?? []).map(Number);
-  const juniorCount = ages.filter(age => age <= OLDEST_JUNIOR_AGE).length;
-  if (ages.length > 0 && juniorCount === ages.length) {
+  if (ages.length === 0) {
+    return 'unknown';
+  }
+  const excludesLimit = /\b(?:under|u)[\s-]*\d/i.test(ageBand);
+  const hasNoMinimum = excludesLimit || /\b(?:under|younger)\b/i.test(ageBand);
+  const hasNoMaximum = /\+|\b(?:up(?! to)|over|older)\b/i.test(ageBand);
+  const oldestAge = Math.max(...ages) - (excludesLimit ? 1 : 0);
+  if (!hasNoMaximum && oldestAge <= OLDEST_JUNIOR_AGE) {
     return 'junior';
   }
-  return ages.length > 0 && juniorCount === 0 ? 'adult' : 'unknown';
+  return !hasNoMinimum && Math.min(...ages) > OLDEST_JUNIOR_AGE ? 'adult' : 'unknown';
 }

@@ -1,14 +1,20 @@
 import {MAX_NAME_LENGTH} from './limits.ts';
 
 const PLACEHOLDER_NAME = /^Competitor \d+$/;
-const LINE_BREAK = /\r\n|[\n\r\u2028\u2029]/;
-const LIST_MARKER = /^(?:[-–—*•·◦▪●‣>]+\s*)?(?:[#(]?\d{1,3}(?:\s*[.):–-]+\s*|\s+|$))?/;
+const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
+/** Chat apps put these around bullets and names. U+200C and U+200D stay: some scripts need them. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
+const BULLET = /^(?:[\p{Pd}\p{So}\p{Co}*+>•·‣⁃∙◦]\uFE0F?|\[[ xX]?\]|\s)+/u;
+const NUMBERING = /^(?:[#([]?\p{Nd}{1,3}(?:\uFE0F?\u20E3|[\s\p{Pd}.,;:)\]．、）]+|$)|\(?[a-z]\))\s*/u;
+/** Left by lists written as a sentence, and by empty spreadsheet columns. */
+const OUTER_SEPARATORS = /^[,; ]+|[,; ]+$/g;
+const QUOTED_NAME = /^["“]([^"“”]*)["”]$/;
 
-/** Composes accents, drops zero-width spaces and collapses white space and control characters. */
+/** Composes accents, drops invisible characters and collapses white space and control characters. */
 export function normalizeName(name: string): string {
   return name
     .normalize('NFC')
-    .replace(/[\u200B\uFEFF]/g, '')
+    .replace(INVISIBLE_CHARACTERS, '')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
@@ -30,8 +36,17 @@ export function isPlaceholderName(name: string): boolean {
 export function parseNameList(text: string): string[] {
   return text
     .split(LINE_BREAK)
-    .map(line => normalizeName(line).replace(LIST_MARKER, ''))
-    .filter(name => name !== '');
+    .map(parseNameLine)
+    .filter(name => /[\p{L}\p{N}]/u.test(name));
+}
+
+function parseNameLine(line: string): string {
+  return normalizeName(line)
+    .replace(BULLET, '')
+    .replace(NUMBERING, '')
+    .replace(OUTER_SEPARATORS, '')
+    .replace(QUOTED_NAME, '$1')
+    .trim();
 }
 
 export function normalizeEmail(email: string): string {
