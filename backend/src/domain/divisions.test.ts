@@ -2,7 +2,10 @@ import {expect, test} from 'vitest';
 import {AGE_BANDS, getAgeGroup} from './divisions.ts';
 
 test('the standard bands are junior up to 17 and adult from 18', () => {
-  expect(AGE_BANDS.map(getAgeGroup)).toEqual([...Array(5).fill('junior'), ...Array(6).fill('adult')]);
+  expect(AGE_BANDS.map(getAgeGroup)).toEqual([
+    ...Array(5).fill('junior'),
+    ...Array(6).fill('adult'),
+  ]);
 });
 
 test.each([

@@ -5,9 +5,12 @@ test('the alphabet has no look-alike characters', () => {
   expect(JOIN_CODE_ALPHABET).not.toMatch(/[0O1IL]/);
 });
 
-test.each(['k7m2qx', ' K7M 2QX\n', 'K7M-2QX', 'k7m–2qx', 'K7M\u00A02QX'])('%j is read as K7M2QX', text => {
-  expect(normalizeJoinCode(text)).toBe('K7M2QX');
-});
+test.each(['k7m2qx', ' K7M 2QX\n', 'K7M-2QX', 'k7m–2qx', 'K7M\u00A02QX'])(
+  '%j is read as K7M2QX',
+  text => {
+    expect(normalizeJoinCode(text)).toBe('K7M2QX');
+  },
+);
 
 test.each([
   [createJoinLink('K7M2QX'), 'K7M2QX'],

@@ -29,8 +29,16 @@ describe('a pasted list', () => {
   });
 
   test.each([
-    'Zoë Núñez', '김민준', 'ليلى حسن', 'علی\u200Cرضا', "D'Arcy O’Neil-Smith", 'A. J. Park',
-    'Sam Lee Jr.', 'Chen, Ava', '"Kat" Diaz', 'Competitor 3',
+    'Zoë Núñez',
+    '김민준',
+    'ليلى حسن',
+    'علی\u200Cرضا',
+    "D'Arcy O’Neil-Smith",
+    'A. J. Park',
+    'Sam Lee Jr.',
+    'Chen, Ava',
+    '"Kat" Diaz',
+    'Competitor 3',
   ])('keeps %s unchanged', name => {
     expect(parseNameList(`1. ${name}\n${name}`)).toEqual([name, name]);
   });

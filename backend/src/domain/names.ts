@@ -5,7 +5,8 @@ const LINE_BREAK = /[\n\r\v\f\u0085\u2028\u2029]/;
 /** Chat apps put these around bullets and names. U+200C and U+200D stay: some scripts need them. */
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/g;
 const BULLET = /^(?:[\p{Pd}\p{So}\p{Co}*+>•·‣⁃∙◦]\uFE0F?|\[[ xX]?\]|\s)+/u;
-const NUMBERING = /^(?:[#([]?\p{Nd}{1,3}(?:\uFE0F?\u20E3|[\s\p{Pd}.,;:)\]．、）]+|$)|\(?[a-z]\))\s*/u;
+const NUMBERING =
+  /^(?:[#([]?\p{Nd}{1,3}(?:\uFE0F?\u20E3|[\s\p{Pd}.,;:)\]．、）]+|$)|\(?[a-z]\))\s*/u;
 /** Left by lists written as a sentence, and by empty spreadsheet columns. */
 const OUTER_SEPARATORS = /^[,; ]+|[,; ]+$/g;
 const QUOTED_NAME = /^["“]([^"“”]*)["”]$/;

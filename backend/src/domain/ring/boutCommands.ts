@@ -1,10 +1,5 @@
-import {
-  findDependentBouts,
-  getCountedBouts,
-  getLoserId,
-  isSamePair,
-  overlapInRound,
-} from './bouts.ts';
+import {findDependentBouts, isSamePair, overlapInRound} from './bouts.ts';
+import {canFightForThirdPlace, getBracket} from './bracket.ts';
 import type {CommandContext, RecordBoutAction, RingCommand} from './commands.ts';
 import type {Decision, RingChange} from './events.ts';
 import {isRefusal, refuse, type Refusal} from './refusals.ts';
@@ -99,8 +94,7 @@ function checkBout(state: RingState, {redId, blueId, isThirdPlace}: BoutResult):
   if (refusal || !isThirdPlace) {
     return refusal;
   }
-  const loserIds = getCountedBouts(state.bouts).map(getLoserId);
-  return loserIds.includes(redId) && loserIds.includes(blueId)
+  return canFightForThirdPlace(getBracket(state), [redId, blueId])
     ? null
     : refuse('invalid_third_place');
 }

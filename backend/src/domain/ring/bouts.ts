@@ -81,12 +81,15 @@ export function findDependentBouts(
   if (original.isThirdPlace) {
     return [];
   }
-  const displacedIds = new Set<string>();
+  // A later round depends on who advanced, and the third-place bout on who lost.
+  const notAdvancingIds = new Set<string>();
+  const notBeatenIds = new Set<string>();
   if (corrected.winnerId !== original.winnerId) {
-    displacedIds.add(original.winnerId);
+    notAdvancingIds.add(original.winnerId);
   }
   if (getLoserId(corrected) !== getLoserId(original)) {
-    displacedIds.add(getLoserId(original)).add(getLoserId(corrected));
+    notAdvancingIds.add(getLoserId(corrected));
+    notBeatenIds.add(getLoserId(original));
   }
 
   const getPlayOrder = (bout: Bout): number =>
@@ -96,9 +99,11 @@ export function findDependentBouts(
     .sort((left, right) => getPlayOrder(left) - getPlayOrder(right));
   const dependentBouts: Bout[] = [];
   for (const bout of laterBouts) {
+    const displacedIds = bout.isThirdPlace ? notBeatenIds : notAdvancingIds;
     if (displacedIds.has(bout.redId) || displacedIds.has(bout.blueId)) {
       dependentBouts.push(bout);
-      displacedIds.add(bout.redId).add(bout.blueId);
+      notAdvancingIds.add(bout.winnerId);
+      notBeatenIds.add(getLoserId(bout));
     }
   }
   return dependentBouts;

@@ -3,6 +3,8 @@ import {getCountedBouts, getLoserId, getPoints, hasCompetitor} from './bouts.ts'
 import {getParticipantIds} from './results.ts';
 import type {Bout, RankingRow, RingState, Standings} from './state.ts';
 
+const BRONZE_TIER_INDEX = 2;
+
 export interface Bracket {
   /** The counted bouts without the third-place bout, sorted by round. */
   bouts: Bout[];
@@ -47,6 +49,22 @@ export function suggestPair(bracket: Bracket): {redId: string; blueId: string} |
   return redId && blueId ? {redId, blueId} : null;
 }
 
+/** Returns the semifinal losers, or null while the bracket is undecided. */
+export function getBronzeIds(bracket: Bracket): string[] | null {
+  if (bracket.unbeatenIds.length !== 1) {
+    return null;
+  }
+  return getFinalTiers({...bracket, thirdPlaceBouts: []})[BRONZE_TIER_INDEX] ?? [];
+}
+
+/** Before the final, any two beaten competitors qualify, since the bracket's shape is not known yet. */
+export function canFightForThirdPlace(bracket: Bracket, pairIds: readonly string[]): boolean {
+  const bronzeIds = getBronzeIds(bracket);
+  return bronzeIds
+    ? haveSameIds(pairIds, bronzeIds)
+    : pairIds.every(id => !bracket.unbeatenIds.includes(id));
+}
+
 /** Until the bracket is decided, only beaten competitors are ranked, provisionally, by the round they lost in. */
 export function rankBracketRing(state: RingState): Standings {
   const bracket = getBracket(state);
@@ -84,12 +102,11 @@ function getFinalTiers({bouts, thirdPlaceBouts, unbeatenIds}: Bracket): string[]
     remainingBouts = unplacedBouts.filter(bout => !lastWins.includes(bout));
   }
 
-  const bronzeTierIndex = 2;
   const thirdPlaceBout = thirdPlaceBouts.find(bout =>
-    haveSameIds([bout.redId, bout.blueId], tiers[bronzeTierIndex] ?? []),
+    haveSameIds([bout.redId, bout.blueId], tiers[BRONZE_TIER_INDEX] ?? []),
   );
   if (thirdPlaceBout) {
-    tiers.splice(bronzeTierIndex, 1, [thirdPlaceBout.winnerId], [getLoserId(thirdPlaceBout)]);
+    tiers.splice(BRONZE_TIER_INDEX, 1, [thirdPlaceBout.winnerId], [getLoserId(thirdPlaceBout)]);
   }
   return tiers;
 }

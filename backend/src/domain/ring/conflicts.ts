@@ -1,8 +1,7 @@
 import {haveSameIds} from '../collections.ts';
 import {supersedeBout} from './boutCommands.ts';
-import {areBoutsContradictory} from './bouts.ts';
 import type {ResolveConflictAction, RingCommand} from './commands.ts';
-import {findDisagreements} from './disagreements.ts';
+import {createContradictionTest, findDisagreements} from './disagreements.ts';
 import {addEntry, supersedeEntry} from './entryCommands.ts';
 import type {Decision, RingChange} from './events.ts';
 import {isRefusal, refuse} from './refusals.ts';
@@ -23,7 +22,8 @@ export function reconcileConflicts(state: RingState, commandId: string): RingCha
       haveSameSubject(candidate, disagreement),
     );
     if (!conflict) {
-      const id = `${commandId}.${state.conflicts.length + changes.length}`;
+      const openedCount = changes.filter(({type}) => type === 'conflict.opened').length;
+      const id = `${commandId}.${state.conflicts.length + openedCount}`;
       changes.push({
         type: 'conflict.opened',
         conflict: {...disagreement, id, status: 'open', resolvedBy: null, resolvedValue: null},
@@ -104,8 +104,9 @@ function keepChosenResult(state: RingState, conflict: Conflict, chosenId: string
   const bouts = state.bouts.filter(({id}) => conflict.entryIds.includes(id));
   const chosenBout = bouts.find(({id}) => id === chosenId);
   if (chosenBout) {
+    const areContradictory = createContradictionTest(state);
     return bouts
-      .filter(bout => areBoutsContradictory(bout, chosenBout))
+      .filter(bout => areContradictory(bout, chosenBout))
       .map(({id}) => supersedeBout(id));
   }
 

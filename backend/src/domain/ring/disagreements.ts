@@ -1,18 +1,32 @@
 import {groupBy} from '../collections.ts';
 import {areScoresEqual} from '../scores.ts';
-import {areBoutsContradictory, hasCompetitor} from './bouts.ts';
-import {getActiveResults} from './results.ts';
-import {getRoundKey} from './scoredRanking.ts';
+import {areBoutsContradictory, areBoutsEqual, hasCompetitor} from './bouts.ts';
+import {getBracket, getBronzeIds} from './bracket.ts';
+import {getActiveResults, getParticipantIds} from './results.ts';
+import {getRoundKey, rankScoredRing} from './scoredRanking.ts';
 import type {Bout, Disagreement, RingState, ScoreEntry} from './state.ts';
 
 export function findDisagreements(state: RingState): Disagreement[] {
-  const entriesByRound = groupBy(getActiveResults(state.entries), entry =>
+  const entriesByRound = groupBy(getRankedEntries(state), entry =>
     getRoundKey(entry.round, entry.groupIds),
   );
   return [
     ...[...entriesByRound.values()].flatMap(findEntryDisagreements),
-    ...findBoutDisagreements(getActiveResults(state.bouts)),
+    ...findBoutDisagreements(state),
   ];
+}
+
+/** Omits the entries of withdrawn competitors and of dissolved run-offs: they must not block closing. */
+function getRankedEntries(state: RingState): ScoreEntry[] {
+  const participantIds = new Set(getParticipantIds(state));
+  const tiebreakKeys = new Set(
+    rankScoredRing(state).tiebreaks.map(({round, competitorIds}) =>
+      getRoundKey(round, competitorIds),
+    ),
+  );
+  return getActiveResults(state.entries).filter(({round, competitorId, groupIds}) =>
+    round === 0 ? participantIds.has(competitorId) : tiebreakKeys.has(getRoundKey(round, groupIds)),
+  );
 }
 
 /** `entries` belong to one round and group. A pick concerns the whole group; scores concern one competitor. */
@@ -45,8 +59,34 @@ function areEntriesEqual(left: ScoreEntry, right: ScoreEntry): boolean {
   );
 }
 
+/**
+ * Extends `areBoutsContradictory` by what only the decided bracket shows: a third-place bout
+ * contradicts the last bout of a competitor in it who did not lose a semifinal.
+ */
+export function createContradictionTest(state: RingState): (left: Bout, right: Bout) => boolean {
+  const bracket = getBracket(state);
+  const bronzeIds = getBronzeIds(bracket);
+  const reversedBouts = [...bracket.bouts].reverse();
+
+  function excludesFromThirdPlace(bout: Bout, thirdPlaceBout: Bout): boolean {
+    if (!bronzeIds || !thirdPlaceBout.isThirdPlace) {
+      return false;
+    }
+    return [thirdPlaceBout.redId, thirdPlaceBout.blueId]
+      .filter(id => !bronzeIds.includes(id))
+      .flatMap(id => reversedBouts.find(candidate => hasCompetitor(candidate, id)) ?? [])
+      .some(lastBout => areBoutsEqual(lastBout, bout));
+  }
+  return (left, right) =>
+    areBoutsContradictory(left, right) ||
+    excludesFromThirdPlace(left, right) ||
+    excludesFromThirdPlace(right, left);
+}
+
 /** One disagreement per set of bouts that are connected by contradictions. */
-function findBoutDisagreements(bouts: Bout[]): Disagreement[] {
+function findBoutDisagreements(state: RingState): Disagreement[] {
+  const bouts = getActiveResults(state.bouts);
+  const areContradictory = createContradictionTest(state);
   const disagreements: Disagreement[] = [];
   const visitedBouts = new Set<Bout>();
   for (const first of bouts) {
@@ -58,7 +98,7 @@ function findBoutDisagreements(bouts: Bout[]): Disagreement[] {
     for (const bout of connectedBouts) {
       visitedBouts.add(bout);
       bouts
-        .filter(other => areBoutsContradictory(bout, other))
+        .filter(other => areContradictory(bout, other))
         .forEach(other => connectedBouts.add(other));
     }
     if (connectedBouts.size > 1) {

@@ -20,7 +20,7 @@ export const REFUSAL_DETAILS = {
   invalid_winner: 'winnerId must be redId or blueId, and agree with a points decision.',
   bout_drawn: 'redPoints and bluePoints must differ in a points decision.',
   competitor_already_in_round: 'A competitor has at most one bout per round.',
-  invalid_third_place: 'Both competitors of a third-place bout must have lost a bout.',
+  invalid_third_place: 'A third-place bout must be between the two semifinal losers.',
   conflict_changed: 'entryIds do not match an open conflict of this competitor and round.',
   invalid_resolution:
     'chosenId must be one of entryIds, or come with judgeScores for a score conflict.',
