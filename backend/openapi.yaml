@@ -43,6 +43,9 @@ paths:
   /clips/{clipId}/thumbnail: {$ref: 'openapi/clips.yaml#/paths/thumbnail'}
   /athletes/{athleteId}/clips: {$ref: 'openapi/clips.yaml#/paths/athleteClips'}
   /users/me/clip-usage: {$ref: 'openapi/clips.yaml#/paths/usage'}
+
+  /notifications: {$ref: 'openapi/notifications.yaml#/paths/notifications'}
+  /notifications/acknowledgements: {$ref: 'openapi/notifications.yaml#/paths/acknowledgements'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer}

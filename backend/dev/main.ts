@@ -10,6 +10,7 @@ import {createDiskStorage} from '../src/features/clips/storage/diskStorage.ts';
 import {createLogger} from '../src/logger.ts';
 import {createSmtpMailer} from '../src/mail/mailer.ts';
 import {startServer} from '../src/server.ts';
+import {createFakePushSender} from './fakePushSender.ts';
 import {createFakeReceiptVerifiers} from './fakeReceiptVerifiers.ts';
 import {
   createDatabaseIfMissing,
@@ -54,6 +55,7 @@ const dependencies: Dependencies = {
     ? createMemoryClipStorage()
     : createDiskStorage(process.env.CLIP_DIRECTORY ?? DEFAULT_CLIP_DIRECTORY),
   mailer: createSmtpMailer(inbox.url, 'RingTally <sign-in@ringtally.test>'),
+  pushSender: createFakePushSender(console.log),
   receiptVerifiers: createFakeReceiptVerifiers(getNow),
   logger,
   authSecret: 'development-only',

@@ -3,6 +3,7 @@ import {readConfig} from './config.ts';
 import {createPostgresDatabase} from './database/postgres.ts';
 import {createReceiptVerifiers} from './features/billing/config.ts';
 import {createConfiguredStorage} from './features/clips/storage/configuredStorage.ts';
+import {socketPushSender} from './features/notifications/pushSender.ts';
 import {createLogger} from './logger.ts';
 import {createSmtpMailer} from './mail/mailer.ts';
 import {startServer} from './server.ts';
@@ -14,6 +15,7 @@ const server = await startServer(
     database: createPostgresDatabase(config.DATABASE_URL, logger),
     clipStorage: createConfiguredStorage(process.env),
     mailer: createSmtpMailer(config.SMTP_URL, config.MAIL_FROM),
+    pushSender: socketPushSender,
     receiptVerifiers: createReceiptVerifiers(process.env),
     logger,
     authSecret: config.AUTH_SECRET,

@@ -2,6 +2,7 @@ import {createAuthRoutes} from './features/auth/routes.ts';
 import {createBillingRoutes} from './features/billing/routes.ts';
 import {createClipRoutes} from './features/clips/routes.ts';
 import {createHealthRoutes} from './features/health/routes.ts';
+import {createNotificationRoutes} from './features/notifications/routes.ts';
 import {createRingCommandRoutes} from './features/rings/commandRoutes.ts';
 import {createRingRoutes} from './features/rings/routes.ts';
 import {createUserRoutes} from './features/users/routes.ts';
@@ -15,6 +16,7 @@ export function createRoutes(services: Services): Routes<OperationId> {
     ...createBillingRoutes(services),
     ...createClipRoutes(services),
     ...createHealthRoutes(services),
+    ...createNotificationRoutes(services),
     ...createRingCommandRoutes(services),
     ...createRingRoutes(services),
     ...createUserRoutes(services),

@@ -7,6 +7,8 @@ import {CLIP_ATHLETE_OBSERVER, type FileDeletionJob} from './features/clips/chan
 import {ClipService} from './features/clips/service.ts';
 import {ClipUploadService} from './features/clips/uploadService.ts';
 import {HealthService} from './features/health/service.ts';
+import {NotificationObserver} from './features/notifications/observer.ts';
+import {NotificationService} from './features/notifications/service.ts';
 import {RingCommandService} from './features/rings/commandService.ts';
 import {RingCreationService} from './features/rings/creationService.ts';
 import {MembershipService} from './features/rings/membershipService.ts';
@@ -24,6 +26,7 @@ export interface Services {
   clipUploads: ClipUploadService;
   health: HealthService;
   memberships: MembershipService;
+  notifications: NotificationService;
   ringChannels: RingChannels;
   ringCommands: RingCommandService;
   ringCreation: RingCreationService;
@@ -32,10 +35,12 @@ export interface Services {
 }
 
 export function createServices(dependencies: Dependencies): Services {
-  const athleteObservers: AthleteObserver[] = [CLIP_ATHLETE_OBSERVER];
-  const ringObservers: RingObserver[] = [];
+  const notificationObserver = new NotificationObserver(dependencies);
+  const athleteObservers: AthleteObserver[] = [CLIP_ATHLETE_OBSERVER, notificationObserver];
+  const ringObservers: RingObserver[] = [notificationObserver];
   const ringChannels = new RingChannels(dependencies);
   const ringCommands = new RingCommandService(dependencies, ringChannels, ringObservers);
+  const users = new UserService(dependencies);
   return {
     athletes: new AthleteService(dependencies, athleteObservers),
     auth: new AuthService(dependencies),
@@ -44,11 +49,12 @@ export function createServices(dependencies: Dependencies): Services {
     clipUploads: new ClipUploadService(dependencies),
     health: new HealthService(dependencies),
     memberships: new MembershipService(dependencies),
+    notifications: new NotificationService(dependencies, users),
     ringChannels,
     ringCommands,
     ringCreation: new RingCreationService(dependencies, ringCommands, ringChannels, ringObservers),
     rings: new RingService(dependencies),
-    users: new UserService(dependencies),
+    users,
   };
 }
 
@@ -57,9 +63,10 @@ export function createJobs(services: Services): Jobs {
     tasks: {
       acknowledgePurchase: job => services.billing.acknowledgePurchase(job as {purchaseId: string}),
       deleteUnusedClipFiles: job => services.clipUploads.deleteUnusedFiles(job as FileDeletionJob),
+      pruneNotifications: () => services.notifications.pruneNotifications(),
       pruneSignInData: () => services.auth.pruneExpiredRows(),
       recheckPurchase: job => services.billing.recheckPurchase(job as RecheckJob),
     },
-    hourlyTaskNames: ['pruneSignInData'],
+    hourlyTaskNames: ['pruneNotifications', 'pruneSignInData'],
   };
 }

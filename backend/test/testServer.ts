@@ -9,6 +9,7 @@ import {createKnex} from '../src/database/knex.ts';
 import {createPostgresDatabase} from '../src/database/postgres.ts';
 import type {Dependencies} from '../src/dependencies.ts';
 import type {PlanStatus} from '../src/domain/index.ts';
+import {socketPushSender} from '../src/features/notifications/pushSender.ts';
 import {createLogger} from '../src/logger.ts';
 import {createSmtpMailer} from '../src/mail/mailer.ts';
 import {startServer} from '../src/server.ts';
@@ -72,6 +73,7 @@ export async function startTestServer({
       : createPostgresDatabase(databaseUrl, logger),
     clipStorage: createMemoryClipStorage(),
     mailer: createSmtpMailer(inbox.url, 'sign-in@ringtally.test'),
+    pushSender: socketPushSender,
     receiptVerifiers: createFakeReceiptVerifiers(getNow),
     logger,
     authSecret: 'test-secret',

@@ -7,6 +7,7 @@ import {
   createMemoryMarkStore,
 } from './athleteStores.ts';
 import {createMemoryClipStore} from './clipStore.ts';
+import {createMemoryNotificationStore} from './notificationStore.ts';
 import {createMemoryPurchaseStore} from './purchaseStore.ts';
 import {createMemoryRingStores} from './ringStores.ts';
 import type {MemoryTables} from './tables.ts';
@@ -19,6 +20,7 @@ export function createMemoryStores(tables: MemoryTables): Omit<Stores, 'jobs' | 
     clips: createMemoryClipStore(tables),
     links: createMemoryLinkStore(tables),
     marks: createMemoryMarkStore(tables),
+    notifications: createMemoryNotificationStore(tables),
     purchases: createMemoryPurchaseStore(tables),
     ...createMemoryRingStores(tables),
     users: createMemoryUserStore(tables),

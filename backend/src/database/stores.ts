@@ -6,6 +6,7 @@ import {createPurchaseStore, type PurchaseStore} from '../features/billing/store
 import {createClipStore, type ClipStore} from '../features/clips/store.ts';
 import {createBadgeStore, type BadgeStore} from '../features/history/badgeStore.ts';
 import {createLinkStore, type LinkStore} from '../features/links/store.ts';
+import {createNotificationStore, type NotificationStore} from '../features/notifications/store.ts';
 import {createCommandStore, type CommandStore} from '../features/rings/commandStore.ts';
 import {createMembershipStore, type MembershipStore} from '../features/rings/membershipStore.ts';
 import {createRingStore, type RingStore} from '../features/rings/ringStore.ts';
@@ -24,6 +25,7 @@ export interface Stores {
   links: LinkStore;
   marks: MarkStore;
   memberships: MembershipStore;
+  notifications: NotificationStore;
   purchases: PurchaseStore;
   rings: RingStore;
   signals: SignalStore;
@@ -42,6 +44,7 @@ export function createStores(knex: Knex): Stores {
     links: createLinkStore(knex),
     marks: createMarkStore(knex),
     memberships: createMembershipStore(knex),
+    notifications: createNotificationStore(knex),
     purchases: createPurchaseStore(knex),
     rings: createRingStore(knex),
     signals: createSignalStore(knex),
