@@ -46,6 +46,17 @@ paths:
 
   /notifications: {$ref: 'openapi/notifications.yaml#/paths/notifications'}
   /notifications/acknowledgements: {$ref: 'openapi/notifications.yaml#/paths/acknowledgements'}
+
+  /athletes: {$ref: 'openapi/athletes.yaml#/paths/athletes'}
+  /athletes/{athleteId}: {$ref: 'openapi/athletes.yaml#/paths/athlete'}
+  /athletes/{athleteId}/history: {$ref: 'openapi/history.yaml#/paths/history'}
+  /rings/{ringId}/marks: {$ref: 'openapi/athletes.yaml#/paths/ringMarks'}
+  /rings/{ringId}/competitors/{competitorId}/athlete: {$ref: 'openapi/athletes.yaml#/paths/competitorAthlete'}
+
+  /links: {$ref: 'openapi/links.yaml#/paths/links'}
+  /links/{linkId}: {$ref: 'openapi/links.yaml#/paths/link'}
+  /links/{linkId}/accept: {$ref: 'openapi/links.yaml#/paths/accept'}
+  /links/{linkId}/decline: {$ref: 'openapi/links.yaml#/paths/decline'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer}

@@ -1,5 +1,7 @@
 import type {Dependencies} from './dependencies.ts';
+import {MarkService} from './features/athletes/markService.ts';
 import type {AthleteObserver} from './features/athletes/observer.ts';
+import {RosterService} from './features/athletes/rosterService.ts';
 import {AthleteService} from './features/athletes/service.ts';
 import {AuthService} from './features/auth/service.ts';
 import {BillingService, type RecheckJob} from './features/billing/service.ts';
@@ -7,6 +9,9 @@ import {CLIP_ATHLETE_OBSERVER, type FileDeletionJob} from './features/clips/chan
 import {ClipService} from './features/clips/service.ts';
 import {ClipUploadService} from './features/clips/uploadService.ts';
 import {HealthService} from './features/health/service.ts';
+import {HistoryService} from './features/history/service.ts';
+import {LinkCreationService} from './features/links/creationService.ts';
+import {LinkService} from './features/links/service.ts';
 import {NotificationObserver} from './features/notifications/observer.ts';
 import {NotificationService} from './features/notifications/service.ts';
 import {RingCommandService} from './features/rings/commandService.ts';
@@ -25,19 +30,25 @@ export interface Services {
   clips: ClipService;
   clipUploads: ClipUploadService;
   health: HealthService;
+  history: HistoryService;
+  linkCreation: LinkCreationService;
+  links: LinkService;
+  marks: MarkService;
   memberships: MembershipService;
   notifications: NotificationService;
   ringChannels: RingChannels;
   ringCommands: RingCommandService;
   ringCreation: RingCreationService;
   rings: RingService;
+  roster: RosterService;
   users: UserService;
 }
 
 export function createServices(dependencies: Dependencies): Services {
   const notificationObserver = new NotificationObserver(dependencies);
   const athleteObservers: AthleteObserver[] = [CLIP_ATHLETE_OBSERVER, notificationObserver];
-  const ringObservers: RingObserver[] = [notificationObserver];
+  const marks = new MarkService(dependencies, athleteObservers);
+  const ringObservers: RingObserver[] = [marks, notificationObserver];
   const ringChannels = new RingChannels(dependencies);
   const ringCommands = new RingCommandService(dependencies, ringChannels, ringObservers);
   const users = new UserService(dependencies);
@@ -48,12 +59,17 @@ export function createServices(dependencies: Dependencies): Services {
     clips: new ClipService(dependencies),
     clipUploads: new ClipUploadService(dependencies),
     health: new HealthService(dependencies),
+    history: new HistoryService(dependencies),
+    linkCreation: new LinkCreationService(dependencies, athleteObservers),
+    links: new LinkService(dependencies),
+    marks,
     memberships: new MembershipService(dependencies),
     notifications: new NotificationService(dependencies, users),
     ringChannels,
     ringCommands,
     ringCreation: new RingCreationService(dependencies, ringCommands, ringChannels, ringObservers),
     rings: new RingService(dependencies),
+    roster: new RosterService(dependencies),
     users,
   };
 }

@@ -1,5 +1,7 @@
 import type {Stores} from '../../src/database/stores.ts';
 import type {RingState, Tournament} from '../../src/domain/index.ts';
+import type {AthleteMark} from '../../src/features/athletes/markStore.ts';
+import type {Link} from '../../src/features/links/store.ts';
 import type {AppliedCommand} from '../../src/features/rings/commandStore.ts';
 import type {Membership} from '../../src/features/rings/membershipStore.ts';
 import type {MemoryTables} from './tables.ts';
@@ -14,6 +16,8 @@ export function createMemoryRingStores(
   const tournamentMembers = tables.getTable<{tournamentId: string; userId: string}>(
     'tournamentMembers',
   );
+  const marks = tables.getTable<AthleteMark>('athleteMarks');
+  const links = tables.getTable<Link>('links');
 
   const listStates = (isMatch: (state: RingState) => boolean): RingState[] =>
     rings.list(({state}) => isMatch(state)).map(({state}) => state);
@@ -88,6 +92,9 @@ export function createMemoryRingStores(
             role: membership?.role ?? null,
             hasJoinCode: membership?.hasJoinCode ?? false,
             isTournamentMember: isTournamentMember(state.ring.tournamentId, userId),
+            hasLinkedAthlete: marks
+              .list({ringId})
+              .some(({athleteId}) => links.find({athleteId, linkedUserId: userId})),
           }
         );
       },

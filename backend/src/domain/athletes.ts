@@ -61,3 +61,8 @@ export function findRosterBlocker(
 export function isAthleteEditable(planStatus: PlanStatus, rosterIndex: number): boolean {
   return planStatus === 'premium' || rosterIndex < FREE_ATHLETE_COUNT;
 }
+
+/** A free plan shows only the current day. A lapsed plan keeps the whole History readable. */
+export function canReadFullHistory(planStatus: PlanStatus): boolean {
+  return planStatus !== 'free';
+}

@@ -1,3 +1,4 @@
+export * from './athleteResults.ts';
 export * from './athletes.ts';
 export * from './badges.ts';
 export * from './clips.ts';
@@ -8,6 +9,7 @@ export * from './joinCodes.ts';
 export * from './limits.ts';
 export * from './names.ts';
 export * from './plans.ts';
+export * from './progress.ts';
 export * from './ring/index.ts';
 export * from './scores.ts';
 export * from './seasons.ts';

@@ -19,6 +19,15 @@ export function sumScores(scores: readonly number[]): number {
   return fromTenths(scores.reduce((sum, score) => sum + toTenths(score), 0));
 }
 
+export function averageScores(scores: readonly number[]): number {
+  return sumScores(scores) / scores.length;
+}
+
+export function roundToHundredths(value: number): number {
+  // Adding 0 turns -0 into 0, which would otherwise be formatted with a minus sign.
+  return Math.round(value * 100) / 100 + 0;
+}
+
 export function areScoresEqual(left: readonly number[], right: readonly number[]): boolean {
   return left.length === right.length && left.every((score, index) => score === right[index]);
 }

@@ -11,8 +11,8 @@ export function createAccessSignals(userIds: string[]): Signal[] {
   return [...new Set(userIds)].map(userId => ({type: 'user.access_changed', userId}));
 }
 
-export async function listLinkedUserIds(stores: Stores, athletes: Athlete[]): Promise<string[]> {
-  const links = await stores.links.listAcceptedByAthletes(athletes.map(({id}) => id));
+export async function listLinkedUserIds(stores: Stores, athleteIds: string[]): Promise<string[]> {
+  const links = await stores.links.listAcceptedByAthletes(athleteIds);
   return links.map(({linkedUserId}) => linkedUserId);
 }
 
@@ -20,7 +20,10 @@ export async function listLinkedUserIds(stores: Stores, athletes: Athlete[]): Pr
 export async function publishAthletesUpdated(stores: Stores, athletes: Athlete[]): Promise<void> {
   const userIds = [
     ...athletes.map(({ownerId}) => ownerId),
-    ...(await listLinkedUserIds(stores, athletes)),
+    ...(await listLinkedUserIds(
+      stores,
+      athletes.map(({id}) => id),
+    )),
   ];
   await stores.signals.publish(...createUpdateSignals(userIds, 'athletes'));
 }

@@ -21,7 +21,7 @@ export async function requireReadAccess(
   userId: string,
 ): Promise<RingAccess> {
   const access = await stores.memberships.findAccess(ringId, userId);
-  if (!access?.isTournamentMember) {
+  if (!access || !(access.isTournamentMember || access.hasLinkedAthlete)) {
     throw createRingNotFoundProblem();
   }
   return access;

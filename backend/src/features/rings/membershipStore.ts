@@ -17,6 +17,8 @@ export interface RingAccess {
   hasJoinCode: boolean;
   /** Every member of a ring is also a member of its tournament. */
   isTournamentMember: boolean;
+  /** An athlete whom the user is linked to is marked in the ring. This allows watching only. */
+  hasLinkedAthlete: boolean;
 }
 
 export interface MembershipStore {
@@ -34,7 +36,11 @@ export interface MembershipStore {
 
 const FIND_ACCESS_SQL = `
   select r.sequence_number as "sequenceNumber", m.role, coalesce(m.has_join_code, false) as "hasJoinCode",
-    t.user_id is not null as "isTournamentMember"
+    t.user_id is not null as "isTournamentMember",
+    exists (
+      select from links l join athlete_marks a on a.athlete_id = l.athlete_id
+      where l.linked_user_id = :userId and a.ring_id = r.id
+    ) as "hasLinkedAthlete"
   from rings r
   left join memberships m on m.ring_id = r.id and m.user_id = :userId
   left join tournament_members t on t.tournament_id = r.tournament_id and t.user_id = :userId
