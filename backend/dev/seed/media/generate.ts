@@ -23,7 +23,20 @@ const CHAMBER = [146, 58, 152, 102, 168, 162, 226, 140, 214, 194, 166, 218, 162,
 const HIGH_KICK = [99, 82, 124, 122, 170, 164, 238, 112, 300, 58, 164, 220, 162, 268, 164, 94, 190, 68, 100, 162, 78, 142];
 // prettier-ignore
 const SIDE_KICK = [100, 86, 126, 124, 170, 166, 238, 150, 310, 136, 164, 220, 162, 268, 168, 112, 206, 108, 100, 162, 78, 142];
-const POSES = [GUARD, PUNCH, GUARD, CHAMBER, HIGH_KICK, HIGH_KICK, CHAMBER, SIDE_KICK, CHAMBER, GUARD, PUNCH, GUARD];
+const POSES = [
+  GUARD,
+  PUNCH,
+  GUARD,
+  CHAMBER,
+  HIGH_KICK,
+  HIGH_KICK,
+  CHAMBER,
+  SIDE_KICK,
+  CHAMBER,
+  GUARD,
+  PUNCH,
+  GUARD,
+];
 
 function interpolatePose(frameIndex: number): Pose {
   const poseIndex = Math.floor(frameIndex / FRAMES_PER_POSE);
