@@ -57,6 +57,12 @@ paths:
   /links/{linkId}: {$ref: 'openapi/links.yaml#/paths/link'}
   /links/{linkId}/accept: {$ref: 'openapi/links.yaml#/paths/accept'}
   /links/{linkId}/decline: {$ref: 'openapi/links.yaml#/paths/decline'}
+
+  /opponents: {$ref: 'openapi/opponents.yaml#/paths/opponents'}
+  /opponents/{opponentId}: {$ref: 'openapi/opponents.yaml#/paths/opponent'}
+  /opponents/{opponentId}/merge: {$ref: 'openapi/opponents.yaml#/paths/merge'}
+  /rings/{ringId}/opponents: {$ref: 'openapi/opponents.yaml#/paths/ringOpponents'}
+  /notes/{noteId}: {$ref: 'openapi/notes.yaml#/paths/note'}
 components:
   securitySchemes:
     bearerAuth: {type: http, scheme: bearer}

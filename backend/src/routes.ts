@@ -5,7 +5,9 @@ import {createClipRoutes} from './features/clips/routes.ts';
 import {createHealthRoutes} from './features/health/routes.ts';
 import {createHistoryRoutes} from './features/history/routes.ts';
 import {createLinkRoutes} from './features/links/routes.ts';
+import {createNoteRoutes} from './features/notes/routes.ts';
 import {createNotificationRoutes} from './features/notifications/routes.ts';
+import {createOpponentRoutes} from './features/opponents/routes.ts';
 import {createRingCommandRoutes} from './features/rings/commandRoutes.ts';
 import {createRingRoutes} from './features/rings/routes.ts';
 import {createUserRoutes} from './features/users/routes.ts';
@@ -22,7 +24,9 @@ export function createRoutes(services: Services): Routes<OperationId> {
     ...createHealthRoutes(services),
     ...createHistoryRoutes(services),
     ...createLinkRoutes(services),
+    ...createNoteRoutes(services),
     ...createNotificationRoutes(services),
+    ...createOpponentRoutes(services),
     ...createRingCommandRoutes(services),
     ...createRingRoutes(services),
     ...createUserRoutes(services),

@@ -12,8 +12,11 @@ import {HealthService} from './features/health/service.ts';
 import {HistoryService} from './features/history/service.ts';
 import {LinkCreationService} from './features/links/creationService.ts';
 import {LinkService} from './features/links/service.ts';
+import {NoteService} from './features/notes/service.ts';
 import {NotificationObserver} from './features/notifications/observer.ts';
 import {NotificationService} from './features/notifications/service.ts';
+import {OPPONENT_OBSERVER} from './features/opponents/observer.ts';
+import {OpponentService} from './features/opponents/service.ts';
 import {RingCommandService} from './features/rings/commandService.ts';
 import {RingCreationService} from './features/rings/creationService.ts';
 import {MembershipService} from './features/rings/membershipService.ts';
@@ -35,7 +38,9 @@ export interface Services {
   links: LinkService;
   marks: MarkService;
   memberships: MembershipService;
+  notes: NoteService;
   notifications: NotificationService;
+  opponents: OpponentService;
   ringChannels: RingChannels;
   ringCommands: RingCommandService;
   ringCreation: RingCreationService;
@@ -46,9 +51,13 @@ export interface Services {
 
 export function createServices(dependencies: Dependencies): Services {
   const notificationObserver = new NotificationObserver(dependencies);
-  const athleteObservers: AthleteObserver[] = [CLIP_ATHLETE_OBSERVER, notificationObserver];
+  const athleteObservers: AthleteObserver[] = [
+    CLIP_ATHLETE_OBSERVER,
+    notificationObserver,
+    OPPONENT_OBSERVER,
+  ];
   const marks = new MarkService(dependencies, athleteObservers);
-  const ringObservers: RingObserver[] = [marks, notificationObserver];
+  const ringObservers: RingObserver[] = [marks, notificationObserver, OPPONENT_OBSERVER];
   const ringChannels = new RingChannels(dependencies);
   const ringCommands = new RingCommandService(dependencies, ringChannels, ringObservers);
   const users = new UserService(dependencies);
@@ -64,7 +73,9 @@ export function createServices(dependencies: Dependencies): Services {
     links: new LinkService(dependencies),
     marks,
     memberships: new MembershipService(dependencies),
+    notes: new NoteService(dependencies),
     notifications: new NotificationService(dependencies, users),
+    opponents: new OpponentService(dependencies),
     ringChannels,
     ringCommands,
     ringCreation: new RingCreationService(dependencies, ringCommands, ringChannels, ringObservers),

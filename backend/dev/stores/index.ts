@@ -8,6 +8,7 @@ import {
 } from './athleteStores.ts';
 import {createMemoryClipStore} from './clipStore.ts';
 import {createMemoryNotificationStore} from './notificationStore.ts';
+import {createMemoryNoteStore, createMemoryOpponentStore} from './opponentStores.ts';
 import {createMemoryPurchaseStore} from './purchaseStore.ts';
 import {createMemoryRingStores} from './ringStores.ts';
 import type {MemoryTables} from './tables.ts';
@@ -20,7 +21,9 @@ export function createMemoryStores(tables: MemoryTables): Omit<Stores, 'jobs' | 
     clips: createMemoryClipStore(tables),
     links: createMemoryLinkStore(tables),
     marks: createMemoryMarkStore(tables),
+    notes: createMemoryNoteStore(tables),
     notifications: createMemoryNotificationStore(tables),
+    opponents: createMemoryOpponentStore(tables),
     purchases: createMemoryPurchaseStore(tables),
     ...createMemoryRingStores(tables),
     users: createMemoryUserStore(tables),

@@ -6,7 +6,9 @@ import {createPurchaseStore, type PurchaseStore} from '../features/billing/store
 import {createClipStore, type ClipStore} from '../features/clips/store.ts';
 import {createBadgeStore, type BadgeStore} from '../features/history/badgeStore.ts';
 import {createLinkStore, type LinkStore} from '../features/links/store.ts';
+import {createNoteStore, type NoteStore} from '../features/notes/store.ts';
 import {createNotificationStore, type NotificationStore} from '../features/notifications/store.ts';
+import {createOpponentStore, type OpponentStore} from '../features/opponents/store.ts';
 import {createCommandStore, type CommandStore} from '../features/rings/commandStore.ts';
 import {createMembershipStore, type MembershipStore} from '../features/rings/membershipStore.ts';
 import {createRingStore, type RingStore} from '../features/rings/ringStore.ts';
@@ -25,7 +27,9 @@ export interface Stores {
   links: LinkStore;
   marks: MarkStore;
   memberships: MembershipStore;
+  notes: NoteStore;
   notifications: NotificationStore;
+  opponents: OpponentStore;
   purchases: PurchaseStore;
   rings: RingStore;
   signals: SignalStore;
@@ -44,7 +48,9 @@ export function createStores(knex: Knex): Stores {
     links: createLinkStore(knex),
     marks: createMarkStore(knex),
     memberships: createMembershipStore(knex),
+    notes: createNoteStore(knex),
     notifications: createNotificationStore(knex),
+    opponents: createOpponentStore(knex),
     purchases: createPurchaseStore(knex),
     rings: createRingStore(knex),
     signals: createSignalStore(knex),

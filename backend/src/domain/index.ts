@@ -8,6 +8,8 @@ export * from './eventTypes.ts';
 export * from './joinCodes.ts';
 export * from './limits.ts';
 export * from './names.ts';
+export * from './notes.ts';
+export * from './opponents.ts';
 export * from './plans.ts';
 export * from './progress.ts';
 export * from './ring/index.ts';

@@ -25,6 +25,14 @@ const OVERVIEW_COLUMNS = `
   r.ranking,
   ${selectChildren('competitors', '"order"', 'id, origin_id as "originId", name, "order", status')} as competitors`;
 
+const BOUTS_COLUMN = `
+  ${selectChildren(
+    'bouts',
+    'ordinal',
+    `${RESULT_COLUMNS}, round_no as "roundNo", red_id as "redId", blue_id as "blueId", red_points as "redPoints",
+    blue_points as "bluePoints", winner_id as "winnerId", decision, is_third_place as "isThirdPlace"`,
+  )} as bouts`;
+
 const RING_TABLES = 'rings r join tournaments t on t.id = r.tournament_id';
 
 export const LIST_STATES_SQL = `
@@ -35,12 +43,7 @@ export const LIST_STATES_SQL = `
     `${RESULT_COLUMNS}, competitor_id as "competitorId", round, group_ids as "groupIds", is_pick as "isPick", version,
     array(select round(tenths / 10.0, 1) from unnest(judge_score_tenths) tenths) as "judgeScores"`,
   )} as entries,
-  ${selectChildren(
-    'bouts',
-    'ordinal',
-    `${RESULT_COLUMNS}, round_no as "roundNo", red_id as "redId", blue_id as "blueId", red_points as "redPoints",
-    blue_points as "bluePoints", winner_id as "winnerId", decision, is_third_place as "isThirdPlace"`,
-  )} as bouts,
+  ${BOUTS_COLUMN},
   ${selectChildren(
     'conflicts',
     'ordinal',
@@ -49,6 +52,9 @@ export const LIST_STATES_SQL = `
   )} as conflicts
   from ${RING_TABLES}
   where r.id = any(:ringIds)`;
+
+export const LIST_BOUT_OVERVIEWS_SQL = `
+  select ${OVERVIEW_COLUMNS}, ${BOUTS_COLUMN} from ${RING_TABLES} where r.id = any(:ringIds)`;
 
 export const LIST_FOLLOWED_SQL = `
   select ${OVERVIEW_COLUMNS} from ${RING_TABLES}

@@ -1,0 +1,69 @@
+import {randomUUID} from 'node:crypto';
+import type {Stores} from '../../database/stores.ts';
+import {getPlanStatus, groupBy} from '../../domain/index.ts';
+import type {Athlete} from '../athletes/store.ts';
+import type {User} from '../users/store.ts';
+import {loadEncounters, type Encounter} from './encounters.ts';
+import type {Opponent} from './store.ts';
+
+export interface OpponentHistory {
+  opponent: Opponent;
+  /** Newest first. */
+  encounters: [Encounter, ...Encounter[]];
+}
+
+export interface OpponentIndex {
+  athletes: Athlete[];
+  /** The most recently met first. */
+  histories: OpponentHistory[];
+}
+
+export function indexByNameKey(opponents: Opponent[]): Map<string, Opponent> {
+  return new Map(opponents.flatMap(opponent => opponent.nameKeys.map(key => [key, opponent])));
+}
+
+/** Rings from before an upgrade count, and rings created after a lapse do not. */
+function createMissingOpponents(
+  {id: ownerId, premiumUntil}: User,
+  opponents: Opponent[],
+  encounters: Encounter[],
+): Opponent[] {
+  const opponentsByNameKey = indexByNameKey(opponents);
+  const newOpponents = new Map<string, Opponent>();
+  for (const {nameKey, competitor, ringCreatedAt} of encounters) {
+    const isKnown = opponentsByNameKey.has(nameKey) || newOpponents.has(nameKey);
+    if (!isKnown && premiumUntil !== null && ringCreatedAt <= premiumUntil) {
+      const {name} = competitor;
+      newOpponents.set(nameKey, {id: randomUUID(), ownerId, name, nameKeys: [nameKey]});
+    }
+  }
+  return [...newOpponents.values()];
+}
+
+/**
+ * Saves an opponent for each new name in the rings of the user's athletes, and drops those whose last
+ * encounter is gone, as after a wrong mark or a corrected typo. `user` must come from `lockUser`.
+ */
+export async function synchronizeOpponents(
+  stores: Stores,
+  user: User,
+  now: Date,
+): Promise<OpponentIndex> {
+  const athletes = await stores.athletes.listByOwners([user.id]);
+  const encounters = await loadEncounters(stores, user.id, athletes);
+  const savedOpponents = await stores.opponents.listByOwner(user.id);
+  const newOpponents = createMissingOpponents(user, savedOpponents, encounters);
+  await stores.opponents.insert(newOpponents);
+
+  const opponentsByNameKey = indexByNameKey([...savedOpponents, ...newOpponents]);
+  const encountersByOpponent = groupBy(encounters, ({nameKey}) => opponentsByNameKey.get(nameKey));
+  if (getPlanStatus(user.premiumUntil, now) === 'premium') {
+    const unmetOpponents = savedOpponents.filter(opponent => !encountersByOpponent.has(opponent));
+    await stores.opponents.delete(unmetOpponents.map(({id}) => id));
+  }
+  const histories = [...encountersByOpponent].flatMap(
+    ([opponent, [latest, ...earlier]]): OpponentHistory[] =>
+      opponent && latest ? [{opponent, encounters: [latest, ...earlier]}] : [],
+  );
+  return {athletes, histories};
+}
