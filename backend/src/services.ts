@@ -91,9 +91,10 @@ export function createJobs(services: Services): Jobs {
       acknowledgePurchase: job => services.billing.acknowledgePurchase(job as {purchaseId: string}),
       deleteUnusedClipFiles: job => services.clipUploads.deleteUnusedFiles(job as FileDeletionJob),
       pruneNotifications: () => services.notifications.pruneNotifications(),
+      pruneRingEvents: () => services.ringCommands.pruneEvents(),
       pruneSignInData: () => services.auth.pruneExpiredRows(),
       recheckPurchase: job => services.billing.recheckPurchase(job as RecheckJob),
     },
-    hourlyTaskNames: ['pruneNotifications', 'pruneSignInData'],
+    hourlyTaskNames: ['pruneNotifications', 'pruneRingEvents', 'pruneSignInData'],
   };
 }

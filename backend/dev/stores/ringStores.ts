@@ -3,7 +3,7 @@ import type {RingState, Tournament} from '../../src/domain/index.ts';
 import type {AthleteMark} from '../../src/features/athletes/markStore.ts';
 import type {Link} from '../../src/features/links/store.ts';
 import type {AppliedCommand} from '../../src/features/rings/commandStore.ts';
-import type {Membership} from '../../src/features/rings/membershipStore.ts';
+import type {Membership, RingAccess} from '../../src/features/rings/membershipStore.ts';
 import type {MemoryTables} from './tables.ts';
 
 export function createMemoryRingStores(
@@ -26,9 +26,26 @@ export function createMemoryRingStores(
   const isTournamentMember = (tournamentId: string, userId: string): boolean =>
     Boolean(tournamentMembers.find({tournamentId, userId}));
 
+  async function findAccess(ringId: string, userId: string): Promise<RingAccess | undefined> {
+    const state = rings.find({ringId})?.state;
+    const membership = memberships.find({ringId, userId});
+    return (
+      state && {
+        sequenceNumber: state.sequenceNumber,
+        role: membership?.role ?? null,
+        hasJoinCode: membership?.hasJoinCode ?? false,
+        isTournamentMember: isTournamentMember(state.ring.tournamentId, userId),
+        hasLinkedAthlete: marks
+          .list({ringId})
+          .some(({athleteId}) => links.find({athleteId, linkedUserId: userId})),
+      }
+    );
+  }
+
   return {
     rings: {
       lock: async () => undefined,
+      findState: async ringId => rings.find({ringId})?.state,
       listStates: async ringIds => listStates(({ring}) => ringIds.includes(ring.id)),
       findOpenRingId: async joinCode => findOpenRingId(joinCode),
       listFollowed: async (userId, limit) =>
@@ -74,30 +91,24 @@ export function createMemoryRingStores(
       listEventsAfter: async (ringId, sequenceNumber) =>
         commands
           .list(command => command.ringId === ringId && command.lastSequenceNumber > sequenceNumber)
-          .map(({events}) => events),
+          .flatMap(({events}) => (events ? [events] : [])),
       listCommandIds: async (ringId, authorId, sequenceNumber, limit) =>
         commands
           .list({ringId, authorId})
           .filter(command => command.lastSequenceNumber <= sequenceNumber)
           .slice(-limit)
           .map(({commandId}) => commandId),
+      async pruneEventsBefore(timestamp, limit) {
+        const oldCommands = commands
+          .list(({events, createdAt}) => events !== null && createdAt < timestamp)
+          .slice(0, limit);
+        commands.update(command => oldCommands.includes(command), {events: null});
+        return oldCommands.length;
+      },
     },
     memberships: {
-      async findAccess(ringId, userId) {
-        const state = rings.find({ringId})?.state;
-        const membership = memberships.find({ringId, userId});
-        return (
-          state && {
-            sequenceNumber: state.sequenceNumber,
-            role: membership?.role ?? null,
-            hasJoinCode: membership?.hasJoinCode ?? false,
-            isTournamentMember: isTournamentMember(state.ring.tournamentId, userId),
-            hasLinkedAthlete: marks
-              .list({ringId})
-              .some(({athleteId}) => links.find({athleteId, linkedUserId: userId})),
-          }
-        );
-      },
+      findAccess,
+      lockAccess: findAccess,
       listByRing: async ringId => memberships.list({ringId}),
       listByUser: async (userId, ringIds) =>
         memberships.list({userId}).filter(({ringId}) => ringIds.includes(ringId)),

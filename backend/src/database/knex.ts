@@ -36,10 +36,10 @@ function createTypeParsers(): Knex.PgCustomTypesConfig {
 }
 
 /** Builder queries use camelCase for the snake_case names in SQL. Dates and timestamps are ISO strings. */
-export function createKnex(databaseUrl: string): Knex {
+export function createKnex(databaseUrl: string, clientConfig: pg.ClientConfig = {}): Knex {
   return knex({
     client: 'pg',
-    connection: {connectionString: databaseUrl, types: createTypeParsers()},
+    connection: {...clientConfig, connectionString: databaseUrl, types: createTypeParsers()},
     pool: {min: 0, max: POOL_SIZE},
     acquireConnectionTimeout: CONNECTION_TIMEOUT_MS,
     compileSqlOnError: false,

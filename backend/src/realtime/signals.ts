@@ -1,4 +1,5 @@
 import type {Knex} from 'knex';
+import {runPrepared} from '../database/preparedStatements.ts';
 import type {Schemas} from '../http/api.ts';
 
 export const SIGNAL_CHANNEL = 'ringtally';
@@ -25,14 +26,16 @@ export interface SignalStore {
   publish(...signals: Signal[]): Promise<void>;
 }
 
+const PUBLISH_SIGNALS = {
+  name: 'publishSignals',
+  sql: 'select pg_notify(:channel, payload) from unnest(cast(:payloads as text[])) as payload',
+};
+
 export function createSignalStore(knex: Knex): SignalStore {
   return {
     async publish(...signals) {
       const payloads = signals.map(signal => JSON.stringify(signal));
-      await knex.raw('select pg_notify(?, payload) from unnest(?::text[]) as payload', [
-        SIGNAL_CHANNEL,
-        payloads,
-      ]);
+      await runPrepared(knex, PUBLISH_SIGNALS, {channel: SIGNAL_CHANNEL, payloads});
     },
   };
 }

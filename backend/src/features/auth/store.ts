@@ -1,4 +1,5 @@
 import type {Knex} from 'knex';
+import {runPrepared} from '../../database/preparedStatements.ts';
 
 /** The sign-in state of one address. It outlives its code, so that a new code keeps the failure count. */
 export interface SignInCode {
@@ -26,6 +27,13 @@ export interface AuthStore {
   deleteExpiredBefore(timestamp: string): Promise<void>;
 }
 
+const FIND_SESSION = {
+  name: 'findSession',
+  sql: `
+    select token_hash as "tokenHash", user_id as "userId", expires_at as "expiresAt"
+    from sessions where token_hash = :tokenHash`,
+};
+
 export function createAuthStore(knex: Knex): AuthStore {
   return {
     async lockCode(initial) {
@@ -38,7 +46,10 @@ export function createAuthStore(knex: Knex): AuthStore {
     },
     updateCode: (emailHash, fields) => knex('signInCodes').where({emailHash}).update(fields),
     deleteCode: emailHash => knex('signInCodes').where({emailHash}).delete(),
-    findSession: tokenHash => knex<Session>('sessions').where({tokenHash}).first(),
+    async findSession(tokenHash) {
+      const [session] = await runPrepared<Session>(knex, FIND_SESSION, {tokenHash});
+      return session;
+    },
     insertSession: session => knex('sessions').insert(session),
     deleteSession: tokenHash => knex('sessions').where({tokenHash}).delete(),
     async deleteExpiredBefore(timestamp) {

@@ -15,16 +15,28 @@ export function createRingNotFoundProblem(): Problem {
   );
 }
 
+function checkReadAccess(access: RingAccess | undefined): RingAccess {
+  if (!access || !(access.isTournamentMember || access.hasLinkedAthlete)) {
+    throw createRingNotFoundProblem();
+  }
+  return access;
+}
+
 export async function requireReadAccess(
   stores: Stores,
   ringId: string,
   userId: string,
 ): Promise<RingAccess> {
-  const access = await stores.memberships.findAccess(ringId, userId);
-  if (!access || !(access.isTournamentMember || access.hasLinkedAthlete)) {
-    throw createRingNotFoundProblem();
-  }
-  return access;
+  return checkReadAccess(await stores.memberships.findAccess(ringId, userId));
+}
+
+/** `requireReadAccess`, which also locks the ring until the transaction ends. */
+export async function lockReadableRing(
+  stores: Stores,
+  ringId: string,
+  userId: string,
+): Promise<RingAccess> {
+  return checkReadAccess(await stores.memberships.lockAccess(ringId, userId));
 }
 
 export function requireScorer({role}: RingAccess): void {
@@ -35,7 +47,7 @@ export function requireScorer({role}: RingAccess): void {
 
 /** Checks no access. */
 export async function loadRingState(stores: Stores, ringId: string): Promise<RingState> {
-  const [state] = await stores.rings.listStates([ringId]);
+  const state = await stores.rings.findState(ringId);
   if (!state) {
     throw createRingNotFoundProblem();
   }

@@ -10,8 +10,11 @@ import {
 import {hashText} from '../../hashing.ts';
 import {Problem, throwIfRefused} from '../../problem.ts';
 import type {RingChannels} from '../../realtime/ringChannels.ts';
-import {loadRingState, requireReadAccess, requireScorer} from './access.ts';
+import {loadRingState, lockReadableRing, requireScorer} from './access.ts';
 import type {RingObserver} from './observer.ts';
+
+const EVENT_RETENTION_MS = 30 * 24 * 3_600_000;
+const PRUNE_BATCH_SIZE = 2000;
 
 export interface CommandOrigin {
   ringId: string;
@@ -34,26 +37,24 @@ export class RingCommandService {
   async executeCommand(origin: CommandOrigin, action: RingAction): Promise<{events: RingEvent[]}> {
     const {ringId, authorId} = origin;
     const events = await this.transact(ringId, async stores => {
-      const access = await requireReadAccess(stores, ringId, authorId);
-      await stores.rings.lock(ringId);
+      const access = await lockReadableRing(stores, ringId, authorId);
+      const [earlierEvents, state] = await Promise.all([
+        this.findEarlierEvents(stores, origin, action),
+        loadRingState(stores, ringId),
+      ]);
       // A repeat succeeds even if the author has become a watcher since.
-      const earlierEvents = await this.findEarlierEvents(stores, origin, action);
       if (earlierEvents) {
         return earlierEvents;
       }
       requireScorer(access);
-      const outcome = await this.applyCommand(
-        stores,
-        await loadRingState(stores, ringId),
-        origin,
-        action,
-      );
+      const outcome = await this.applyCommand(stores, state, origin, action);
       return outcome.events;
     });
     this.ringChannels.publishEvents(ringId, events);
     return {events};
   }
 
+  /** Returns undefined for a new command, and no events for a repeat of a pruned one. */
   async findEarlierEvents(
     stores: Stores,
     {ringId, authorId, commandId}: CommandOrigin,
@@ -67,7 +68,7 @@ export class RingCommandService {
         'Idempotency-Key was already used for a different command.',
       );
     }
-    return command?.events;
+    return command && (command.events ?? []);
   }
 
   /** The caller holds the ring's lock, and after the commit has `ringChannels` deliver the events. */
@@ -82,24 +83,36 @@ export class RingCommandService {
       applyRingCommand(state, {...action, commandId, authorId, issuedAt}),
     );
     const {events} = outcome;
-    await stores.rings.update(state, outcome.state);
-    await stores.commands.insert({
-      ringId,
-      authorId,
-      commandId,
-      events,
-      lastSequenceNumber: outcome.state.sequenceNumber,
-      actionHash: hashAction(action),
-    });
+    await Promise.all([
+      stores.rings.update(state, outcome.state),
+      stores.commands.insert({
+        ringId,
+        authorId,
+        commandId,
+        events,
+        lastSequenceNumber: outcome.state.sequenceNumber,
+        actionHash: hashAction(action),
+        createdAt: issuedAt,
+      }),
+      stores.signals.publish({
+        type: 'ring.changed',
+        ringId,
+        publisherId: this.ringChannels.publisherId,
+      }),
+    ]);
     for (const observer of this.observers) {
       await observer.onEvents?.(stores, outcome.state, events);
     }
-    await stores.signals.publish({
-      type: 'ring.changed',
-      ringId,
-      publisherId: this.ringChannels.publisherId,
-    });
     return outcome;
+  }
+
+  async pruneEvents(): Promise<void> {
+    const {database, getNow} = this.dependencies;
+    const timestamp = new Date(getNow().getTime() - EVENT_RETENTION_MS).toISOString();
+    let prunedCount: number;
+    do {
+      prunedCount = await database.stores.commands.pruneEventsBefore(timestamp, PRUNE_BATCH_SIZE);
+    } while (prunedCount === PRUNE_BATCH_SIZE);
   }
 
   /** A transaction that fails with its connection may still have committed, so the ring's log is read again. */

@@ -17,7 +17,7 @@ import type {RequestBody, Schemas} from '../../http/api.ts';
 import {createRefusalProblem, Problem, throwIfRefused} from '../../problem.ts';
 import type {RingChannels} from '../../realtime/ringChannels.ts';
 import {lockUser} from '../users/service.ts';
-import {loadRingState, loadSnapshot, requireReadAccess, requireScorer} from './access.ts';
+import {loadRingState, loadSnapshot, lockReadableRing, requireScorer} from './access.ts';
 import type {CommandOrigin, RingCommandService} from './commandService.ts';
 import {saveMember} from './membershipService.ts';
 import type {RingObserver} from './observer.ts';
@@ -35,7 +35,7 @@ async function insertRing(stores: Stores, state: RingState): Promise<RingState |
     !(await stores.rings.insert({...state, ring: {...state.ring, joinCode: generateJoinCode()}}))
   ) {
     await stores.rings.lock(state.ring.id);
-    const [existingState] = await stores.rings.listStates([state.ring.id]);
+    const existingState = await stores.rings.findState(state.ring.id);
     if (existingState) {
       return existingState;
     }
@@ -97,8 +97,7 @@ export class RingCreationService {
     const {ringId, authorId} = origin;
     const snapshot = await this.dependencies.database.transact(async stores => {
       const user = await lockUser(stores, authorId);
-      const access = await requireReadAccess(stores, ringId, authorId);
-      await stores.rings.lock(ringId);
+      const access = await lockReadableRing(stores, ringId, authorId);
       const sourceState = await loadRingState(stores, ringId);
       const draft = createNextRingDraft(sourceState, choice, deriveUuid);
       const linkAction: RingAction = {

@@ -1,4 +1,5 @@
 import type {Knex} from 'knex';
+import {runPrepared} from '../../database/preparedStatements.ts';
 import type {Role} from '../../domain/index.ts';
 
 export interface Membership {
@@ -23,6 +24,8 @@ export interface RingAccess {
 
 export interface MembershipStore {
   findAccess(ringId: string, userId: string): Promise<RingAccess | undefined>;
+  /** `findAccess` and `RingStore.lock` in one statement. */
+  lockAccess(ringId: string, userId: string): Promise<RingAccess | undefined>;
   listByRing(ringId: string): Promise<Membership[]>;
   listByUser(userId: string, ringIds: string[]): Promise<Membership[]>;
   listScoredOpenRingIds(userId: string): Promise<string[]>;
@@ -46,6 +49,9 @@ const FIND_ACCESS_SQL = `
   left join tournament_members t on t.tournament_id = r.tournament_id and t.user_id = :userId
   where r.id = :ringId`;
 
+const FIND_ACCESS = {name: 'findAccess', sql: FIND_ACCESS_SQL};
+const LOCK_ACCESS = {name: 'lockAccess', sql: `${FIND_ACCESS_SQL} for no key update of r`};
+
 const COPY_AS_WATCHERS_SQL = `
   insert into memberships (ring_id, user_id, role, has_join_code, joined_at)
   select :ringId, user_id, 'watcher', has_join_code, :joinedAt from memberships where ring_id = :sourceRingId
@@ -54,8 +60,12 @@ const COPY_AS_WATCHERS_SQL = `
 export function createMembershipStore(knex: Knex): MembershipStore {
   return {
     async findAccess(ringId, userId) {
-      const {rows} = await knex.raw<{rows: RingAccess[]}>(FIND_ACCESS_SQL, {ringId, userId});
-      return rows[0];
+      const [access] = await runPrepared<RingAccess>(knex, FIND_ACCESS, {ringId, userId});
+      return access;
+    },
+    async lockAccess(ringId, userId) {
+      const [access] = await runPrepared<RingAccess>(knex, LOCK_ACCESS, {ringId, userId});
+      return access;
     },
     listByRing: ringId => knex<Membership>('memberships').where({ringId}),
     listByUser: (userId, ringIds) =>

@@ -35,7 +35,7 @@ const BOUTS_COLUMN = `
 
 const RING_TABLES = 'rings r join tournaments t on t.id = r.tournament_id';
 
-export const LIST_STATES_SQL = `
+const SELECT_STATES_SQL = `
   select ${OVERVIEW_COLUMNS}, r.sequence_number as "sequenceNumber", r.tiebreaks,
   ${selectChildren(
     'score_entries',
@@ -50,8 +50,11 @@ export const LIST_STATES_SQL = `
     `id, kind, competitor_id as "competitorId", round, group_ids as "groupIds", entry_ids as "entryIds", status,
     resolved_by as "resolvedBy", resolved_value as "resolvedValue"`,
   )} as conflicts
-  from ${RING_TABLES}
-  where r.id = any(:ringIds)`;
+  from ${RING_TABLES}`;
+
+export const FIND_STATE = {name: 'findState', sql: `${SELECT_STATES_SQL} where r.id = :ringId`};
+
+export const LIST_STATES_SQL = `${SELECT_STATES_SQL} where r.id = any(:ringIds)`;
 
 export const LIST_BOUT_OVERVIEWS_SQL = `
   select ${OVERVIEW_COLUMNS}, ${BOUTS_COLUMN} from ${RING_TABLES} where r.id = any(:ringIds)`;

@@ -1,11 +1,13 @@
 import type {Knex} from 'knex';
+import {runPrepared} from '../../database/preparedStatements.ts';
 import {toTenths, type RingOverview, type RingState} from '../../domain/index.ts';
-import {LIST_BY_DATE_SQL, LIST_FOLLOWED_SQL, LIST_STATES_SQL} from './ringQueries.ts';
+import {FIND_STATE, LIST_BY_DATE_SQL, LIST_FOLLOWED_SQL, LIST_STATES_SQL} from './ringQueries.ts';
 
 /** Rings from this store carry their join code: pass them through `access.ts` before responding. */
 export interface RingStore {
   /** Serializes the ring's commands. Read the state afterwards, in a later statement. */
   lock(ringId: string): Promise<void>;
+  findState(ringId: string): Promise<RingState | undefined>;
   /** Omits ids that do not exist. The order is undefined. */
   listStates(ringIds: string[]): Promise<RingState[]>;
   findOpenRingId(joinCode: string): Promise<string | undefined>;
@@ -39,23 +41,40 @@ function listChanged<Item extends object>(
   );
 }
 
+/** The new and changed rows of each of the ring's tables. */
+function listChangedRows(previous: RingState, state: RingState): Record<string, object[]> {
+  return {
+    competitors: state.competitors.filter(
+      (competitor, index) => competitor !== previous.competitors[index],
+    ),
+    scoreEntries: listChanged(previous.entries, state.entries).map(({judgeScores, ...columns}) => ({
+      ...columns,
+      judgeScoreTenths: judgeScores.map(toTenths),
+    })),
+    bouts: listChanged(previous.bouts, state.bouts),
+    conflicts: listChanged(previous.conflicts, state.conflicts),
+  };
+}
+
 export function createRingStore(knex: Knex): RingStore {
   async function selectRows<Row>(sql: string, bindings: Knex.ValueDict): Promise<Row[]> {
     return (await knex.raw<{rows: Row[]}>(sql, bindings)).rows;
   }
 
-  async function upsertRows(tableName: string, ringId: string, rows: object[]): Promise<void> {
-    if (rows.length > 0) {
-      await knex(tableName)
-        .insert(rows.map(row => ({...row, ringId})))
-        .onConflict(['ringId', 'id'])
-        .merge();
-    }
+  function upsertRows(tableName: string, ringId: string, rows: object[]): Knex.QueryBuilder {
+    return knex(tableName)
+      .insert(rows.map(row => ({...row, ringId})))
+      .onConflict(['ringId', 'id'])
+      .merge();
   }
 
   return {
     async lock(ringId) {
       await knex('rings').where({id: ringId}).forNoKeyUpdate().select('id');
+    },
+    async findState(ringId) {
+      const [state] = await runPrepared<RingState>(knex, FIND_STATE, {ringId});
+      return state;
     },
     listStates: ringIds => selectRows(LIST_STATES_SQL, {ringIds}),
     async findOpenRingId(joinCode) {
@@ -73,14 +92,21 @@ export function createRingStore(knex: Knex): RingStore {
         .onConflict()
         .ignore()
         .returning('id');
-      if (rows.length > 0) {
+      if (rows.length > 0 && state.competitors.length > 0) {
         await upsertRows('competitors', state.ring.id, state.competitors);
       }
       return rows.length > 0;
     },
     async update(previous, state) {
       const ringId = state.ring.id;
-      await knex('rings').where({id: ringId}).update(getMutableColumns(state));
+      // The upserts are WITH clauses of the ring's update, so that a score is one statement.
+      const query = knex('rings').where({id: ringId}).update(getMutableColumns(state));
+      for (const [tableName, rows] of Object.entries(listChangedRows(previous, state))) {
+        if (rows.length > 0) {
+          query.with(`${tableName}Upsert`, upsertRows(tableName, ringId, rows));
+        }
+      }
+      await query;
       if (state.competitors.length < previous.competitors.length) {
         await knex('competitors')
           .where({ringId})
@@ -90,17 +116,6 @@ export function createRingStore(knex: Knex): RingStore {
           )
           .delete();
       }
-      const entryRows = listChanged(previous.entries, state.entries).map(
-        ({judgeScores, ...columns}) => ({...columns, judgeScoreTenths: judgeScores.map(toTenths)}),
-      );
-      await upsertRows(
-        'competitors',
-        ringId,
-        state.competitors.filter((competitor, index) => competitor !== previous.competitors[index]),
-      );
-      await upsertRows('scoreEntries', ringId, entryRows);
-      await upsertRows('bouts', ringId, listChanged(previous.bouts, state.bouts));
-      await upsertRows('conflicts', ringId, listChanged(previous.conflicts, state.conflicts));
       if (state.ring.status !== previous.ring.status) {
         await knex('placements').insert(
           state.ranking.map(({competitorId, place, total}) => ({

@@ -1,10 +1,16 @@
 import type {Dependencies} from '../../dependencies.ts';
-import {checkRingDeletion, summarizeRing, type RingSummary} from '../../domain/index.ts';
+import {
+  checkRingDeletion,
+  summarizeRing,
+  type RingEvent,
+  type RingSummary,
+} from '../../domain/index.ts';
 import type {ResponseBody, Schemas} from '../../http/api.ts';
 import {createRefusalProblem} from '../../problem.ts';
 import {
   loadRingState,
   loadSnapshot,
+  lockReadableRing,
   redactRing,
   requireReadAccess,
   requireScorer,
@@ -32,18 +38,9 @@ export class RingService {
     ringId: string,
     lastSequenceNumber?: number,
   ): Promise<RingUpdate> {
-    const {stores} = this.dependencies.database;
     if (lastSequenceNumber !== undefined) {
-      const {sequenceNumber} = await requireReadAccess(stores, ringId, userId);
-      const missedCount = sequenceNumber - lastSequenceNumber;
-      if (missedCount >= 0 && missedCount <= MAX_REPLAY_EVENT_COUNT) {
-        const eventBatches =
-          missedCount === 0
-            ? []
-            : await stores.commands.listEventsAfter(ringId, lastSequenceNumber);
-        const events = eventBatches
-          .flat()
-          .filter(event => event.sequenceNumber > lastSequenceNumber);
+      const events = await this.listMissedEvents(userId, ringId, lastSequenceNumber);
+      if (events) {
         return {
           message: {type: 'ring.events', ringId, events},
           sequenceNumber: lastSequenceNumber + events.length,
@@ -90,8 +87,7 @@ export class RingService {
 
   deleteRing(userId: string, ringId: string): Promise<void> {
     return this.dependencies.database.transact(async stores => {
-      await requireReadAccess(stores, ringId, userId);
-      await stores.rings.lock(ringId);
+      await lockReadableRing(stores, ringId, userId);
       const refusal = checkRingDeletion(await loadRingState(stores, ringId), userId);
       if (refusal) {
         throw createRefusalProblem(refusal.refusal);
@@ -109,5 +105,28 @@ export class RingService {
     const {stores} = this.dependencies.database;
     requireScorer(await requireReadAccess(stores, ringId, userId));
     await stores.signals.publish({type: 'bout.points', ringId, authorId: userId, bout});
+  }
+
+  /** Returns undefined when the client is ahead, too far behind, or has missed pruned events. */
+  private async listMissedEvents(
+    userId: string,
+    ringId: string,
+    lastSequenceNumber: number,
+  ): Promise<RingEvent[] | undefined> {
+    const {stores} = this.dependencies.database;
+    const {sequenceNumber} = await requireReadAccess(stores, ringId, userId);
+    const missedCount = sequenceNumber - lastSequenceNumber;
+    if (missedCount === 0) {
+      return [];
+    }
+    if (missedCount < 0 || missedCount > MAX_REPLAY_EVENT_COUNT) {
+      return undefined;
+    }
+    const eventBatches = await stores.commands.listEventsAfter(ringId, lastSequenceNumber);
+    const events = eventBatches.flat().filter(event => event.sequenceNumber > lastSequenceNumber);
+    const isComplete =
+      events.length >= missedCount &&
+      events.at(-1)?.sequenceNumber === lastSequenceNumber + events.length;
+    return isComplete ? events : undefined;
   }
 }
