@@ -79,7 +79,9 @@ test('a server in Berlin returns the calendar date of a tournament unchanged', a
   const ring = await createRing(user, {tournament});
 
   expect(ring.tournament).toEqual(tournament);
-  expect((await user.get('/rings?date=2027-03-13')).body.rings).toMatchObject([{ring: {tournament}}]);
+  expect((await user.get('/rings?date=2027-03-13')).body.rings).toMatchObject([
+    {ring: {tournament}},
+  ]);
 });
 
 test('SIGTERM closes the sockets, finishes a score in progress and exits with 0', async () => {
@@ -89,7 +91,9 @@ test('SIGTERM closes the sockets, finishes a score in progress and exits with 0'
   await socket.receive('ring.snapshot');
   const transaction = await server.knex.transaction();
   await transaction('rings').where({id: ring.id}).forUpdate();
-  const status = enterScore(createApiClient(url, scorer.token), ring, 'Ava', [9, 9, 9]).then(response => response.status);
+  const status = enterScore(createApiClient(url, scorer.token), ring, 'Ava', [9, 9, 9]).then(
+    response => response.status,
+  );
   await vi.waitUntil(isWaitingForLock, POLL_OPTIONS);
 
   child.kill('SIGTERM');

@@ -14,7 +14,10 @@ export interface SharedRing {
 }
 
 /** A ring with its creator, a second scorer and a watcher, all on the free plan. */
-export async function createSharedRing(server: TestServer, options?: Parameters<typeof createRing>[1]): Promise<SharedRing> {
+export async function createSharedRing(
+  server: TestServer,
+  options?: Parameters<typeof createRing>[1],
+): Promise<SharedRing> {
   const [creator, scorer, watcher] = await Promise.all([
     server.createUser(),
     server.createUser({displayName: 'Lee K.'}),
@@ -26,7 +29,10 @@ export async function createSharedRing(server: TestServer, options?: Parameters<
   return {ring, creator, scorer, watcher};
 }
 
-export async function getSnapshot(user: ApiClient, ringId: string): Promise<Schemas['RingSnapshot']> {
+export async function getSnapshot(
+  user: ApiClient,
+  ringId: string,
+): Promise<Schemas['RingSnapshot']> {
   return (await user.get(`/rings/${ringId}`).expect(200)).body as Schemas['RingSnapshot'];
 }
 
@@ -43,7 +49,10 @@ export async function openRingSocket(
 }
 
 /** Reads `ring.events` frames until one holds `sequenceNumber`. */
-export async function receiveEventsUntil(socket: TestSocket, sequenceNumber: number): Promise<Schemas['RingEvent'][]> {
+export async function receiveEventsUntil(
+  socket: TestSocket,
+  sequenceNumber: number,
+): Promise<Schemas['RingEvent'][]> {
   const events: Schemas['RingEvent'][] = [];
   while ((events.at(-1)?.sequenceNumber ?? 0) < sequenceNumber) {
     events.push(...(await socket.receive('ring.events')).events);
@@ -60,9 +69,13 @@ export function sendAction(user: ApiClient, ringId: string, action: RingAction):
     case 'renameCompetitor':
       return user.put(`${ringPath}/competitors/${action.competitorId}/name`, {name: action.name});
     case 'moveCompetitor':
-      return user.put(`${ringPath}/competitors/${action.competitorId}/order`, {order: action.order});
+      return user.put(`${ringPath}/competitors/${action.competitorId}/order`, {
+        order: action.order,
+      });
     case 'setWithdrawal':
-      return user.put(`${ringPath}/competitors/${action.competitorId}/withdrawal`, {isWithdrawn: action.isWithdrawn});
+      return user.put(`${ringPath}/competitors/${action.competitorId}/withdrawal`, {
+        isWithdrawn: action.isWithdrawn,
+      });
     case 'removeCompetitor':
       return user.delete(`${ringPath}/competitors/${action.competitorId}`);
     case 'addEntry':

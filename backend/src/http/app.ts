@@ -90,6 +90,8 @@ export function createApp(
       createValidator({
         apiSpec: apiDocument,
         $refParser: {mode: 'dereference'},
+        // The default mode checks only the shape of a date, and accepts 30 February.
+        ajvFormats: {mode: 'full'},
         validateResponses,
         validateSecurity: {
           handlers: {bearerAuth: request => request.res?.locals.session !== undefined},

@@ -9,6 +9,8 @@ test('/health answers without a session', async () => {
 });
 
 test('/health reports a database that does not answer', async () => {
-  vi.spyOn(server.dependencies.database, 'checkHealth').mockRejectedValueOnce(new Error('Connection refused'));
+  vi.spyOn(server.dependencies.database, 'checkHealth').mockRejectedValueOnce(
+    new Error('Connection refused'),
+  );
   expect(describeResponse(await server.anonymous.get('/health'))).toBe('503 database_unavailable');
 });

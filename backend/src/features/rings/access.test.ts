@@ -1,6 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {createSharedRing, describeResponse, getSnapshot, openRingSocket, sendAction} from '../../../test/ringRequests.ts';
+import {
+  createSharedRing,
+  describeResponse,
+  getSnapshot,
+  openRingSocket,
+  sendAction,
+} from '../../../test/ringRequests.ts';
 import {createRing, createRingBody, enterScore, finishRing, joinRing} from '../../../test/rings.ts';
 import {openTestSocket} from '../../../test/testSocket.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
@@ -10,7 +16,11 @@ const {ring, creator, scorer, watcher} = await createSharedRing(server);
 const stranger = await server.createUser();
 /** Belongs to the tournament through another ring. */
 const tournamentMember = await server.createUser();
-await joinRing(tournamentMember, await createRing(await createTournamentScorer(), {tournament: ring.tournament}), 'watcher').expect(200);
+await joinRing(
+  tournamentMember,
+  await createRing(await createTournamentScorer(), {tournament: ring.tournament}),
+  'watcher',
+).expect(200);
 
 async function createTournamentScorer() {
   const user = await server.createUser();
@@ -25,7 +35,10 @@ describe('reading', () => {
     ['a stranger', stranger, '404 ring_not_found'],
     ['a request without a token', server.anonymous, '401 unauthorized'],
   ])('the ring and its authors as %s', async (_description, user, expectedResponse) => {
-    const responses = [await user.get(`/rings/${ring.id}`), await user.get(`/rings/${ring.id}/authors`)];
+    const responses = [
+      await user.get(`/rings/${ring.id}`),
+      await user.get(`/rings/${ring.id}/authors`),
+    ];
     expect(responses.map(describeResponse)).toEqual([expectedResponse, expectedResponse]);
   });
 
@@ -70,7 +83,15 @@ describe('writing', () => {
     {type: 'addEntry', id, competitorId, round: 0, judgeScores: [9, 9, 9]},
     {type: 'addPick', id, competitorId, round: 1},
     {type: 'retractEntry', entryId: id},
-    {type: 'recordBout', id, roundNo: 1, redId: competitorId, blueId: ring.ids.Zoe, redPoints: 5, bluePoints: 0},
+    {
+      type: 'recordBout',
+      id,
+      roundNo: 1,
+      redId: competitorId,
+      blueId: ring.ids.Zoe,
+      redPoints: 5,
+      bluePoints: 0,
+    },
     {type: 'retractBout', boutId: id},
     {type: 'resolveConflict', competitorId, round: 0, entryIds: [id], chosenId: id},
     {type: 'closeRing'},
@@ -78,7 +99,12 @@ describe('writing', () => {
   ])('$type is for scorers only', async action => {
     const users = [watcher, tournamentMember, stranger, server.anonymous];
     const responses = await Promise.all(users.map(user => sendAction(user, ring.id, action)));
-    expect(responses.map(describeResponse)).toEqual(['403 not_scorer', '403 not_scorer', '404 ring_not_found', '401 unauthorized']);
+    expect(responses.map(describeResponse)).toEqual([
+      '403 not_scorer',
+      '403 not_scorer',
+      '404 ring_not_found',
+      '401 unauthorized',
+    ]);
   });
 
   test('scoring needs the code, even for a member of the tournament', async () => {
@@ -91,7 +117,7 @@ describe('writing', () => {
     expect(describeResponse(response)).toBe('403 not_tournament_member');
   });
 
-  test("a stranger cannot obtain a ring by creating its id", async () => {
+  test('a stranger cannot obtain a ring by creating its id', async () => {
     const response = await stranger.post('/rings', createRingBody({id: ring.id}));
     expect(describeResponse(response)).toBe('409 duplicate_id');
   });
@@ -105,15 +131,20 @@ describe('writing', () => {
 
 describe('the join code', () => {
   test('is shown to the creator and to those who joined with it', async () => {
-    const snapshots = await Promise.all([creator, scorer, watcher].map(user => getSnapshot(user, ring.id)));
-    expect(snapshots.map(snapshot => snapshot.ring.joinCode)).toEqual(Array(3).fill(expect.stringMatching(/^[2-9A-HJKMNP-Z]{6}$/)));
+    const snapshots = await Promise.all(
+      [creator, scorer, watcher].map(user => getSnapshot(user, ring.id)),
+    );
+    expect(snapshots.map(snapshot => snapshot.ring.joinCode)).toEqual(
+      Array(3).fill(expect.stringMatching(/^[2-9A-HJKMNP-Z]{6}$/)),
+    );
   });
 
   test('is in no answer to someone who watches without it', async () => {
     const socket = await openRingSocket(server.url, tournamentMember, ring.id);
     const answers = [
       await socket.receive('ring.snapshot'),
-      (await tournamentMember.put(`/rings/${ring.id}/membership`, {role: 'watcher'}).expect(200)).body,
+      (await tournamentMember.put(`/rings/${ring.id}/membership`, {role: 'watcher'}).expect(200))
+        .body,
       await getSnapshot(tournamentMember, ring.id),
       (await tournamentMember.get('/rings').expect(200)).body,
       (await tournamentMember.get(`/rings?date=${ring.tournament.date}`).expect(200)).body,
@@ -124,12 +155,17 @@ describe('the join code', () => {
   test("is in no event, and neither is the next ring's", async () => {
     const other = await createSharedRing(server);
     await finishRing(other.creator, other.ring);
-    const {body} = await sendAction(other.creator, other.ring.id, {type: 'linkNextRing', eventType: 'one_steps'});
+    const {body} = await sendAction(other.creator, other.ring.id, {
+      type: 'linkNextRing',
+      eventType: 'one_steps',
+    });
 
     const socket = await openRingSocket(server.url, other.watcher, other.ring.id, 0);
     const {events} = await socket.receive('ring.events');
     expect(events.at(-1).type).toBe('ring.continued');
-    expect(JSON.stringify(events)).not.toMatch(new RegExp(`${other.ring.joinCode}|${body.ring.joinCode}`));
+    expect(JSON.stringify(events)).not.toMatch(
+      new RegExp(`${other.ring.joinCode}|${body.ring.joinCode}`),
+    );
   });
 
   test('is read without regard to case, spaces and hyphens', async () => {
@@ -141,13 +177,20 @@ describe('the join code', () => {
   test('stops working when the ring closes', async () => {
     const other = await createSharedRing(server);
     await finishRing(other.creator, other.ring);
-    expect(describeResponse(await joinRing(stranger, other.ring, 'watcher'))).toBe('404 ring_not_found');
+    expect(describeResponse(await joinRing(stranger, other.ring, 'watcher'))).toBe(
+      '404 ring_not_found',
+    );
   });
 
   test('is checked only ten times among simultaneous wrong codes of one account', async () => {
     const user = await server.createUser();
-    const responses = await Promise.all(Array.from({length: 12}, () => joinRing(user, {joinCode: '000000'}, 'watcher')));
-    expect(responses.map(describeResponse).sort()).toEqual([...Array(10).fill('404 ring_not_found'), ...Array(2).fill('429 rate_limited')]);
+    const responses = await Promise.all(
+      Array.from({length: 12}, () => joinRing(user, {joinCode: '000000'}, 'watcher')),
+    );
+    expect(responses.map(describeResponse).sort()).toEqual([
+      ...Array(10).fill('404 ring_not_found'),
+      ...Array(2).fill('429 rate_limited'),
+    ]);
   });
 });
 
@@ -159,7 +202,10 @@ describe('deleting a ring', () => {
 
     await other.creator.delete(`/rings/${other.ring.id}`).expect(204);
 
-    expect(await socket.receive('error')).toMatchObject({code: 'ring_not_found', ringId: other.ring.id});
+    expect(await socket.receive('error')).toMatchObject({
+      code: 'ring_not_found',
+      ringId: other.ring.id,
+    });
     await other.watcher.get(`/rings/${other.ring.id}`).expect(404);
   });
 
@@ -170,6 +216,8 @@ describe('deleting a ring', () => {
   test('is refused once it has an entry', async () => {
     const other = await createSharedRing(server);
     await enterScore(other.scorer, other.ring, 'Ava', [9, 9, 9]).expect(200);
-    expect(describeResponse(await other.creator.delete(`/rings/${other.ring.id}`))).toBe('409 ring_has_results');
+    expect(describeResponse(await other.creator.delete(`/rings/${other.ring.id}`))).toBe(
+      '409 ring_has_results',
+    );
   });
 });

@@ -3,7 +3,14 @@ import fc from 'fast-check';
 import {expect, test} from 'vitest';
 import {createAction, randomStep} from '../../../test/randomActions.ts';
 import {createResolution} from '../../../test/ringDriver.ts';
-import {createSharedRing, describeResponse, getSnapshot, openRingSocket, receiveEventsUntil, sendAction} from '../../../test/ringRequests.ts';
+import {
+  createSharedRing,
+  describeResponse,
+  getSnapshot,
+  openRingSocket,
+  receiveEventsUntil,
+  sendAction,
+} from '../../../test/ringRequests.ts';
 import {enterScore, joinRing} from '../../../test/rings.ts';
 import {applyRingEvent} from '../../domain/index.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
@@ -17,28 +24,38 @@ test('of two simultaneous resolutions one is applied and one is refused', async 
   const [conflict] = (await getSnapshot(creator, ring.id)).conflicts;
 
   const responses = await Promise.all(
-    [creator, scorer].map((user, index) => sendAction(user, ring.id, createResolution(conflict, conflict.entryIds[index]))),
+    [creator, scorer].map((user, index) =>
+      sendAction(user, ring.id, createResolution(conflict, conflict.entryIds[index])),
+    ),
   );
 
   expect(responses.map(describeResponse).sort()).toEqual(['200', '409 conflict_changed']);
-  expect((await getSnapshot(creator, ring.id)).ranking).toMatchObject([{total: responses[0].ok ? 27 : 24}]);
+  expect((await getSnapshot(creator, ring.id)).ranking).toMatchObject([
+    {total: responses[0].ok ? 27 : 24},
+  ]);
 });
 
 test.each([
   ['score', requests => Promise.all(requests)],
   ['close', async requests => (await Promise.all(requests.toReversed())).toReversed()],
-])('a score that races a close is placed or refused (%s sent first)', async (_description, sendAll) => {
-  const {ring, creator, scorer} = await createSharedRing(server, {names: ['Ava']});
-  await enterScore(scorer, ring, 'Ava', [8, 8, 8]).expect(200);
+])(
+  'a score that races a close is placed or refused (%s sent first)',
+  async (_description, sendAll) => {
+    const {ring, creator, scorer} = await createSharedRing(server, {names: ['Ava']});
+    await enterScore(scorer, ring, 'Ava', [8, 8, 8]).expect(200);
 
-  const [scoreResponse] = await sendAll([
-    enterScore(scorer, ring, 'Ava', [9, 9, 9]),
-    sendAction(creator, ring.id, {type: 'closeRing'}).expect(200),
-  ]);
+    const [scoreResponse] = await sendAll([
+      enterScore(scorer, ring, 'Ava', [9, 9, 9]),
+      sendAction(creator, ring.id, {type: 'closeRing'}).expect(200),
+    ]);
 
-  const {totalTenths} = await server.knex('placements').where({ringId: ring.id}).first();
-  expect([['200', 270], ['409 ring_closed', 240]]).toContainEqual([describeResponse(scoreResponse), totalTenths]);
-});
+    const {totalTenths} = await server.knex('placements').where({ringId: ring.id}).first();
+    expect([
+      ['200', 270],
+      ['409 ring_closed', 240],
+    ]).toContainEqual([describeResponse(scoreResponse), totalTenths]);
+  },
+);
 
 test('watchers get consecutive sequence numbers when a simultaneous write rolls back', async () => {
   const {ring, creator, scorer, watcher} = await createSharedRing(server);
@@ -61,7 +78,10 @@ test('watchers get consecutive sequence numbers when a simultaneous write rolls 
 test.each(['forms_traditional', 'point_sparring'])(
   "a watcher who applies the events of three scorers' random commands has the snapshot in %s",
   async eventType => {
-    const randomBatches = fc.array(fc.array(randomStep, {minLength: 1, maxLength: 3}), {minLength: 20, maxLength: 20});
+    const randomBatches = fc.array(fc.array(randomStep, {minLength: 1, maxLength: 3}), {
+      minLength: 20,
+      maxLength: 20,
+    });
     await fc.assert(
       fc.asyncProperty(randomBatches, async batches => {
         const {ring, creator, scorer, watcher} = await createSharedRing(server, {eventType});
@@ -73,7 +93,13 @@ test.each(['forms_traditional', 'point_sparring'])(
         let snapshot = initialSnapshot;
         for (const steps of batches) {
           const responses = await Promise.all(
-            steps.map(step => sendAction(scorers[step.scorerIndex], ring.id, createAction(snapshot, step, randomUUID()))),
+            steps.map(step =>
+              sendAction(
+                scorers[step.scorerIndex],
+                ring.id,
+                createAction(snapshot, step, randomUUID()),
+              ),
+            ),
           );
           expect(responses.filter(({status}) => status === 400 || status >= 500)).toEqual([]);
           snapshot = await getSnapshot(watcher, ring.id);

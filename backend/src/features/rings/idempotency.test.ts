@@ -10,8 +10,16 @@ async function createCommand() {
   const sharedRing = await createSharedRing(server);
   const {ring, scorer} = sharedRing;
   const commandId = randomUUID();
-  const entry = {id: randomUUID(), competitorId: ring.ids.Ava, round: 0, judgeScores: [9.5, 9.5, 9.9]};
-  const sendCommand = fields => scorer.post(`/rings/${ring.id}/entries`, {...entry, ...fields}).set('Idempotency-Key', commandId);
+  const entry = {
+    id: randomUUID(),
+    competitorId: ring.ids.Ava,
+    round: 0,
+    judgeScores: [9.5, 9.5, 9.9],
+  };
+  const sendCommand = fields =>
+    scorer
+      .post(`/rings/${ring.id}/entries`, {...entry, ...fields})
+      .set('Idempotency-Key', commandId);
   return {...sharedRing, commandId, sendCommand};
 }
 
@@ -22,7 +30,10 @@ test('a command sent again after a lost response makes one entry and the same ev
   const second = await sendCommand().expect(200);
 
   expect(second.body).toEqual(first.body);
-  expect(await getSnapshot(scorer, ring.id)).toMatchObject({entries: [{version: 1}], sequenceNumber: first.body.events.length});
+  expect(await getSnapshot(scorer, ring.id)).toMatchObject({
+    entries: [{version: 1}],
+    sequenceNumber: first.body.events.length,
+  });
 });
 
 test('simultaneous repeats make one entry', async () => {
@@ -32,9 +43,15 @@ test('simultaneous repeats make one entry', async () => {
 });
 
 test.each([
-  ['its entry was superseded', ({ring, scorer}) => enterScore(scorer, ring, 'Ava', [5, 5, 5]).expect(200)],
+  [
+    'its entry was superseded',
+    ({ring, scorer}) => enterScore(scorer, ring, 'Ava', [5, 5, 5]).expect(200),
+  ],
   ['the ring closed', ({ring, creator}) => finishRing(creator, ring)],
-  ['its author became a watcher', ({ring, scorer}) => scorer.put(`/rings/${ring.id}/membership`, {role: 'watcher'}).expect(200)],
+  [
+    'its author became a watcher',
+    ({ring, scorer}) => scorer.put(`/rings/${ring.id}/membership`, {role: 'watcher'}).expect(200),
+  ],
 ])('a repeat succeeds without effect after %s', async (_description, changeRing) => {
   const command = await createCommand();
   await command.sendCommand().expect(200);
@@ -59,7 +76,9 @@ test('a refused command can be retried with its key', async () => {
 test('a key cannot be reused for other scores', async () => {
   const {sendCommand} = await createCommand();
   await sendCommand().expect(200);
-  expect(describeResponse(await sendCommand({judgeScores: [5, 5, 5]}))).toBe('422 idempotency_key_reused');
+  expect(describeResponse(await sendCommand({judgeScores: [5, 5, 5]}))).toBe(
+    '422 idempotency_key_reused',
+  );
 });
 
 test("a snapshot lists only the caller's applied commands", async () => {
@@ -72,6 +91,9 @@ test("a snapshot lists only the caller's applied commands", async () => {
 test('creating the same ring twice gives one ring and one code', async () => {
   const user = await server.createUser();
   const body = createRingBody();
-  const [first, second] = await Promise.all([user.post('/rings', body).expect(200), user.post('/rings', body).expect(200)]);
+  const [first, second] = await Promise.all([
+    user.post('/rings', body).expect(200),
+    user.post('/rings', body).expect(200),
+  ]);
   expect(second.body).toEqual(first.body);
 });

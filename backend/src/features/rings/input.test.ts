@@ -27,7 +27,12 @@ test('each of the 101 scores from 0.0 to 10.0 is stored exactly', async () => {
 
 describe('a refused request changes nothing', () => {
   const entriesPath = `/rings/${ring.id}/entries`;
-  const entry = {id: randomUUID(), competitorId: ring.ids.Ava, round: 0, judgeScores: [9.5, 9.6, 9.4]};
+  const entry = {
+    id: randomUUID(),
+    competitorId: ring.ids.Ava,
+    round: 0,
+    judgeScores: [9.5, 9.6, 9.4],
+  };
 
   test.each([
     ['two scores', {judgeScores: [9.5, 9.6]}, '422 wrong_score_count'],
@@ -47,15 +52,30 @@ describe('a refused request changes nothing', () => {
   );
 
   test('malformed JSON', () =>
-    expectRefusal(ring.id, scorer.post(entriesPath).type('json').send('{"id":'), '400 malformed_json'));
+    expectRefusal(
+      ring.id,
+      scorer.post(entriesPath).type('json').send('{"id":'),
+      '400 malformed_json',
+    ));
 
   test.each([
     ['a draw', {bluePoints: 5}, '422 bout_drawn'],
     ['100 points', {redPoints: 100}, '400 invalid_request'],
     ["another ring's competitor", {blueId: ring.ids.Zoe}, '422 competitor_not_found'],
   ])('a bout with %s', (_description, fields, expectedResponse) => {
-    const bout = {id: randomUUID(), roundNo: 1, redId: bracket.ids.Ava, blueId: bracket.ids.Zoe, redPoints: 5, bluePoints: 0};
-    return expectRefusal(bracket.id, scorer.post(`/rings/${bracket.id}/bouts`, {...bout, ...fields}), expectedResponse);
+    const bout = {
+      id: randomUUID(),
+      roundNo: 1,
+      redId: bracket.ids.Ava,
+      blueId: bracket.ids.Zoe,
+      redPoints: 5,
+      bluePoints: 0,
+    };
+    return expectRefusal(
+      bracket.id,
+      scorer.post(`/rings/${bracket.id}/bouts`, {...bout, ...fields}),
+      expectedResponse,
+    );
   });
 });
 

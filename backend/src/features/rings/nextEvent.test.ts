@@ -1,7 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {v5 as deriveUuid} from 'uuid';
 import {expect, test} from 'vitest';
-import {createSharedRing, describeResponse, getSnapshot, sendAction} from '../../../test/ringRequests.ts';
+import {
+  createSharedRing,
+  describeResponse,
+  getSnapshot,
+  sendAction,
+} from '../../../test/ringRequests.ts';
 import {createRing, enterScore, finishRing, joinRing, toTestRing} from '../../../test/rings.ts';
 import {createNextRingDraft} from '../../domain/index.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
@@ -9,18 +14,26 @@ import {useTestServer} from '../../../test/useTestServer.ts';
 const server = await useTestServer();
 const WEAPONS = {eventType: 'weapons_traditional', withdrawnIds: []};
 
-const startWeapons = (user, ring, fields) => user.post(`/rings/${ring.id}/next-events`, {...WEAPONS, ...fields}).expect(200);
+const startWeapons = (user, ring, fields) =>
+  user.post(`/rings/${ring.id}/next-events`, {...WEAPONS, ...fields}).expect(200);
 
 /** The next ring as a phone derives it without the server. */
 async function deriveWeaponsRing(user, ring) {
-  const {id, competitors} = createNextRingDraft(await getSnapshot(user, ring.id), WEAPONS, deriveUuid);
+  const {id, competitors} = createNextRingDraft(
+    await getSnapshot(user, ring.id),
+    WEAPONS,
+    deriveUuid,
+  );
   return toTestRing({ring: {id}, competitors});
 }
 
 test('two scorers who start the same event at once get one ring and both score it', async () => {
   const {ring, creator, scorer} = await createSharedRing(server);
 
-  const [first, second] = await Promise.all([startWeapons(creator, ring), startWeapons(scorer, ring)]);
+  const [first, second] = await Promise.all([
+    startWeapons(creator, ring),
+    startWeapons(scorer, ring),
+  ]);
 
   expect(first.body.role).toBe('scorer');
   expect(second.body).toEqual(first.body);
@@ -57,7 +70,10 @@ test("a free user's close is refused over a conflict, and the next event's score
 test('a competitor whom only the second scorer knew of is added', async () => {
   const {ring, creator, scorer} = await createSharedRing(server, {names: ['Ava']});
   await startWeapons(creator, ring);
-  await sendAction(scorer, ring.id, {type: 'addCompetitors', competitors: [{id: randomUUID(), name: 'Kim'}]}).expect(200);
+  await sendAction(scorer, ring.id, {
+    type: 'addCompetitors',
+    competitors: [{id: randomUUID(), name: 'Kim'}],
+  }).expect(200);
 
   const {body} = await startWeapons(scorer, ring);
 
@@ -74,18 +90,28 @@ test('those who sit out start as withdrawn after a closed ring', async () => {
 test('another scorer watches the new ring and holds its code', async () => {
   const {ring, creator, scorer} = await createSharedRing(server);
   const {body} = await startWeapons(creator, ring);
-  expect(await getSnapshot(scorer, body.ring.id)).toMatchObject({role: 'watcher', ring: {joinCode: body.ring.joinCode}});
+  expect(await getSnapshot(scorer, body.ring.id)).toMatchObject({
+    role: 'watcher',
+    ring: {joinCode: body.ring.joinCode},
+  });
 });
 
 test('someone who watched without the code does not get the new one', async () => {
   const {ring, creator, watcher} = await createSharedRing(server);
   const visitor = await server.createUser();
-  await joinRing(visitor, await createRing(watcher, {tournament: ring.tournament}), 'watcher').expect(200);
+  await joinRing(
+    visitor,
+    await createRing(watcher, {tournament: ring.tournament}),
+    'watcher',
+  ).expect(200);
   await visitor.put(`/rings/${ring.id}/membership`, {role: 'watcher'}).expect(200);
 
   const {body} = await startWeapons(creator, ring);
 
-  expect(await getSnapshot(visitor, body.ring.id)).toMatchObject({role: 'watcher', ring: {joinCode: null}});
+  expect(await getSnapshot(visitor, body.ring.id)).toMatchObject({
+    role: 'watcher',
+    ring: {joinCode: null},
+  });
 });
 
 test('a repeat succeeds after it made a free user a watcher of the open source ring', async () => {

@@ -20,7 +20,10 @@ test.each([
 ])('a %s scorer who joins or creates a second ring gets %s', async (plan, expectedResponse) => {
   const user = await server.createUser({plan});
   await createRing(user);
-  const responses = [await joinRing(user, otherRing, 'scorer'), await user.post('/rings', createRingBody())];
+  const responses = [
+    await joinRing(user, otherRing, 'scorer'),
+    await user.post('/rings', createRingBody()),
+  ];
   expect(responses.map(describeResponse)).toEqual([expectedResponse, expectedResponse]);
 });
 
@@ -57,7 +60,9 @@ test('a closed ring no longer counts', async () => {
 
 test('switching on join makes the user a watcher of the old ring', async () => {
   const {ring, scorer} = await createSharedRing(server);
-  await scorer.post('/memberships', {joinCode: otherRing.joinCode, role: 'scorer', switchRing: true}).expect(200);
+  await scorer
+    .post('/memberships', {joinCode: otherRing.joinCode, role: 'scorer', switchRing: true})
+    .expect(200);
   expect(await listScoredRingIds(scorer)).toEqual([otherRing.id]);
   expect((await scorer.get(`/rings/${ring.id}`)).body.role).toBe('watcher');
 });
@@ -75,8 +80,15 @@ test('switchRing leaves a premium user scoring both rings', async () => {
   expect(await listScoredRingIds(user)).toHaveLength(2);
 });
 
-test.each([false, true])('simultaneous joins with switchRing %s leave one scored ring', async switchRing => {
-  const user = await server.createUser();
-  await Promise.all(otherRings.map(({joinCode}) => user.post('/memberships', {joinCode, role: 'scorer', switchRing})));
-  expect(await listScoredRingIds(user)).toHaveLength(1);
-});
+test.each([false, true])(
+  'simultaneous joins with switchRing %s leave one scored ring',
+  async switchRing => {
+    const user = await server.createUser();
+    await Promise.all(
+      otherRings.map(({joinCode}) =>
+        user.post('/memberships', {joinCode, role: 'scorer', switchRing}),
+      ),
+    );
+    expect(await listScoredRingIds(user)).toHaveLength(1);
+  },
+);

@@ -1,6 +1,12 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {createSharedRing, getSnapshot, openRingSocket, receiveEventsUntil, sendAction} from '../../../test/ringRequests.ts';
+import {
+  createSharedRing,
+  getSnapshot,
+  openRingSocket,
+  receiveEventsUntil,
+  sendAction,
+} from '../../../test/ringRequests.ts';
 import {enterScore} from '../../../test/rings.ts';
 import {openTestSocket} from '../../../test/testSocket.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
@@ -11,7 +17,11 @@ const listSequenceNumbers = events => events.map(event => event.sequenceNumber);
 
 /** Makes exactly one event. */
 const renameAva = (user, ring) =>
-  sendAction(user, ring.id, {type: 'renameCompetitor', competitorId: ring.ids.Ava, name: 'Ava C.'}).expect(200);
+  sendAction(user, ring.id, {
+    type: 'renameCompetitor',
+    competitorId: ring.ids.Ava,
+    name: 'Ava C.',
+  }).expect(200);
 
 async function watchRing(user, ring) {
   const socket = await openRingSocket(server.url, user, ring.id);
@@ -40,7 +50,9 @@ describe('joining', () => {
     const writes = Promise.all(Array.from({length: 12}, () => renameAva(scorer, ring)));
     const socket = await openRingSocket(server.url, watcher, ring.id, 0);
     await writes;
-    expect(listSequenceNumbers(await receiveEventsUntil(socket, 12))).toEqual(Array.from({length: 12}, (_, index) => index + 1));
+    expect(listSequenceNumbers(await receiveEventsUntil(socket, 12))).toEqual(
+      Array.from({length: 12}, (_, index) => index + 1),
+    );
   });
 
   test('replays a gap of 300 events and answers a larger one with a snapshot', async () => {
@@ -50,7 +62,11 @@ describe('joining', () => {
     const {services} = server;
     for (let eventCount = competitors.length; eventCount < 301; eventCount += 1) {
       const origin = {ringId: ring.id, authorId: scorer.id, commandId: randomUUID()};
-      await services.ringCommands.executeCommand(origin, {type: 'moveCompetitor', competitorId: ring.ids.Ava, order: eventCount % 2});
+      await services.ringCommands.executeCommand(origin, {
+        type: 'moveCompetitor',
+        competitorId: ring.ids.Ava,
+        order: eventCount % 2,
+      });
     }
 
     const nearSocket = await openRingSocket(server.url, watcher, ring.id, 1);
@@ -63,7 +79,9 @@ describe('joining', () => {
   test('ahead of the server is answered with a snapshot', async () => {
     const {ring, watcher} = await createSharedRing(server);
     const socket = await openRingSocket(server.url, watcher, ring.id, 7);
-    expect((await socket.receive('ring.snapshot')).snapshot).toEqual(await getSnapshot(watcher, ring.id));
+    expect((await socket.receive('ring.snapshot')).snapshot).toEqual(
+      await getSnapshot(watcher, ring.id),
+    );
   });
 });
 
@@ -75,12 +93,18 @@ test("a command's events arrive in one frame", async () => {
   await enterScore(scorer, ring, 'Ava', [8, 8, 8]).expect(200);
 
   const {events} = await socket.receive('ring.events');
-  expect(events.map(({type}) => type)).toEqual(['entry.added', 'conflict.opened', 'ranking.updated']);
+  expect(events.map(({type}) => type)).toEqual([
+    'entry.added',
+    'conflict.opened',
+    'ranking.updated',
+  ]);
 });
 
 test('leaving one ring keeps the other rings of the socket', async () => {
   const [left, kept] = [await createSharedRing(server), await createSharedRing(server)];
-  await left.watcher.post('/memberships', {joinCode: kept.ring.joinCode, role: 'watcher'}).expect(200);
+  await left.watcher
+    .post('/memberships', {joinCode: kept.ring.joinCode, role: 'watcher'})
+    .expect(200);
   const socket = await watchRing(left.watcher, left.ring);
   socket.send({type: 'ring.leave', ringId: left.ring.id});
   socket.send({type: 'ring.join', ringId: kept.ring.id});
@@ -96,7 +120,14 @@ describe('live bout points', () => {
   async function createBout() {
     const sharedRing = await createSharedRing(server, {eventType: 'point_sparring'});
     const {id: ringId, ids} = sharedRing.ring;
-    const bout = {roundNo: 1, isThirdPlace: false, redId: ids.Ava, blueId: ids.Zoe, redPoints: 2, bluePoints: 1};
+    const bout = {
+      roundNo: 1,
+      isThirdPlace: false,
+      redId: ids.Ava,
+      blueId: ids.Zoe,
+      redPoints: 2,
+      bluePoints: 1,
+    };
     return {...sharedRing, message: {type: 'bout.points', ringId, bout}};
   }
 

@@ -22,8 +22,15 @@ test('a display name is stored without extra spaces', async () => {
 
 test('simultaneous changes of different fields are both kept', async () => {
   const user = await server.createUser();
-  await Promise.all([user.patch('/users/me', {notifyLinks: false}), user.patch('/users/me', {notifyRingClose: false})]);
-  expect((await user.get('/users/me')).body).toMatchObject({notifyLinks: false, notifyRingClose: false, notifyPlacement: true});
+  await Promise.all([
+    user.patch('/users/me', {notifyLinks: false}),
+    user.patch('/users/me', {notifyRingClose: false}),
+  ]);
+  expect((await user.get('/users/me')).body).toMatchObject({
+    notifyLinks: false,
+    notifyRingClose: false,
+    notifyPlacement: true,
+  });
 });
 
 test.each([
