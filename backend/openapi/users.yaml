@@ -26,6 +26,15 @@ paths:
       responses:
         '200': {description: OK, content: {application/json: {schema: {$ref: '#/schemas/User'}}}}
         default: {$ref: 'common.yaml#/responses/Problem'}
+    delete:
+      operationId: deleteUser
+      summary: Deletes the caller's account and data, and closes their sockets with code 4401.
+      description: >-
+        Rings and results stay, with an anonymous author. A store subscription is not cancelled.
+        A repeat gets 401, because the session is deleted.
+      responses:
+        '204': {$ref: 'common.yaml#/responses/NoContent'}
+        default: {$ref: 'common.yaml#/responses/Problem'}
 schemas:
   User:
     type: object

@@ -1,3 +1,4 @@
+import {createAccountDeletionRoutes} from './features/accountDeletion/routes.ts';
 import {createAthleteRoutes} from './features/athletes/routes.ts';
 import {createAuthRoutes} from './features/auth/routes.ts';
 import {createBillingRoutes} from './features/billing/routes.ts';
@@ -17,6 +18,7 @@ import type {Services} from './services.ts';
 /** The return type requires a handler for every operation in openapi.yaml. */
 export function createRoutes(services: Services): Routes<OperationId> {
   return {
+    ...createAccountDeletionRoutes(services),
     ...createAthleteRoutes(services),
     ...createAuthRoutes(services),
     ...createBillingRoutes(services),

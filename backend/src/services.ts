@@ -1,4 +1,5 @@
 import type {Dependencies} from './dependencies.ts';
+import {AccountDeletionService} from './features/accountDeletion/service.ts';
 import {MarkService} from './features/athletes/markService.ts';
 import type {AthleteObserver} from './features/athletes/observer.ts';
 import {RosterService} from './features/athletes/rosterService.ts';
@@ -27,6 +28,7 @@ import type {Jobs} from './jobs/jobs.ts';
 import {RingChannels} from './realtime/ringChannels.ts';
 
 export interface Services {
+  accountDeletion: AccountDeletionService;
   athletes: AthleteService;
   auth: AuthService;
   billing: BillingService;
@@ -61,8 +63,10 @@ export function createServices(dependencies: Dependencies): Services {
   const ringChannels = new RingChannels(dependencies);
   const ringCommands = new RingCommandService(dependencies, ringChannels, ringObservers);
   const users = new UserService(dependencies);
+  const athletes = new AthleteService(dependencies, athleteObservers);
   return {
-    athletes: new AthleteService(dependencies, athleteObservers),
+    accountDeletion: new AccountDeletionService(dependencies, athletes),
+    athletes,
     auth: new AuthService(dependencies),
     billing: new BillingService(dependencies),
     clips: new ClipService(dependencies),

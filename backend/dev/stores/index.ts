@@ -1,4 +1,5 @@
 import type {Stores} from '../../src/database/stores.ts';
+import {createMemoryAccountDeletionStore} from './accountDeletionStore.ts';
 import {createMemoryAuthStore, createMemoryUserStore} from './accountStores.ts';
 import {
   createMemoryAthleteStore,
@@ -15,6 +16,7 @@ import type {MemoryTables} from './tables.ts';
 
 export function createMemoryStores(tables: MemoryTables): Omit<Stores, 'jobs' | 'signals'> {
   return {
+    accountDeletion: createMemoryAccountDeletionStore(tables),
     athletes: createMemoryAthleteStore(tables),
     auth: createMemoryAuthStore(tables),
     badges: createMemoryBadgeStore(tables),

@@ -1,4 +1,8 @@
 import type {Knex} from 'knex';
+import {
+  createAccountDeletionStore,
+  type AccountDeletionStore,
+} from '../features/accountDeletion/store.ts';
 import {createMarkStore, type MarkStore} from '../features/athletes/markStore.ts';
 import {createAthleteStore, type AthleteStore} from '../features/athletes/store.ts';
 import {createAuthStore, type AuthStore} from '../features/auth/store.ts';
@@ -18,6 +22,7 @@ import {createJobStore, type JobStore} from '../jobs/jobs.ts';
 import {createSignalStore, type SignalStore} from '../realtime/signals.ts';
 
 export interface Stores {
+  accountDeletion: AccountDeletionStore;
   athletes: AthleteStore;
   auth: AuthStore;
   badges: BadgeStore;
@@ -39,6 +44,7 @@ export interface Stores {
 
 export function createStores(knex: Knex): Stores {
   return {
+    accountDeletion: createAccountDeletionStore(knex),
     athletes: createAthleteStore(knex),
     auth: createAuthStore(knex),
     badges: createBadgeStore(knex),
