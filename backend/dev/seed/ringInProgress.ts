@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import type {Schemas} from '../../src/http/api.ts';
 import {
   createSeedUser,
   executeSeedCommand,
@@ -29,7 +30,7 @@ const SCORES_BY_NAME: Record<string, number[] | null> = {
   'Sofia Rossi': null,
 };
 
-export async function seedRingInProgress(context: SeedContext): Promise<void> {
+export async function seedRingInProgress(context: SeedContext): Promise<Schemas['RingSnapshot']> {
   const scorer = await createSeedUser(context, SCORER_LOGIN);
   const watcher = await createSeedUser(context, WATCHER_LOGIN);
   const {ring, competitors} = await context.services.ringCreation.createRing(scorer.id, {
@@ -57,4 +58,5 @@ export async function seedRingInProgress(context: SeedContext): Promise<void> {
       });
     }
   }
+  return context.services.rings.getRing(scorer.id, ring.id);
 }

@@ -1,0 +1,43 @@
+import {describe, expect, it} from 'vitest';
+import {getToday} from '../../test/athletes.ts';
+import {useTestServer} from '../../test/useTestServer.ts';
+import {getPlanStatus} from '../../src/domain/index.ts';
+import type {TestLogin} from './context.ts';
+import {seedOnce} from './index.ts';
+import {LAPSED_LOGIN, LINKED_LOGIN, PREMIUM_LOGIN} from './season.ts';
+
+const servers = [
+  {name: 'PostgreSQL', server: await useTestServer()},
+  {name: 'the in-memory server', server: await useTestServer({isInMemory: true})},
+];
+await Promise.all(servers.map(({server}) => seedOnce(server)));
+
+describe.each(servers)('the seed on $name', ({server: {services, dependencies}}) => {
+  async function loadLogin({email}: TestLogin) {
+    const user = (await dependencies.database.stores.users.findByEmail(email))!;
+    return {user, athletes: (await services.roster.listAthletes(user.id)).athletes};
+  }
+
+  it("gives the premium login's first athlete six tournaments and every badge", async () => {
+    const {user, athletes} = await loadLogin(PREMIUM_LOGIN);
+    const history = await services.history.getHistory(user.id, athletes[0]!.id, {
+      today: getToday(),
+    });
+    expect(history.medals).toEqual({gold: 2, silver: 5, bronze: 4});
+    expect(history.progress[0]?.points).toHaveLength(6);
+    expect(history.badges.filter(({award}) => award)).toHaveLength(4);
+  });
+
+  it('lets the linked login watch that athlete in the ring in progress', async () => {
+    const {user, athletes} = await loadLogin(LINKED_LOGIN);
+    const mark = athletes[0]!.marks.find(({ringStatus}) => ringStatus === 'open')!;
+    const {competitors} = await services.rings.getRing(user.id, mark.ringId);
+    expect(competitors.find(({id}) => id === mark.competitorId)?.name).toBe('Ava Lindqvist');
+  });
+
+  it('gives the lapsed login one editable and one read-only athlete', async () => {
+    const {user, athletes} = await loadLogin(LAPSED_LOGIN);
+    expect(getPlanStatus(user.premiumUntil, new Date())).toBe('lapsed');
+    expect(athletes.map(({isEditable}) => isEditable)).toEqual([true, false]);
+  });
+});
