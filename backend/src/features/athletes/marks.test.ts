@@ -147,7 +147,7 @@ describe('Next event', () => {
   it("carries over a watcher's mark", async () => {
     const {scorer, owner, ring, athleteId} = await createMarkedRing();
     const response = await scorer
-      .post(`/rings/${ring.id}/next-events`, {eventType: 'weapons_traditional'})
+      .post(`/rings/${ring.id}/next-events`, {eventType: 'weapons_traditional', withdrawnIds: []})
       .expect(200);
     const nextRing = toTestRing(response.body);
     expect(await listRingMarks(owner, nextRing)).toMatchObject([
@@ -157,7 +157,7 @@ describe('Next event', () => {
 
   it('keeps a corrected mark when a second scorer starts the same event', async () => {
     const {scorer, owner, ring, athleteId} = await createMarkedRing();
-    const choice = {eventType: 'weapons_traditional'};
+    const choice = {eventType: 'weapons_traditional', withdrawnIds: []};
     const nextRing = toTestRing((await scorer.post(`/rings/${ring.id}/next-events`, choice)).body);
     await markAthlete(owner, nextRing, 'Maya', athleteId).expect(204);
     await joinRing(owner, ring, 'scorer').expect(200);
