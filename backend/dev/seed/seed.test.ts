@@ -28,6 +28,15 @@ describe.each(servers)('the seed on $name', ({server: {services, dependencies}})
     expect(history.badges.filter(({award}) => award)).toHaveLength(4);
   });
 
+  it.each([
+    {login: PREMIUM_LOGIN, name: 'Maya Okafor'},
+    {login: LAPSED_LOGIN, name: 'Willa Chen'},
+  ])('makes $name an opponent of $login.email', async ({login, name}) => {
+    const {user} = await loadLogin(login);
+    const {opponents} = await services.opponents.listOpponents(user.id);
+    expect(opponents.filter(opponent => opponent.name === name)).toHaveLength(1);
+  });
+
   it('lets the linked login watch that athlete in the ring in progress', async () => {
     const {user, athletes} = await loadLogin(LINKED_LOGIN);
     const mark = athletes[0]!.marks.find(({ringStatus}) => ringStatus === 'open')!;
