@@ -1,3 +1,4 @@
+import {seedClip} from './clips.ts';
 import type {SeedContext, TestLogin} from './context.ts';
 import {SCORER_LOGIN, seedRingInProgress, WATCHER_LOGIN} from './ringInProgress.ts';
 import {
@@ -25,6 +26,7 @@ export async function seedOnce(context: SeedContext): Promise<void> {
   }
   const ringInProgress = await seedRingInProgress(context);
   const season = await seedPremiumSeason(context);
+  await seedClip(context, season);
   await seedLinkedUser(context, season);
   await seedMarksInRing(context, season, ringInProgress);
   await seedLapsedSeason(context);

@@ -44,6 +44,12 @@ describe.each(servers)('the seed on $name', ({server: {services, dependencies}})
     expect(competitors.find(({id}) => id === mark.competitorId)?.name).toBe('Ava Lindqvist');
   });
 
+  it('shows the linked login a clip of that athlete', async () => {
+    const {user, athletes} = await loadLogin(LINKED_LOGIN);
+    const {clips} = await services.clips.listClips(user.id, athletes[0]!.id);
+    expect(clips).toMatchObject([{contentType: 'video/mp4', durationSec: 6}]);
+  });
+
   it('gives the lapsed login one editable and one read-only athlete', async () => {
     const {user, athletes} = await loadLogin(LAPSED_LOGIN);
     expect(getPlanStatus(user.premiumUntil, new Date())).toBe('lapsed');
