@@ -5,10 +5,13 @@ import {readBytes, type StoredFile} from './files.ts';
 import type {ClipStorage} from './storage/clipStorage.ts';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
-const MEDIA_BOX_TYPES = ['moov', 'moof', 'mdat'];
+const INDEX_BOX_TYPES = ['moov', 'moof'];
+const MEDIA_BOX_TYPES = [...INDEX_BOX_TYPES, 'mdat'];
 const BOX_HEADER_BYTES = 16;
 /** A fragmented file has two top-level boxes per fragment, and other files have about four. */
 const MAX_BOX_COUNT = 2000;
+/** The parser holds an index box in memory. That of a 3-minute recording is under 1 MB. */
+const MAX_INDEX_BYTES = 8 * 1024 * 1024;
 
 export interface VideoProperties {
   contentType: 'video/mp4' | 'video/quicktime';
@@ -25,22 +28,25 @@ function createUnsupportedVideoProblem(): Problem {
   );
 }
 
+/** ISO 14496-12: size 0 extends to the end of the file, and size 1 precedes a 64-bit size. */
+function getBoxSize(header: Buffer, remainingBytes: number): number {
+  const size = header.readUInt32BE(0);
+  return size === 1 ? Number(header.readBigUInt64BE(8)) : size || remainingBytes;
+}
+
 /** mediabunny accepts a truncated file, so this compares the top-level box sizes with the file size. */
-async function requireCompleteFile(storage: ClipStorage, file: StoredFile): Promise<void> {
+async function validateBoxes(storage: ClipStorage, file: StoredFile): Promise<void> {
   let offset = 0;
   for (let boxCount = 0; offset + BOX_HEADER_BYTES <= file.sizeBytes; boxCount += 1) {
-    if (boxCount === MAX_BOX_COUNT) {
-      throw createUnsupportedVideoProblem();
-    }
     const header = await readBytes(storage, file.key, offset, BOX_HEADER_BYTES);
-    // ISO 14496-12: size 0 extends to the end of the file, and size 1 precedes a 64-bit size.
-    const size = header.readUInt32BE(0);
-    if (size === 0) {
-      return;
-    }
-    offset += size === 1 ? Number(header.readBigUInt64BE(8)) : size;
-    if (offset > file.sizeBytes && MEDIA_BOX_TYPES.includes(header.toString('latin1', 4, 8))) {
+    const type = header.toString('latin1', 4, 8);
+    const size = getBoxSize(header, file.sizeBytes - offset);
+    offset += size;
+    if (offset > file.sizeBytes && MEDIA_BOX_TYPES.includes(type)) {
       throw new Problem(422, 'video_truncated', 'video ends before its media data does.');
+    }
+    if (boxCount === MAX_BOX_COUNT || (INDEX_BOX_TYPES.includes(type) && size > MAX_INDEX_BYTES)) {
+      throw createUnsupportedVideoProblem();
     }
   }
 }
@@ -64,7 +70,7 @@ export async function inspectVideo(
   storage: ClipStorage,
   file: StoredFile,
 ): Promise<VideoProperties> {
-  await requireCompleteFile(storage, file);
+  await validateBoxes(storage, file);
   let storageError: unknown;
   const source = new CustomSource({
     getSize: () => file.sizeBytes,
