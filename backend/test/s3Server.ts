@@ -14,7 +14,8 @@ const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(name => [
   `-${name}.port.grpc`,
 ]);
 
-export const S3_SERVER_MISSING_MESSAGE = 'The local S3 server needs the `weed` program of SeaweedFS on PATH.';
+export const S3_SERVER_MISSING_MESSAGE =
+  'The local S3 server needs the `weed` program of SeaweedFS on PATH.';
 
 export interface S3Server {
   settings: S3Settings;

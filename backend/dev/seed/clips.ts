@@ -23,6 +23,11 @@ export async function seedClip(
   if (!mark) {
     throw new Error("The season's first athlete has no result to attach a clip to.");
   }
-  const target = {id: randomUUID(), athleteId: mark.athleteId, ringId: mark.ringId, ownerId: user.id};
+  const target = {
+    id: randomUUID(),
+    athleteId: mark.athleteId,
+    ringId: mark.ringId,
+    ownerId: user.id,
+  };
   await services.clipUploads.createClip(target, SAMPLE_UPLOAD);
 }

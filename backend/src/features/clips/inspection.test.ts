@@ -1,5 +1,11 @@
 import {afterEach, describe, expect, test, vi} from 'vitest';
-import {createClip, createClipOwner, createPaddedVideo, readFixture, uploadClip} from '../../../test/clips.ts';
+import {
+  createClip,
+  createClipOwner,
+  createPaddedVideo,
+  readFixture,
+  uploadClip,
+} from '../../../test/clips.ts';
 import {useDiskStorage} from '../../../test/clipStorages.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
 import {MAX_THUMBNAIL_BYTES} from '../../domain/index.ts';
@@ -41,7 +47,10 @@ describe('accepted videos', () => {
   });
 
   test('accepts vendor data after the last box', async () => {
-    const video = Buffer.concat([readFixture('h264.mp4'), Buffer.from('vendor trailer of a camera')]);
+    const video = Buffer.concat([
+      readFixture('h264.mp4'),
+      Buffer.from('vendor trailer of a camera'),
+    ]);
 
     await uploadClip(await createClipOwner(server), {video}).expect(200);
   });
@@ -86,11 +95,9 @@ test('reports a storage failure during parsing as a server error', async () => {
   const owner = await createClipOwner(server);
   const read = clipStorage.read;
   // The box headers that precede parsing are 16 bytes each.
-  vi
-    .spyOn(clipStorage, 'read')
-    .mockImplementation((key, range) =>
-      range.end - range.start > 16 ? Promise.reject(new Error('EIO')) : read(key, range),
-    );
+  vi.spyOn(clipStorage, 'read').mockImplementation((key, range) =>
+    range.end - range.start > 16 ? Promise.reject(new Error('EIO')) : read(key, range),
+  );
 
   await uploadClip(owner).expect(500);
 });

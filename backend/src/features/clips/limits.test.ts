@@ -1,5 +1,14 @@
 import {describe, expect, test} from 'vitest';
-import {createClip, createClipOwner, createPaddedVideo, finishUpload, readFixture, readProblem, startUpload, uploadClip} from '../../../test/clips.ts';
+import {
+  createClip,
+  createClipOwner,
+  createPaddedVideo,
+  finishUpload,
+  readFixture,
+  readProblem,
+  startUpload,
+  uploadClip,
+} from '../../../test/clips.ts';
 import {useDiskStorage} from '../../../test/clipStorages.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
 import {CLIP_QUOTA_BYTES, MAX_CLIP_BYTES} from '../../domain/index.ts';

@@ -54,7 +54,10 @@ describe('files', () => {
   test('serves the thumbnail', async () => {
     const {clip} = await createOwnedClip();
 
-    await anonymous.get(clip.thumbnailUrl).expect('Content-Type', 'image/jpeg').expect(200, thumbnail);
+    await anonymous
+      .get(clip.thumbnailUrl)
+      .expect('Content-Type', 'image/jpeg')
+      .expect(200, thumbnail);
   });
 
   test.each([
@@ -104,13 +107,16 @@ describe('links', () => {
     await anonymous.get(viewerClip.videoUrl).expect(200, video);
   });
 
-  test.each(['videoUrl', 'thumbnailUrl'])('invalidates %s when the link is removed', async field => {
-    const {owner, linkId, viewerClip} = await createLinkedViewer();
+  test.each(['videoUrl', 'thumbnailUrl'])(
+    'invalidates %s when the link is removed',
+    async field => {
+      const {owner, linkId, viewerClip} = await createLinkedViewer();
 
-    await owner.user.delete(`/links/${linkId}`).expect(204);
+      await owner.user.delete(`/links/${linkId}`).expect(204);
 
-    await anonymous.get(viewerClip[field]).expect(404);
-  });
+      await anonymous.get(viewerClip[field]).expect(404);
+    },
+  );
 
   test('does not let a linked user delete the clip', async () => {
     const {clip, viewer} = await createLinkedViewer();

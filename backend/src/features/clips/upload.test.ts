@@ -97,7 +97,10 @@ describe('refusals before the first write', () => {
   test('refuses a text field in place of the video', async () => {
     const owner = await createClipOwner(server);
 
-    await expectRefusal(owner.user.post(getUploadPath(owner)).field('video', 'x'), 'invalid_request');
+    await expectRefusal(
+      owner.user.post(getUploadPath(owner)).field('video', 'x'),
+      'invalid_request',
+    );
   });
 });
 
