@@ -21,7 +21,7 @@ const server = await startServer(
     authSecret: config.AUTH_SECRET,
     getNow: () => new Date(),
   },
-  {host: config.HOST, port: config.PORT},
+  {host: config.HOST, port: config.PORT, trustProxy: config.TRUST_PROXY},
 );
 logger.info({port: server.port}, 'Server started');
 

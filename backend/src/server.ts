@@ -9,6 +9,10 @@ import {startSocketServer} from './realtime/socketServer.ts';
 import {createJobs, createServices, type Services} from './services.ts';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
+/** Above the 60 s for which proxies reuse a connection, and long enough to span two scores. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+/** With Node's default of 511, the kernel drops connections when a venue reconnects at once. */
+export const LISTEN_BACKLOG = 8192;
 
 export interface ServerOptions extends AppOptions {
   host: string;
@@ -31,12 +35,12 @@ export async function startServer(
   const apiDocument = await loadApiDocument();
   const services = createServices(dependencies);
   const httpServer = createServer(
-    {requestTimeout: UPLOAD_TIMEOUT_MS},
+    {requestTimeout: UPLOAD_TIMEOUT_MS, keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
     createApp(services, logger, apiDocument, options),
   );
   const stopSockets = await startSocketServer(httpServer, services, dependencies, apiDocument);
   const stopJobs = await database.runJobs(createJobs(services));
-  await once(httpServer.listen(options.port, options.host), 'listening');
+  await once(httpServer.listen(options.port, options.host, LISTEN_BACKLOG), 'listening');
 
   return {
     port: (httpServer.address() as AddressInfo).port,

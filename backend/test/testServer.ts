@@ -31,6 +31,7 @@ export interface TestServerOptions {
   /** The database of another test server, which stays that server's to drop. */
   databaseUrl?: string;
   overrides?: Partial<Dependencies>;
+  trustProxy?: string;
 }
 
 export interface TestServer {
@@ -58,6 +59,7 @@ export async function startTestServer({
   isInMemory,
   databaseUrl: sharedUrl,
   overrides,
+  trustProxy,
 }: TestServerOptions = {}): Promise<TestServer> {
   const ownsDatabase = !isInMemory && sharedUrl === undefined;
   const databaseUrl = ownsDatabase ? await createTemporaryDatabase() : (sharedUrl ?? '');
@@ -83,6 +85,7 @@ export async function startTestServer({
   const server = await startServer(dependencies, {
     host: '127.0.0.1',
     port: 0,
+    trustProxy,
     validateResponses: true,
   });
   const {services} = server;

@@ -13,6 +13,8 @@ import {sendProblem} from './errors.ts';
 const MAX_JSON_BYTES = 64 * 1024;
 
 export interface AppOptions {
+  /** Comma-separated addresses or subnets of the proxies whose X-Forwarded-For is believed. */
+  trustProxy?: string;
   /** Also checks each response against openapi.yaml. For tests. */
   validateResponses?: boolean;
 }
@@ -74,10 +76,11 @@ export function createApp(
   services: Services,
   logger: Logger,
   apiDocument: ApiDocument,
-  {validateResponses = false}: AppOptions,
+  {trustProxy, validateResponses = false}: AppOptions,
 ): Express {
   return express()
     .disable('etag')
+    .set('trust proxy', trustProxy || false)
     .use(logRequests(logger))
     .use(helmet())
     .use((_request, response, next) => {

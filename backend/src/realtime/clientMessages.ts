@@ -1,4 +1,5 @@
 import {Ajv} from 'ajv';
+import type {LimitFunction} from 'p-limit';
 import type {Schemas} from '../http/api.ts';
 import type {ApiDocument} from '../http/apiDocument.ts';
 import {Problem} from '../problem.ts';
@@ -21,6 +22,7 @@ function parseJson(text: string): unknown {
 export function createMessageHandler(
   {rings, ringChannels}: Services,
   apiDocument: ApiDocument,
+  limitQueries: LimitFunction,
 ): (connection: Connection, text: string) => Promise<void> {
   const isClientMessage = new Ajv().compile<ClientMessage>(
     apiDocument.components?.schemas?.ClientMessage ?? false,
@@ -41,7 +43,9 @@ export function createMessageHandler(
     }
     let sequenceNumber = lastSequenceNumber;
     do {
-      const update = await rings.getRingUpdate(connection.session.userId, ringId, sequenceNumber);
+      const update = await limitQueries(() =>
+        rings.getRingUpdate(connection.session.userId, ringId, sequenceNumber),
+      );
       if (connection.socket.readyState !== connection.socket.OPEN) {
         return;
       }

@@ -5,6 +5,9 @@ import type {Schemas} from '../http/api.ts';
 /** A reader this far behind is closed; it resumes from its sequence numbers when it reconnects. */
 const MAX_BUFFERED_BYTES = 1024 * 1024;
 
+export const CLOSE_CODE_RECONNECT = 1012;
+export const CLOSE_CODE_SESSION_REVOKED = 4401;
+
 export interface Connection {
   socket: WebSocket;
   session: Session;

@@ -1,10 +1,13 @@
+import {once} from 'node:events';
+import {setTimeout as sleep} from 'node:timers/promises';
 import pg from 'pg';
 import type {Logger} from 'pino';
 import type {StopFunction} from '../database/database.ts';
 import {SIGNAL_CHANNEL, type Signal, type SignalListener} from './signals.ts';
 
 const RECONNECT_DELAY_MS = 500;
-const KEEP_ALIVE_DELAY_MS = 10_000;
+const CHECK_INTERVAL_MS = 5000;
+const RESPONSE_TIMEOUT_MS = 4000;
 
 /** Rejects when the first connection fails. After that it reconnects until it is stopped. */
 export async function listenToPostgres(
@@ -12,36 +15,56 @@ export async function listenToPostgres(
   listener: SignalListener,
   logger: Logger,
 ): Promise<StopFunction> {
-  let client: pg.Client;
-  let reconnectTimer: NodeJS.Timeout | undefined;
-  let isStopped = false;
+  const stopController = new AbortController();
+  const {signal: stopSignal} = stopController;
 
-  async function connect(): Promise<void> {
-    client = new pg.Client({
+  async function connect(): Promise<pg.Client> {
+    const client = new pg.Client({
       connectionString: databaseUrl,
       application_name: 'ringtally-listener',
-      keepAlive: true,
-      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+      connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+      query_timeout: RESPONSE_TIMEOUT_MS,
     });
     client.on('error', error => logger.warn({error}, 'Signal connection failed'));
     client.on('notification', ({payload = ''}) => listener.onSignal(JSON.parse(payload) as Signal));
-    await client.connect();
-    await client.query(`listen ${SIGNAL_CHANNEL}`);
-    client.once('end', scheduleReconnect);
-  }
-
-  function scheduleReconnect(): void {
-    if (!isStopped) {
-      reconnectTimer = setTimeout(() => {
-        connect().then(() => listener.onResume(), scheduleReconnect);
-      }, RECONNECT_DELAY_MS);
+    try {
+      await client.connect();
+      await client.query(`listen ${SIGNAL_CHANNEL}`);
+      return client;
+    } catch (error) {
+      await client.end();
+      throw error;
     }
   }
 
-  await connect();
-  return async () => {
-    isStopped = true;
-    clearTimeout(reconnectTimer);
+  /** Resolves when the connection has ended, or the listener is stopped. */
+  async function monitorConnection(client: pg.Client): Promise<void> {
+    // A connection that only listens would never notice a peer that vanished without closing it.
+    const checkTimer = setInterval(() => {
+      client.query('select 1').catch(() => client.end());
+    }, CHECK_INTERVAL_MS);
+    await once(client, 'end', {signal: stopSignal}).catch(() => undefined);
+    clearInterval(checkTimer);
     await client.end();
+  }
+
+  async function keepListening(firstClient: pg.Client): Promise<void> {
+    await monitorConnection(firstClient);
+    while (!stopSignal.aborted) {
+      try {
+        await sleep(RECONNECT_DELAY_MS, undefined, {signal: stopSignal});
+        const client = await connect();
+        listener.onResume();
+        await monitorConnection(client);
+      } catch (error) {
+        logger.debug({error}, 'Reconnecting for signals failed');
+      }
+    }
+  }
+
+  const listening = keepListening(await connect());
+  return () => {
+    stopController.abort();
+    return listening;
   };
 }

@@ -3,7 +3,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 import type {Dependencies} from '../dependencies.ts';
 import type {RingEvent} from '../domain/index.ts';
 import type {Schemas} from '../http/api.ts';
-import {encodeMessage, sendFrame, type Connection} from './connection.ts';
+import {encodeMessage, sendFrame, sendMessage, type Connection} from './connection.ts';
 
 const READ_RETRY_DELAY_MS = 500;
 
@@ -50,6 +50,12 @@ export class RingChannels {
     }
   }
 
+  /** Unsubscribes a connection whose ring is gone or no longer open to it, and tells it so. */
+  evict(connection: Connection, ringId: string): void {
+    this.unsubscribe(connection, ringId);
+    sendMessage(connection, {type: 'error', code: 'ring_not_found', ringId});
+  }
+
   /** Broadcasts the committed events of one command, after any earlier ones. */
   publishEvents(ringId: string, events: RingEvent[]): void {
     const channel = this.channels.get(ringId);
@@ -78,10 +84,9 @@ export class RingChannels {
   }
 
   closeChannel(ringId: string): void {
-    this.broadcast(ringId, {type: 'error', code: 'ring_not_found', ringId});
     this.channels
       .get(ringId)
-      ?.subscribers.forEach((_sequenceNumber, connection) => this.unsubscribe(connection, ringId));
+      ?.subscribers.forEach((_sequenceNumber, connection) => this.evict(connection, ringId));
   }
 
   /** Reads and broadcasts the stored events that the channel has not broadcast yet. */
@@ -93,6 +98,10 @@ export class RingChannels {
         void this.readUnreadEvents(ringId, channel);
       }
     }
+  }
+
+  catchUpAll(): void {
+    this.channels.forEach((_channel, ringId) => this.catchUp(ringId));
   }
 
   private async readUnreadEvents(ringId: string, channel: Channel): Promise<void> {

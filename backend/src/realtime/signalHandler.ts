@@ -1,14 +1,13 @@
-import {sendMessage} from './connection.ts';
+import {CLOSE_CODE_RECONNECT, CLOSE_CODE_SESSION_REVOKED, sendMessage} from './connection.ts';
 import type {ConnectionRegistry} from './connectionRegistry.ts';
 import type {RingChannels} from './ringChannels.ts';
 import type {SignalListener} from './signals.ts';
-
-export const CLOSE_CODE_RECONNECT = 1012;
-const CLOSE_CODE_SESSION_REVOKED = 4401;
+import type {SocketAccess} from './socketAccess.ts';
 
 export function createSignalHandler(
   ringChannels: RingChannels,
   connections: ConnectionRegistry,
+  access: SocketAccess,
 ): SignalListener {
   return {
     onSignal(signal) {
@@ -25,12 +24,14 @@ export function createSignalHandler(
           ringChannels.broadcast(signal.ringId, signal);
           break;
         case 'session.revoked':
+          access.invalidateLookups();
           connections
             .listByUser(signal.userId)
             .filter(({session}) => session.tokenHash === signal.tokenHash)
             .forEach(({socket}) => socket.close(CLOSE_CODE_SESSION_REVOKED));
           break;
         case 'user.access_changed':
+          access.invalidateLookups();
           connections
             .listByUser(signal.userId)
             .forEach(({socket}) => socket.close(CLOSE_CODE_RECONNECT));
@@ -44,9 +45,10 @@ export function createSignalHandler(
           break;
       }
     },
-    // A missed signal may have been a revocation, so every phone reconnects and is checked again.
     onResume() {
-      connections.listAll().forEach(({socket}) => socket.close(CLOSE_CODE_RECONNECT));
+      ringChannels.catchUpAll();
+      access.invalidateLookups();
+      void access.recheckConnections(connections.listAll());
     },
   };
 }

@@ -1,5 +1,6 @@
 import {STATUS_CODES, type IncomingMessage, type Server} from 'node:http';
 import type {Duplex} from 'node:stream';
+import createLimit from 'p-limit';
 import {WebSocketServer, type WebSocket} from 'ws';
 import type {StopFunction} from '../database/database.ts';
 import type {Dependencies} from '../dependencies.ts';
@@ -8,14 +9,17 @@ import type {ApiDocument} from '../http/apiDocument.ts';
 import {readBearerToken} from '../http/authentication.ts';
 import type {Services} from '../services.ts';
 import {createMessageHandler} from './clientMessages.ts';
-import type {Connection} from './connection.ts';
+import {CLOSE_CODE_RECONNECT, type Connection} from './connection.ts';
 import {ConnectionRegistry} from './connectionRegistry.ts';
-import {CLOSE_CODE_RECONNECT, createSignalHandler} from './signalHandler.ts';
+import {createSignalHandler} from './signalHandler.ts';
+import {SocketAccess} from './socketAccess.ts';
 
 const SOCKET_PATH = '/socket';
 const PROTOCOL = 'ringtally';
 const MAX_FRAME_BYTES = 4096;
 const MAX_UNHANDLED_MESSAGE_COUNT = 500;
+/** Handshakes and joins use only part of the pool, so that a reconnect storm leaves the rest to scores. */
+const MAX_CONCURRENT_QUERY_COUNT = 5;
 const CLOSE_CODE_POLICY_VIOLATION = 1008;
 const CLOSE_CODE_INTERNAL_ERROR = 1011;
 
@@ -36,13 +40,16 @@ function refuseUpgrade(stream: Duplex, status: number): void {
 export async function startSocketServer(
   httpServer: Server,
   services: Services,
-  {database, logger}: Dependencies,
+  dependencies: Dependencies,
   apiDocument: ApiDocument,
 ): Promise<StopFunction> {
+  const {database, logger} = dependencies;
+  const limitQueries = createLimit(MAX_CONCURRENT_QUERY_COUNT);
+  const access = new SocketAccess(dependencies, services);
   const connections = new ConnectionRegistry();
-  const handleMessage = createMessageHandler(services, apiDocument);
+  const handleMessage = createMessageHandler(services, apiDocument, limitQueries);
   const stopListening = await database.listen(
-    createSignalHandler(services.ringChannels, connections),
+    createSignalHandler(services.ringChannels, connections, access),
   );
   const socketServer = new WebSocketServer({
     noServer: true,
@@ -91,7 +98,8 @@ export async function startSocketServer(
     head: Buffer,
   ): Promise<void> {
     const token = readToken(request);
-    const session = token === undefined ? undefined : await services.auth.findSession(token);
+    const session =
+      token === undefined ? undefined : await limitQueries(() => access.findSession(token));
     if (session) {
       socketServer.handleUpgrade(request, stream, head, socket => acceptSocket(socket, session));
     } else {

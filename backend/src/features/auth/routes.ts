@@ -5,8 +5,8 @@ export function createAuthRoutes({
   auth,
 }: Services): Routes<'requestCode' | 'verifyCode' | 'signOut'> {
   return {
-    requestCode: ({body}) => auth.requestCode(body.email),
-    verifyCode: ({body}) => auth.verifyCode(body.email, body.code),
+    requestCode: ({body, request}) => auth.requestCode(body.email, request.ip ?? ''),
+    verifyCode: ({body, request}) => auth.verifyCode(body.email, body.code, request.ip ?? ''),
     signOut: ({session}) => auth.signOut(session),
   };
 }

@@ -7,6 +7,7 @@ import {hashText, hashWithKey} from '../../hashing.ts';
 import {Problem} from '../../problem.ts';
 import {consumeRateLimit} from '../../rateLimits.ts';
 import type {User} from '../users/store.ts';
+import {IpLimits} from './ipLimits.ts';
 import type {Session, SignInCode} from './store.ts';
 
 const MINUTE_MS = 60_000;
@@ -31,15 +32,18 @@ export function parseEmail(email: string): string {
 
 export class AuthService {
   private readonly codeRequestLimiter: RateLimiterAbstract;
+  private readonly ipLimits: IpLimits;
 
   constructor(private readonly dependencies: Dependencies) {
     this.codeRequestLimiter = dependencies.database.createRateLimiter(CODE_REQUEST_LIMIT);
+    this.ipLimits = new IpLimits(dependencies);
   }
 
-  async requestCode(typedEmail: string): Promise<void> {
+  async requestCode(typedEmail: string, ipAddress: string): Promise<void> {
     const {database, mailer, logger} = this.dependencies;
     const email = parseEmail(typedEmail);
     await consumeRateLimit(this.codeRequestLimiter, this.hashSecret(email));
+    await this.ipLimits.countCodeRequest(ipAddress);
 
     const code = String(randomInt(1_000_000)).padStart(6, '0');
     await database.transact(async stores => {
@@ -61,24 +65,9 @@ export class AuthService {
     }
   }
 
-  async verifyCode(typedEmail: string, code: string): Promise<SignIn> {
+  async verifyCode(typedEmail: string, code: string, ipAddress: string): Promise<SignIn> {
     const email = parseEmail(typedEmail);
-    // A wrong code returns instead of throwing, so that its failure count commits.
-    const signIn = await this.dependencies.database.transact(async stores => {
-      const signInCode = await this.lockSignInCode(stores, email);
-      const isCorrect =
-        signInCode.codeHash === this.hashSecret(`${email} ${code.replace(/\s/g, '')}`);
-      if (!isCorrect || signInCode.expiresAt <= this.getTimestamp()) {
-        await this.recordFailure(stores, signInCode);
-        return null;
-      }
-      await stores.auth.deleteCode(signInCode.emailHash);
-      return this.openSession(stores, email);
-    });
-    if (!signIn) {
-      throw new Problem(401, 'code_invalid', 'code is invalid or expired.');
-    }
-    return signIn;
+    return this.ipLimits.limitWrongCodes(ipAddress, () => this.redeemCode(email, code));
   }
 
   /** Creates the account of a normalized, verified `email` if it has none. */
@@ -120,6 +109,25 @@ export class AuthService {
 
   pruneExpiredRows(): Promise<void> {
     return this.dependencies.database.stores.auth.deleteExpiredBefore(this.getTimestamp(-DAY_MS));
+  }
+
+  private async redeemCode(email: string, code: string): Promise<SignIn> {
+    // A wrong code returns instead of throwing, so that its failure count commits.
+    const signIn = await this.dependencies.database.transact(async stores => {
+      const signInCode = await this.lockSignInCode(stores, email);
+      const isCorrect =
+        signInCode.codeHash === this.hashSecret(`${email} ${code.replace(/\s/g, '')}`);
+      if (!isCorrect || signInCode.expiresAt <= this.getTimestamp()) {
+        await this.recordFailure(stores, signInCode);
+        return null;
+      }
+      await stores.auth.deleteCode(signInCode.emailHash);
+      return this.openSession(stores, email);
+    });
+    if (!signIn) {
+      throw new Problem(401, 'code_invalid', 'code is invalid or expired.');
+    }
+    return signIn;
   }
 
   /** Serializes the attempts for `email`, and refuses them while the address is locked out. */

@@ -10,7 +10,7 @@ import {
 import {createRing, enterScore} from '../../../test/rings.ts';
 import {openTestSocket} from '../../../test/testSocket.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
-import {CLOSE_CODE_RECONNECT} from '../../realtime/signalHandler.ts';
+import {CLOSE_CODE_RECONNECT} from '../../realtime/connection.ts';
 
 const server = await useTestServer();
 

@@ -15,8 +15,12 @@ export function createRingNotFoundProblem(): Problem {
   );
 }
 
+export function canReadRing(access: RingAccess | undefined): boolean {
+  return access !== undefined && (access.isTournamentMember || access.hasLinkedAthlete);
+}
+
 function checkReadAccess(access: RingAccess | undefined): RingAccess {
-  if (!access || !(access.isTournamentMember || access.hasLinkedAthlete)) {
+  if (!access || !canReadRing(access)) {
     throw createRingNotFoundProblem();
   }
   return access;

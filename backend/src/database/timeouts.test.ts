@@ -1,0 +1,54 @@
+import {describe, expect, it} from 'vitest';
+import {startDatabaseProxy} from '../../test/databaseProxy.ts';
+import {createRing, enterScore} from '../../test/rings.ts';
+import {useTestServer} from '../../test/useTestServer.ts';
+import {createPostgresDatabase} from './postgres.ts';
+
+const server = await useTestServer();
+
+/** The database as another process sees it, through a network that can fail. */
+async function connectThroughProxy(onTestFinished) {
+  const proxy = await startDatabaseProxy(server.databaseUrl);
+  const database = createPostgresDatabase(proxy.databaseUrl, server.dependencies.logger);
+  onTestFinished(() => proxy.stop().then(() => database.close()));
+  return {proxy, database};
+}
+
+describe.concurrent('when a connection goes silent without closing', () => {
+  it('a ring that it had locked accepts scores again', async ({onTestFinished}) => {
+    const {proxy, database} = await connectThroughProxy(onTestFinished);
+    const scorer = await server.createUser();
+    const ring = await createRing(scorer);
+    await new Promise<void>(resolve => {
+      database
+        .transact(async stores => {
+          await stores.rings.lock(ring.id);
+          proxy.freezeConnections();
+          resolve();
+        })
+        .catch(() => undefined);
+    });
+
+    expect((await enterScore(scorer, ring, 'Ava', [9, 9, 9])).status).toBe(200);
+  });
+
+  it('the pool replaces it', async ({onTestFinished}) => {
+    const {proxy, database} = await connectThroughProxy(onTestFinished);
+    await database.checkHealth();
+    proxy.freezeConnections();
+
+    await expect(database.checkHealth()).rejects.toThrow('timeout');
+
+    await expect.poll(() => database.checkHealth().then(() => 'healthy')).toBe('healthy');
+  });
+
+  it('the listener reconnects', async ({onTestFinished}) => {
+    const {proxy, database} = await connectThroughProxy(onTestFinished);
+    let resumeCount = 0;
+    onTestFinished(await database.listen({onSignal() {}, onResume: () => (resumeCount += 1)}));
+
+    proxy.freezeConnections();
+
+    await expect.poll(() => resumeCount, {timeout: 50_000}).toBe(1);
+  });
+});

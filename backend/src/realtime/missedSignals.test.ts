@@ -1,0 +1,80 @@
+import {describe, expect, it, vi} from 'vitest';
+import {createRing, enterScore, joinRing} from '../../test/rings.ts';
+import {openTestSocket} from '../../test/testSocket.ts';
+import {useTestServer} from '../../test/useTestServer.ts';
+import {hashText} from '../hashing.ts';
+
+const server = await useTestServer();
+const {stores} = server.dependencies.database;
+
+async function createWatchedRing() {
+  const [scorer, watcher] = [await server.createUser(), await server.createUser()];
+  const ring = await createRing(scorer);
+  await joinRing(watcher, ring, 'watcher').expect(200);
+  const socket = await openTestSocket(server.url, watcher.token);
+  socket.send({type: 'ring.join', ringId: ring.id});
+  await socket.receive('ring.snapshot');
+  return {scorer, watcher, ring, socket};
+}
+
+async function cutListenConnection() {
+  const {rowCount} = await server.knex.raw(`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = current_database() and application_name = 'ringtally-listener'`);
+  expect(rowCount).toBe(1);
+}
+
+// Each test changes the database without a signal, as if the signal had fallen into the outage.
+describe('after the LISTEN connection is cut', () => {
+  it('a watcher receives the missed events on the same socket', async () => {
+    const {scorer, ring, socket} = await createWatchedRing();
+    vi.spyOn(server.services.ringChannels, 'publishEvents').mockImplementationOnce(() => undefined);
+    const {body} = await enterScore(scorer, ring, 'Ava', [9, 9, 9]).expect(200);
+
+    await cutListenConnection();
+
+    expect((await socket.receive('ring.events')).events).toEqual(body.events);
+  });
+
+  it('a session that was revoked meanwhile loses its socket', async () => {
+    const {watcher, socket} = await createWatchedRing();
+    await stores.auth.deleteSession(hashText(watcher.token));
+
+    await cutListenConnection();
+
+    expect(await socket.closed).toBe(4401);
+  });
+
+  it('a watcher who lost access meanwhile is evicted from the ring', async () => {
+    const {watcher, ring, socket} = await createWatchedRing();
+    await server.knex('tournamentMembers').where({userId: watcher.id}).delete();
+
+    await cutListenConnection();
+
+    expect(await socket.receive('error')).toMatchObject({code: 'ring_not_found', ringId: ring.id});
+  });
+
+  it("phones are told to fetch the user's data again", async () => {
+    const {socket} = await createWatchedRing();
+
+    await cutListenConnection();
+
+    expect((await socket.receive('user.updated')).topic).toBe('user');
+  });
+});
+
+describe('a handshake', () => {
+  it('is refused when its session signs out during the lookup', async () => {
+    const user = await server.createUser();
+    const earlierSocket = await openTestSocket(server.url, user.token);
+    const {auth} = server.services;
+    const session = await auth.findSession(user.token);
+    vi.spyOn(auth, 'findSession').mockImplementationOnce(async () => {
+      await auth.signOut(session);
+      await earlierSocket.closed;
+      return session;
+    });
+
+    await expect(openTestSocket(server.url, user.token)).rejects.toThrow('401');
+  });
+});
