@@ -1,0 +1,199 @@
+import {randomUUID} from 'node:crypto';
+import {describe, expect, test} from 'vitest';
+import {
+  createAthlete,
+  createLink,
+  linkUser,
+  markAthlete,
+  recordPlacement,
+  unmarkAthlete,
+} from '../../../test/athletes.ts';
+import {createRing, finishRing, joinRing} from '../../../test/rings.ts';
+import {useTestServer} from '../../../test/useTestServer.ts';
+
+const DAY_MS = 86_400_000;
+const servers = [
+  {name: 'PostgreSQL', server: await useTestServer()},
+  {name: 'the in-memory server', server: await useTestServer({isInMemory: true})},
+];
+
+async function listNotifications(user, kind) {
+  const {body} = await user.get('/notifications').expect(200);
+  return body.notifications.filter(notification => !kind || notification.kind === kind);
+}
+
+function acknowledgeAll(user, notifications) {
+  const ids = notifications.map(({id}) => id);
+  return user.post('/notifications/acknowledgements', {ids}).expect(204);
+}
+
+describe.each(servers)('notifications on $name', ({server}) => {
+  async function createLinkedUsers() {
+    const [owner, linkedUser] = [await server.createUser(), await server.createUser()];
+    const athleteId = await createAthlete(owner, {name: 'Ava Reyes'});
+    return {owner, linkedUser, athleteId, linkId: await linkUser(owner, athleteId, linkedUser)};
+  }
+
+  async function closeWatchedRing(watcher) {
+    const scorer = await server.createUser();
+    const ring = await createRing(scorer, {names: ['Ava', 'Maya']});
+    await joinRing(watcher, ring, 'watcher').expect(200);
+    await finishRing(scorer, ring);
+    return ring;
+  }
+
+  test("closing notifies the ring's watchers", async () => {
+    const watcher = await server.createUser();
+
+    const {id, tournament} = await closeWatchedRing(watcher);
+
+    expect(await listNotifications(watcher)).toMatchObject([
+      {kind: 'ring_closed', ring: {id, label: 'Ring 14', tournament}},
+    ]);
+  });
+
+  test('a user who has left the ring no longer gets its notification', async () => {
+    const watcher = await server.createUser();
+    const ring = await closeWatchedRing(watcher);
+
+    await watcher.delete(`/rings/${ring.id}/membership`).expect(204);
+
+    expect(await listNotifications(watcher)).toEqual([]);
+  });
+
+  test('an acknowledged notification is not listed again', async () => {
+    const watcher = await server.createUser();
+    await closeWatchedRing(watcher);
+
+    await acknowledgeAll(watcher, await listNotifications(watcher));
+
+    expect(await listNotifications(watcher)).toEqual([]);
+  });
+
+  test("another user's acknowledgement has no effect", async () => {
+    const watcher = await server.createUser();
+    await closeWatchedRing(watcher);
+
+    await acknowledgeAll(await server.createUser(), await listNotifications(watcher));
+
+    expect(await listNotifications(watcher)).toHaveLength(1);
+  });
+
+  test('third place notifies the owner and linked users', async () => {
+    const {owner, linkedUser, athleteId} = await createLinkedUsers();
+
+    const ring = await recordPlacement(owner, athleteId, 3);
+
+    const expected = [{place: 3, athlete: {id: athleteId, name: 'Ava Reyes'}, ring: {id: ring.id}}];
+    expect(await listNotifications(owner, 'athlete_placed')).toMatchObject(expected);
+    expect(await listNotifications(linkedUser)).toMatchObject(expected);
+  });
+
+  test('fourth place notifies nobody', async () => {
+    const {owner, linkedUser, athleteId} = await createLinkedUsers();
+
+    await recordPlacement(owner, athleteId, 4);
+
+    expect(await listNotifications(linkedUser)).toEqual([]);
+  });
+
+  test('removing a link hides the placement', async () => {
+    const {owner, linkedUser, athleteId, linkId} = await createLinkedUsers();
+    await recordPlacement(owner, athleteId, 1);
+
+    await owner.delete(`/links/${linkId}`).expect(204);
+
+    expect(await listNotifications(linkedUser)).toEqual([]);
+  });
+
+  test('removing a wrong mark hides the placement', async () => {
+    const {owner, linkedUser, athleteId} = await createLinkedUsers();
+    const ring = await recordPlacement(owner, athleteId, 1);
+
+    await unmarkAthlete(owner, ring, 'Ava').expect(204);
+
+    expect(await listNotifications(linkedUser)).toEqual([]);
+  });
+
+  test('setting a mark again does not repeat the placement', async () => {
+    const {owner, linkedUser, athleteId} = await createLinkedUsers();
+    const ring = await recordPlacement(owner, athleteId, 1);
+    await acknowledgeAll(linkedUser, await listNotifications(linkedUser));
+
+    await unmarkAthlete(owner, ring, 'Ava').expect(204);
+    await markAthlete(owner, ring, 'Ava', athleteId).expect(204);
+
+    expect(await listNotifications(linkedUser)).toEqual([]);
+  });
+
+  test.each([
+    [0, 1],
+    [2, 0],
+  ])('a mark %i days after closing gives a linked user %i', async (dayCount, expectedCount) => {
+    const {owner, linkedUser, athleteId} = await createLinkedUsers();
+    const ring = await closeWatchedRing(owner);
+    server.advanceClock(dayCount * DAY_MS);
+
+    await markAthlete(owner, ring, 'Ava', athleteId).expect(204);
+
+    expect(await listNotifications(linkedUser)).toHaveLength(expectedCount);
+  });
+
+  test('a repeated link request notifies its recipient once', async () => {
+    const [sender, recipient] = [await server.createUser(), await server.createUser()];
+
+    const {id} = await createLink(sender, recipient.email);
+    await createLink(sender, recipient.email);
+
+    expect(await listNotifications(recipient)).toMatchObject([
+      {kind: 'link_requested', link: {id, kind: 'request', requesterName: sender.displayName}},
+    ]);
+  });
+
+  test('an answered link request needs no attention', async () => {
+    const [sender, recipient] = [await server.createUser(), await server.createUser()];
+    const {id} = await createLink(sender, recipient.email);
+
+    await recipient.post(`/links/${id}/decline`).expect(204);
+
+    expect(await listNotifications(recipient)).toEqual([]);
+  });
+
+  test('a request to an address without an account is shown once after its sign-in', async () => {
+    const email = `${randomUUID()}@example.com`;
+    await createLink(await server.createUser(), email);
+
+    const recipient = await server.createUser({email});
+    const notifications = await listNotifications(recipient);
+    await acknowledgeAll(recipient, notifications);
+
+    expect(notifications).toMatchObject([{kind: 'link_requested'}]);
+    expect(await listNotifications(recipient)).toEqual([]);
+  });
+
+  test.each([
+    ['notifyRingClose', ['athlete_placed', 'link_requested']],
+    ['notifyPlacement', ['link_requested', 'ring_closed']],
+    ['notifyLinks', ['athlete_placed', 'ring_closed']],
+  ])('while %s is off only %j are stored', async (toggle, expectedKinds) => {
+    const user = await server.createUser();
+    await user.patch('/users/me', {[toggle]: false}).expect(200);
+
+    await recordPlacement(user, await createAthlete(user), 1);
+    await createLink(await server.createUser(), user.email);
+
+    await user.patch('/users/me', {[toggle]: true}).expect(200);
+    expect((await listNotifications(user)).map(({kind}) => kind).sort()).toEqual(expectedKinds);
+  });
+
+  test('after 30 days only link requests remain', async () => {
+    const user = await server.createUser();
+    await closeWatchedRing(user);
+    await createLink(await server.createUser(), user.email);
+
+    server.advanceClock(31 * DAY_MS);
+    await server.services.notifications.pruneNotifications();
+
+    expect(await listNotifications(user)).toMatchObject([{kind: 'link_requested'}]);
+  });
+});
