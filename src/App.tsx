@@ -1,0 +1,14 @@
+import {useState, type ReactElement} from 'react';
+import {AppProviders} from 'AppProviders';
+import {createAppStore} from 'data/redux/store';
+import {AppNavigation} from 'navigation';
+import type {AppServices} from 'services';
+
+export function App({services}: {services: AppServices}): ReactElement {
+  const [{store}] = useState(() => createAppStore(services));
+  return (
+    <AppProviders services={services} store={store}>
+      <AppNavigation />
+    </AppProviders>
+  );
+}

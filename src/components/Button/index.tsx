@@ -1,0 +1,68 @@
+import type {ReactElement} from 'react';
+import type {StyleProp, ViewStyle} from 'react-native';
+import {ActivityIndicator} from 'react-native-paper';
+import {Icon, type IconName} from 'components/Icon';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {colors, type ColorName} from 'theme';
+import {styles} from './styles';
+
+type ButtonVariant = 'primary' | 'secondary' | 'inverse' | 'text';
+
+const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
+  primary: 'text',
+  secondary: 'text',
+  inverse: 'textInverse',
+  text: 'accentText',
+};
+
+interface ButtonProps {
+  label: string;
+  onPress: () => void;
+  variant?: ButtonVariant;
+  icon?: IconName;
+  isDisabled?: boolean;
+  /** Shows progress and ignores presses. */
+  isLoading?: boolean;
+  /** Takes the remaining width of a row. */
+  isFlexible?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isDisabled,
+  isLoading,
+  isFlexible,
+  style,
+}: ButtonProps): ReactElement {
+  const shownVariant = isDisabled && variant !== 'text' ? 'secondary' : variant;
+  const color = isDisabled ? 'textSecondary' : LABEL_COLORS[variant];
+  return (
+    <Touchable
+      label={label}
+      onPress={isLoading ? undefined : onPress}
+      disabled={isDisabled}
+      isDimmedWhenDisabled={false}
+      aria-busy={isLoading}
+      style={[styles.button, styles[shownVariant], isFlexible && styles.flexible, style]}>
+      {isLoading ? (
+        <ActivityIndicator size={20} color={colors[color]} />
+      ) : (
+        icon && <Icon name={icon} color={color} size={22} />
+      )}
+      <Text
+        variant="bodyStrong"
+        color={color}
+        align="center"
+        maxScale={1.4}
+        numberOfLines={2}
+        style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

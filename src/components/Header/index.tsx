@@ -1,0 +1,60 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
+import {IconButton} from 'components/IconButton';
+import {Text} from 'components/Text';
+import {t} from 'i18n';
+import {styles} from './styles';
+
+interface HeaderProps {
+  title?: string;
+  subtitle?: string;
+  /** Buttons or a pill, at the end. */
+  children?: ReactNode;
+}
+
+/** The bar of a stacked screen, with Back. */
+export function Header({title, subtitle, children}: HeaderProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.bar}>
+      <IconButton
+        icon="chevron-left"
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+      />
+      <View style={styles.titles}>
+        {title !== undefined && (
+          <Text role="heading" variant="title" numberOfLines={1} maxScale={1.3}>
+            {title}
+          </Text>
+        )}
+        {subtitle !== undefined && (
+          <Text variant="caption" color="textSecondary" numberOfLines={2} maxScale={1.15}>
+            {subtitle}
+          </Text>
+        )}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+/** The large title of a tab. `subtitle` stands above it. */
+export function TabHeader({title, subtitle, children}: HeaderProps): ReactElement {
+  return (
+    <View style={[styles.bar, styles.tabBar]}>
+      <View style={styles.titles}>
+        {subtitle !== undefined && (
+          <Text color="textSecondary" maxScale={1.3}>
+            {subtitle}
+          </Text>
+        )}
+        <Text role="heading" variant="heading" numberOfLines={2}>
+          {title}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}

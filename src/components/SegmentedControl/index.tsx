@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import type {ChoiceProps} from 'components/Chip';
+import {Text} from 'components/Text';
+import {Touchable} from 'components/Touchable';
+import {styles} from './styles';
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.control}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            label={option.text}
+            onPress={() => onChange(option.value)}
+            style={styles.segment}>
+            <View style={[styles.thumb, isSelected && styles.selectedThumb]}>
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                maxScale={1.15}>
+                {option.text}
+              </Text>
+            </View>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import {AxiosError, isAxiosError, type AxiosRequestConfig} from 'axios';
+import {sessionExpired} from 'data/redux/slices/session';
+import type {AppThunk} from 'data/redux/store';
+import type {Schemas} from './types';
+
+export interface ApiError {
+  /** The server's problem code, or `network` or `timeout` when it did not answer. */
+  code: string;
+  /** Undefined unless RingTally's server answered: a proxy's error page does not count. */
+  status?: number;
+}
+
+export type ApiResult<Data> = {data: Data; error?: undefined} | {error: ApiError; data?: undefined};
+
+function toApiError(error: unknown): ApiError {
+  if (!isAxiosError<Partial<Schemas['Problem']> | null>(error)) {
+    throw error;
+  }
+  const code = error.response?.data?.code;
+  if (typeof code === 'string') {
+    return {code, status: error.response?.status};
+  }
+  return {code: error.code === AxiosError.ETIMEDOUT ? 'timeout' : 'network'};
+}
+
+/** Whether the same request can succeed later without the user changing anything. */
+export function isTransientError({status}: ApiError): boolean {
+  return status === undefined || status === 401 || status === 429 || status >= 500;
+}
+
+/** Sends a request as the signed-in user, and ends the session when the server no longer knows it. */
+export function sendRequest<Data>(request: AxiosRequestConfig): AppThunk<Promise<ApiResult<Data>>> {
+  return async (dispatch, getState, {http}) => {
+    const {token} = getState().session;
+    try {
+      const headers = {...(token && {Authorization: `Bearer ${token}`}), ...request.headers};
+      const {data} = await http.request<Data>({...request, headers});
+      return {data};
+    } catch (thrown) {
+      const error = toApiError(thrown);
+      if (error.code === 'unauthorized' && token !== null && token === getState().session.token) {
+        dispatch(sessionExpired());
+      }
+      return {error};
+    }
+  };
+}
+
+/** Reads the code of an RTK Query error, for `describeError`. */
+export function getErrorCode(error: unknown): string | undefined {
+  return (error as Partial<ApiError> | undefined)?.code;
+}
+
+export function isUnanswered(error: unknown): boolean {
+  const code = getErrorCode(error);
+  return code === 'network' || code === 'timeout';
+}

@@ -1,0 +1,34 @@
+import {combineReducers, type Reducer} from '@reduxjs/toolkit';
+import type {CombinedState} from '@reduxjs/toolkit/query';
+import {api} from 'data/api';
+import type {Schemas} from 'data/api/types';
+import type {KeyValueStorage} from 'services/types';
+import {API_CACHE_OPTIONS, persistSlice, retryFailedReads, RING_CACHE_OPTIONS} from './persistence';
+import {connectionSlice, type ConnectionState} from './slices/connection';
+import {practiceSlice, type PracticeState} from './slices/practice';
+import {preferencesSlice, type PreferencesState} from './slices/preferences';
+import {queueSlice, type QueueState} from './slices/queue';
+import {ringsSlice, type RingsState} from './slices/rings';
+import {sessionSlice, type SessionState} from './slices/session';
+
+export interface RootState {
+  api: CombinedState<Record<never, never>, Schemas['UserTopic'], 'api'>;
+  connection: ConnectionState;
+  practice: PracticeState;
+  preferences: PreferencesState;
+  queue: QueueState;
+  rings: RingsState;
+  session: SessionState;
+}
+
+export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
+  return combineReducers({
+    api: persistSlice('api', api.reducer, storage, API_CACHE_OPTIONS),
+    connection: connectionSlice.reducer,
+    practice: persistSlice('practice', practiceSlice.reducer, storage),
+    preferences: persistSlice('preferences', preferencesSlice.reducer, storage),
+    queue: persistSlice('queue', queueSlice.reducer, retryFailedReads(storage)),
+    rings: persistSlice('rings', ringsSlice.reducer, storage, RING_CACHE_OPTIONS),
+    session: persistSlice('session', sessionSlice.reducer, storage, {whitelist: ['user']}),
+  });
+}

@@ -1,0 +1,78 @@
+import {call, put, select, take, type SagaGenerator} from 'typed-redux-saga';
+import type {RingEvent} from '@domain';
+import {api} from 'data/api';
+import {isTransientError, sendRequest, type ApiError, type ApiResult} from 'data/api/client';
+import {createCommandRequest} from 'data/api/commandRequests';
+import type {RingSnapshot} from 'data/api/types';
+import {receiveRingEvents} from '../ringEvents';
+import {selectPendingCommands} from '../selectors';
+import {queueStallChanged, retryRequested, socketOpened} from '../slices/connection';
+import {commandAccepted, commandRefused, type QueuedCommand} from '../slices/queue';
+import {snapshotReceived} from '../slices/rings';
+import type {AppDispatch} from '../store';
+import {waitForRetry} from './backoff';
+
+type CommandResponse = RingSnapshot | {events: RingEvent[]};
+
+/** A venue's captive portal answers 200 with a page of its own. */
+function requireJson<Data>(result: ApiResult<Data>): ApiResult<Data> {
+  return result.error || (typeof result.data === 'object' && result.data !== null)
+    ? result
+    : {error: {code: 'network'}};
+}
+
+/** Sends `command` and brings the confirmed state up to it. */
+function* sendCommand(
+  dispatch: AppDispatch,
+  command: QueuedCommand,
+): SagaGenerator<ApiError | undefined> {
+  const {data, error} = requireJson(
+    yield* call(() => dispatch(sendRequest<CommandResponse>(createCommandRequest(command)))),
+  );
+  if (error) {
+    return error;
+  }
+  if ('ring' in data) {
+    yield* put(snapshotReceived(data));
+    yield* put(api.util.invalidateTags(['rings']));
+  } else if (!dispatch(receiveRingEvents(command.ringId, data.events))) {
+    const snapshot = requireJson(
+      yield* call(() => dispatch(sendRequest<RingSnapshot>({url: `/rings/${command.ringId}`}))),
+    );
+    if (snapshot.error) {
+      return snapshot.error;
+    }
+    yield* put(snapshotReceived(snapshot.data));
+  }
+  return undefined;
+}
+
+/** Sends the pending commands one at a time, in order, until the server accepts or refuses each. */
+export function* runCommandQueue(dispatch: AppDispatch): SagaGenerator<void> {
+  let failureCount = 0;
+  while (true) {
+    const [command] = yield* select(selectPendingCommands);
+    if (!command) {
+      if (failureCount > 0) {
+        failureCount = 0;
+        yield* put(queueStallChanged(false));
+      } else {
+        yield* take('*');
+      }
+      continue;
+    }
+
+    const error = yield* sendCommand(dispatch, command);
+    if (error && isTransientError(error)) {
+      failureCount += 1;
+      yield* put(queueStallChanged(true));
+      yield* waitForRetry(failureCount, [retryRequested.type, socketOpened.type]);
+      continue;
+    }
+    failureCount = 0;
+    yield* put(queueStallChanged(false));
+    yield* put(
+      error ? commandRefused({id: command.id, code: error.code}) : commandAccepted(command.id),
+    );
+  }
+}

@@ -1,0 +1,56 @@
+import {api} from 'data/api';
+import {
+  call,
+  cancel,
+  fork,
+  put,
+  select,
+  take,
+  takeEvery,
+  type SagaGenerator,
+} from 'typed-redux-saga';
+import type {AppServices} from 'services';
+import {restoreSession} from '../sessionActions';
+import {
+  appBackgrounded,
+  appForegrounded,
+  retryRequested,
+  userDataChanged,
+} from '../slices/connection';
+import {isSessionEnd, signedIn} from '../slices/session';
+import type {AppDispatch, RootState} from '../store';
+import {runCommandQueue} from './commandQueue';
+import {runSocket} from './socketLifecycle';
+
+/** Everything that runs while a user is signed in. Ending the session cancels all of it. */
+function* runSession(services: AppServices, dispatch: AppDispatch): SagaGenerator<void> {
+  yield* takeEvery(userDataChanged, function* ({payload: topic}) {
+    yield* put(api.util.invalidateTags([topic]));
+  });
+  yield* fork(runCommandQueue, dispatch);
+  yield* fork(runSocket, services, dispatch);
+}
+
+/** Starts once the persisted slices have loaded. */
+export function* runApp(services: AppServices, dispatch: AppDispatch): SagaGenerator<void> {
+  const stopNetworkMonitor = services.network.onChange(() => dispatch(retryRequested()));
+  const stopAppStateMonitor = services.appState.onChange(isForeground =>
+    dispatch(isForeground ? appForegrounded() : appBackgrounded()),
+  );
+  try {
+    yield* call(() => dispatch(restoreSession()));
+    while (true) {
+      if ((yield* select((state: RootState) => state.session.status)) !== 'signedIn') {
+        yield* put(api.util.resetApiState());
+        yield* take(signedIn);
+      }
+      const sessionTask = yield* fork(runSession, services, dispatch);
+      yield* take(isSessionEnd);
+      yield* cancel(sessionTask);
+      yield* fork(() => services.tokenStorage.clear().catch(() => undefined));
+    }
+  } finally {
+    stopNetworkMonitor();
+    stopAppStateMonitor();
+  }
+}

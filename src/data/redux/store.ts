@@ -1,0 +1,44 @@
+import {
+  configureStore,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import {persistStore, type Persistor} from 'redux-persist';
+import createSagaMiddleware, {type Task} from 'redux-saga';
+import {api} from 'data/api';
+import type {AppServices} from 'services';
+import {createRootReducer, type RootState} from './reducer';
+import {runApp} from './sagas';
+
+export type {RootState};
+export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, AppServices, UnknownAction>;
+export type AppStore = Omit<Store<RootState>, 'dispatch'> & {dispatch: AppDispatch};
+
+export interface RunningStore {
+  store: AppStore;
+  persistor: Persistor;
+  /** Ends the sagas and closes the socket. */
+  stop(): void;
+}
+
+export function createAppStore(services: AppServices): RunningStore {
+  const sagaMiddleware = createSagaMiddleware();
+  const store = configureStore({
+    reducer: createRootReducer(services.storage),
+    // The two development checks walk every cached ring on every action.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: {extraArgument: services},
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(api.middleware, sagaMiddleware),
+  });
+  let appTask: Task | undefined;
+  const persistor = persistStore(store, null, () => {
+    appTask = sagaMiddleware.run(runApp, services, store.dispatch);
+  });
+  return {store, persistor, stop: () => appTask?.cancel()};
+}

@@ -1,0 +1,18 @@
+export const auth = {
+  tagline: 'Know where she stands,\nthe moment the scores go up.',
+  email: 'Email address',
+  sendCode: 'Email me a code',
+  sessionExpired: 'Please sign in again',
+  sessionExpiredHint: 'Scores saved on this phone are sent when you do.',
+  codeTitle: 'Check your email',
+  codeHint: 'We sent a 6-digit code to %{email}. It works for 10 minutes.',
+  code: '6-digit code',
+  codeIncomplete: 'Enter all 6 digits.',
+  signIn: 'Sign in',
+  resendCode: 'Send a new code',
+  codeResent: 'A new code is on its way',
+  nameTitle: 'What should we call you?',
+  nameHint: 'Other parents see this name next to the scores you enter.',
+  name: 'Your name',
+  namePlaceholder: 'First name and initial',
+};

@@ -1,0 +1,30 @@
+export const rings = {
+  eventTypes: {
+    forms_traditional: 'Traditional Forms',
+    forms_creative: 'Creative Forms',
+    forms_xtreme: 'Xtreme Forms',
+    weapons_traditional: 'Traditional Weapons',
+    weapons_creative: 'Creative Weapons',
+    weapons_xtreme: 'Xtreme Weapons',
+    one_steps: 'One-Steps',
+    point_sparring: 'Point Sparring',
+    combat_weapons: 'Combat Weapons',
+  },
+  genders: {
+    female: {junior: 'Girls', adult: 'Women', unknown: 'Girls / Women'},
+    male: {junior: 'Boys', adult: 'Men', unknown: 'Boys / Men'},
+    mixed: {junior: 'Mixed', adult: 'Mixed', unknown: 'Mixed'},
+  },
+  ordinals: {
+    first: '%{number}st',
+    second: '%{number}nd',
+    third: '%{number}rd',
+    later: '%{number}th',
+  },
+  place: '%{ordinal} place',
+  pending: 'Pending',
+  practice: 'Practice',
+  final: 'Final',
+  unavailableTitle: 'This ring isn’t available',
+  unavailableMessage: 'It was deleted, or it’s no longer shared with you.',
+};

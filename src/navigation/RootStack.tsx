@@ -1,0 +1,37 @@
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import type {ReactElement} from 'react';
+import {useAppSelector} from 'data/redux/hooks';
+import {DisplayNameScreen} from 'scenes/display-name';
+import {SignInScreen} from 'scenes/sign-in';
+import {VerifyCodeScreen} from 'scenes/verify-code';
+import {Tabs} from './Tabs';
+import type {StackParams} from './types';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+export function RootStack(): ReactElement {
+  const stage = useAppSelector(({session: {user}}) => {
+    if (!user) {
+      return 'signIn';
+    }
+    return user.displayName === '' ? 'displayName' : 'app';
+  });
+  return (
+    <Stack.Navigator screenOptions={{headerShown: false}}>
+      {stage === 'signIn' && (
+        <Stack.Group>
+          <Stack.Screen name="SignIn" component={SignInScreen} />
+          <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+        </Stack.Group>
+      )}
+      {stage === 'displayName' && <Stack.Screen name="DisplayName" component={DisplayNameScreen} />}
+      {stage === 'app' && (
+        <Stack.Group>
+          <Stack.Screen name="Tabs" component={Tabs} />
+        </Stack.Group>
+      )}
+      {/* Practice uses these before sign-in. The key closes them when the stage changes. */}
+      <Stack.Group navigationKey={stage}>{null}</Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,49 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
+import type {ReactElement} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Icon, type IconName} from 'components/Icon';
+import {useGetUserQuery} from 'data/api/account';
+import {t, type TranslationKey} from 'i18n';
+import {SettingsScreen} from 'scenes/settings';
+import {colors, useTypography} from 'theme';
+import type {TabParams} from './types';
+
+const TAB_BAR_HEIGHT = 60;
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+function createTabOptions(titleKey: TranslationKey, icon: IconName): BottomTabNavigationOptions {
+  return {
+    title: t(titleKey),
+    tabBarAccessibilityLabel: t(titleKey),
+    tabBarIcon: ({focused}) => (
+      <Icon name={icon} color={focused ? 'accentText' : 'textSecondary'} />
+    ),
+  };
+}
+
+export function Tabs(): ReactElement {
+  // Keeps the plan and settings in the session current.
+  useGetUserQuery();
+  const {bottom} = useSafeAreaInsets();
+  const labelStyle = useTypography('label', 1).style;
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.textSecondary,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: labelStyle,
+        tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
+      }}>
+      <Tab.Screen
+        name="Settings"
+        component={SettingsScreen}
+        options={createTabOptions('common.tabs.settings', 'cog')}
+      />
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,37 @@
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabParams = {
+  Home: undefined;
+  Today: undefined;
+  Roster: undefined;
+  Settings: undefined;
+};
+
+export type PaywallReason =
+  'general' | 'scoring' | 'athletes' | 'history' | 'opponents' | 'notes' | 'clips';
+
+export type StackParams = {
+  SignIn: undefined;
+  VerifyCode: {email: string};
+  DisplayName: undefined;
+
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+  CreateRing: undefined;
+  Invite: {ringId: string};
+  JoinRing: {code?: string} | undefined;
+  Unsent: undefined;
+
+  RingLive: {ringId: string};
+  Competitors: {ringId: string};
+  Podium: {ringId: string};
+  Practice: undefined;
+
+  Paywall: {reason: PaywallReason};
+};
+
+export type StackNavigation = NativeStackNavigationProp<StackParams>;
+export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;

@@ -1,0 +1,34 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useForm, type Control} from 'react-hook-form';
+import {object} from 'yup';
+import {normalizeName} from '@domain';
+import {useUpdateUserMutation} from 'data/api/account';
+import {getErrorCode} from 'data/api/client';
+import {nameSchema} from 'data/validation';
+import {describeError} from 'i18n';
+
+const schema = object({displayName: nameSchema});
+
+interface DisplayNameViewModel {
+  control: Control<{displayName: string}>;
+  isSaving: boolean;
+  requestError: string | undefined;
+  saveName: () => void;
+}
+
+export function useDisplayNameViewModel(): DisplayNameViewModel {
+  const [updateUser, {isLoading, error}] = useUpdateUserMutation();
+  const {control, handleSubmit} = useForm({
+    defaultValues: {displayName: ''},
+    resolver: yupResolver(schema),
+  });
+  const saveName = handleSubmit(({displayName}) =>
+    updateUser({displayName: normalizeName(displayName)}),
+  );
+  return {
+    control,
+    isSaving: isLoading,
+    requestError: error && describeError(getErrorCode(error)),
+    saveName: () => void saveName(),
+  };
+}

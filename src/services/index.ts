@@ -1,0 +1,34 @@
+import type {AxiosInstance} from 'axios';
+import {createContext, use} from 'react';
+import type {
+  AppStateMonitor,
+  Haptics,
+  KeepAwake,
+  KeyValueStorage,
+  NetworkMonitor,
+  OpenSocket,
+  TokenStorage,
+} from './types';
+
+/** Everything outside JavaScript that the app uses. An entry point passes it to `App`. */
+export interface AppServices {
+  appState: AppStateMonitor;
+  haptics: Haptics;
+  http: AxiosInstance;
+  keepAwake: KeepAwake;
+  network: NetworkMonitor;
+  openSocket: OpenSocket;
+  storage: KeyValueStorage;
+  tokenStorage: TokenStorage;
+  uses24HourClock: () => boolean;
+}
+
+export const ServicesContext = createContext<AppServices | null>(null);
+
+export function useServices(): AppServices {
+  const services = use(ServicesContext);
+  if (!services) {
+    throw new Error('useServices was called outside ServicesContext.');
+  }
+  return services;
+}

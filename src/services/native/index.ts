@@ -1,0 +1,24 @@
+import {createAsyncStorage} from '@react-native-async-storage/async-storage';
+import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {uses24HourClock} from 'react-native-localize';
+import type {AppServices} from 'services';
+import {createServerServices} from 'services/server';
+import {appState} from './appState';
+import {haptics} from './haptics';
+import {createNetworkMonitor} from './network';
+import {getServerUrl} from './serverUrl';
+import {tokenStorage} from './tokenStorage';
+
+export function createNativeServices(): AppServices {
+  const serverUrl = getServerUrl();
+  return {
+    ...createServerServices(serverUrl),
+    appState,
+    haptics,
+    keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
+    network: createNetworkMonitor(serverUrl),
+    storage: createAsyncStorage('ringtally'),
+    tokenStorage,
+    uses24HourClock,
+  };
+}

@@ -1,0 +1,24 @@
+import axios from 'axios';
+import type {AppServices} from 'services';
+
+const REQUEST_TIMEOUT_MS = 15_000;
+
+export function createServerServices(serverUrl: string): Pick<AppServices, 'http' | 'openSocket'> {
+  return {
+    http: axios.create({
+      baseURL: serverUrl,
+      timeout: REQUEST_TIMEOUT_MS,
+      transitional: {clarifyTimeoutError: true},
+    }),
+    openSocket(token, listener) {
+      const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`, [
+        'ringtally',
+        `bearer.${token}`,
+      ]);
+      socket.onopen = () => listener.onOpen();
+      socket.onmessage = event => listener.onMessage(event.data as string);
+      socket.onclose = () => listener.onClose();
+      return socket;
+    },
+  };
+}

@@ -1,0 +1,46 @@
+export type Unsubscribe = () => void;
+
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+export interface TokenStorage {
+  load(): Promise<string | null>;
+  save(token: string): Promise<void>;
+  clear(): Promise<void>;
+}
+
+/** A change is only a reason to retry. Whether the app is online depends on the server answering. */
+export interface NetworkMonitor {
+  onChange(listener: () => void): Unsubscribe;
+}
+
+export interface AppStateMonitor {
+  onChange(listener: (isForeground: boolean) => void): Unsubscribe;
+}
+
+export interface SocketListener {
+  onOpen(): void;
+  onMessage(text: string): void;
+  onClose(): void;
+}
+
+export interface Socket {
+  send(text: string): void;
+  close(): void;
+}
+
+export type OpenSocket = (token: string, listener: SocketListener) => Socket;
+
+export interface Haptics {
+  confirmKey(): void;
+  confirmSave(): void;
+  signalError(): void;
+}
+
+export interface KeepAwake {
+  activate(): void;
+  deactivate(): void;
+}

@@ -1,0 +1,56 @@
+import {DarkTheme, type Theme} from '@react-navigation/native';
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
+import type {ReactElement} from 'react';
+import {configureFonts, MD3DarkTheme, type MD3Theme} from 'react-native-paper';
+import {colors} from './tokens';
+import {fonts} from './typography';
+
+export const paperTheme: MD3Theme = {
+  ...MD3DarkTheme,
+  // Each weight is a family of its own; a weight on top would make Android fall back to its system font.
+  fonts: configureFonts({
+    config: {fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0},
+  }),
+  colors: {
+    ...MD3DarkTheme.colors,
+    primary: colors.accent,
+    onPrimary: colors.text,
+    background: colors.background,
+    surface: colors.surface,
+    surfaceVariant: colors.surfaceRaised,
+    onSurface: colors.text,
+    onSurfaceVariant: colors.textSecondary,
+    outline: colors.inputBorder,
+    error: colors.accentText,
+    inverseSurface: colors.surfaceRaised,
+    inverseOnSurface: colors.text,
+    inversePrimary: colors.accentText,
+  },
+};
+
+export const paperSettings = {
+  icon: ({name, color, size}: {name: string; color?: string; size: number}): ReactElement => (
+    <MaterialDesignIcons name={name as MaterialDesignIconsIconName} color={color} size={size} />
+  ),
+};
+
+export const navigationTheme: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.accentText,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+    border: colors.divider,
+    notification: colors.accent,
+  },
+  fonts: {
+    regular: {fontFamily: fonts.regular, fontWeight: 'normal'},
+    medium: {fontFamily: fonts.bold, fontWeight: 'normal'},
+    bold: {fontFamily: fonts.bold, fontWeight: 'normal'},
+    heavy: {fontFamily: fonts.black, fontWeight: 'normal'},
+  },
+};

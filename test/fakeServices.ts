@@ -1,0 +1,72 @@
+import type {User} from 'data/api/types';
+import type {AppServices} from 'services';
+import {FakeHttpServer} from './fakeHttp';
+import {FakeSocketServer} from './fakeSocket';
+
+export const TEST_USER: User = {
+  id: '00000000-0000-4000-8000-000000000001',
+  email: 'dana@example.com',
+  displayName: 'Dana R.',
+  premiumUntil: null,
+  pushToken: null,
+  notifyRingClose: true,
+  notifyPlacement: true,
+  notifyLinks: true,
+};
+
+/** One phone and the server as it sees it. Starting the app twice on it is a restart. */
+export interface FakePhone {
+  services: AppServices;
+  server: FakeHttpServer;
+  socketServer: FakeSocketServer;
+  storedItems: Map<string, string>;
+  reportNetworkChange(): void;
+  setForeground(isForeground: boolean): void;
+}
+
+/** Signed in as `user`, or signed out with null. */
+export function createFakePhone(user: User | null = TEST_USER): FakePhone {
+  const server = new FakeHttpServer();
+  const socketServer = new FakeSocketServer();
+  const storedItems = new Map<string, string>(
+    user ? [['persist:session', JSON.stringify({user: JSON.stringify(user)})]] : [],
+  );
+  let token = user && 'test-token';
+  const phone: FakePhone = {
+    server,
+    socketServer,
+    storedItems,
+    reportNetworkChange: () => undefined,
+    setForeground: () => undefined,
+    services: {
+      appState: {
+        onChange(listener) {
+          phone.setForeground = listener;
+          return () => undefined;
+        },
+      },
+      haptics: {confirmKey: jest.fn(), confirmSave: jest.fn(), signalError: jest.fn()},
+      http: server.http,
+      keepAwake: {activate: jest.fn(), deactivate: jest.fn()},
+      network: {
+        onChange(listener) {
+          phone.reportNetworkChange = listener;
+          return () => undefined;
+        },
+      },
+      openSocket: socketServer.openSocket,
+      storage: {
+        getItem: async key => storedItems.get(key) ?? null,
+        setItem: async (key, value) => void storedItems.set(key, value),
+        removeItem: async key => void storedItems.delete(key),
+      },
+      tokenStorage: {
+        load: async () => token,
+        save: async newToken => void (token = newToken),
+        clear: async () => void (token = null),
+      },
+      uses24HourClock: () => false,
+    },
+  };
+  return phone;
+}

@@ -1,0 +1,47 @@
+import type {Schemas} from 'data/api/types';
+import type {OpenSocket, SocketListener} from 'services/types';
+
+type ClientMessage = Schemas['ClientMessage'];
+type ServerMessage = Schemas['ServerMessage'];
+
+/** Plays the server's side of the socket from a script. */
+export class FakeSocketServer {
+  readonly receivedMessages: ClientMessage[] = [];
+  isReachable = true;
+  /** The script: returns the messages with which the server answers. */
+  answer: (message: ClientMessage) => ServerMessage[] = () => [];
+  private listener: SocketListener | undefined;
+
+  get isConnected(): boolean {
+    return this.listener !== undefined;
+  }
+
+  readonly openSocket: OpenSocket = (_token, listener) => {
+    this.listener = this.isReachable ? listener : undefined;
+    void Promise.resolve().then(() =>
+      this.listener === listener ? listener.onOpen() : listener.onClose(),
+    );
+    return {
+      send: text => {
+        const message = JSON.parse(text) as ClientMessage;
+        this.receivedMessages.push(message);
+        const answers: ServerMessage[] =
+          message.type === 'ping' ? [{type: 'pong'}] : this.answer(message);
+        void Promise.resolve().then(() => this.push(...answers));
+      },
+      close: () => {
+        if (this.listener === listener) {
+          this.listener = undefined;
+        }
+      },
+    };
+  };
+
+  push(...messages: ServerMessage[]): void {
+    messages.forEach(message => this.listener?.onMessage(JSON.stringify(message)));
+  }
+
+  disconnect(): void {
+    this.listener?.onClose();
+  }
+}
