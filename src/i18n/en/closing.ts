@@ -1,0 +1,23 @@
+export const closing = {
+  closeRing: 'Close ring',
+  title: 'Close %{label}?',
+  message: 'Check this against the medals. Results can’t be changed once the ring is closed.',
+  confirm: 'Close and show podium',
+  keepOpen: 'Keep it open',
+  refusedTitle: {one: '1 change wasn’t accepted', other: '%{count} changes weren’t accepted'},
+  refusedMessage: 'The ring stays open until you retry or discard what wasn’t accepted.',
+  review: 'Review',
+  blockers: {
+    conflict_open: {
+      one: 'Settle the entries that differ first.',
+      other: 'Settle the %{count} disagreements first.',
+    },
+    competitors_waiting: {
+      one: '%{name} still has no score.',
+      other: '%{count} competitors still have no score.',
+    },
+    tiebreak_open: 'Finish the run-off first.',
+    bracket_undecided: 'The final isn’t decided yet.',
+    nobody_to_place: 'There’s nobody to place.',
+  },
+};

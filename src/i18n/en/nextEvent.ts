@@ -1,0 +1,23 @@
+export const nextEvent = {
+  title: 'Next event',
+  subtitle: 'Same group, same watchers.',
+  event: 'Event',
+  format: 'One-Steps format',
+  formats: {scored: 'Judges’ scores', bracket: 'Bracket'},
+  competitors: 'Who’s competing',
+  competitorCount: '%{count} of %{total}',
+  sitsOut: 'Sits out',
+  nobodyCompeting: 'Tick at least one competitor.',
+  start: 'Start %{event}',
+  open: 'Open %{event}',
+  alreadyStarted: 'This group already has %{event}.',
+  alreadyStartedLabel: '%{event}, already started',
+  switchNotice: 'The free plan scores one ring at a time, so you’ll watch this one from now on.',
+  offer: {
+    title: 'Next: %{event}',
+    live: 'This group’s next ring has started.',
+    closed: 'The results are in.',
+    watch: 'Watch',
+    open: 'Open',
+  },
+};

@@ -1,0 +1,43 @@
+export const podium = {
+  title: 'Final results',
+  unofficial: 'Unofficial',
+  runOff: 'run-off',
+  judgesPick: 'judges’ pick',
+  share: 'Share',
+  shareFailed: 'Couldn’t share the results. Please try again.',
+  seeScores: 'See all scores',
+  seeBouts: 'See all bouts',
+  ties: {
+    title: 'How ties were decided',
+    runOff: 'Run-off for %{ordinal}',
+    laterRunOff: 'Run-off %{round} for %{ordinal}',
+    pick: 'Judges’ pick for %{ordinal}',
+  },
+  names: {
+    title: 'Missing names',
+    add: 'Add a name',
+    addFor: 'Add a name for %{name}',
+    field: 'Name',
+    hint: 'The ring is closed, so a name can be filled in only once.',
+    stillPlaceholder: 'Enter the competitor’s own name.',
+  },
+  pending: {
+    title: 'Saved on this phone',
+    message: 'Everyone else sees these results once you have a signal.',
+  },
+  open: {
+    title: 'This ring is still open',
+    message: 'The podium appears when a scorer closes the ring.',
+    refusedTitle: 'The ring didn’t close',
+    refusedMessage: '%{reason} Nothing is lost: check the ring, then close it again.',
+    heldTitle: 'Closing has to wait',
+    goToRing: 'Go to the ring',
+    review: 'Review changes',
+  },
+  image: {
+    title: 'Unofficial results',
+    practiceTitle: 'Practice results',
+    more: 'and %{count} more',
+    credit: 'Scored by spectators',
+  },
+};

@@ -1,0 +1,3 @@
+export {CloseRingButton} from './CloseRingButton';
+export {CloseRingSheet} from './CloseRingSheet';
+export {describeCloseBlocker} from './describeCloseBlocker';

@@ -1,0 +1,2 @@
+export {NextEventOffer} from './NextEventOffer';
+export {NextEventSheet} from './NextEventSheet';

@@ -1,0 +1,128 @@
+import {useEffect, useId, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withDelay,
+  withTiming,
+} from 'react-native-reanimated';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {Avatar} from 'components/Avatar';
+import {Icon} from 'components/Icon';
+import {Text} from 'components/Text';
+import {colors, getMedalColor} from 'theme';
+import {describePlacement, formatPlacementDetails, type PlacementRow} from '../placements';
+import {styles} from './styles';
+
+/** From left to right. */
+const STEPS = [
+  {place: 2, height: 92, delayMs: 120},
+  {place: 1, height: 124, delayMs: 240},
+  {place: 3, height: 66, delayMs: 0},
+];
+const COMPACT_HEIGHT_RATIO = 0.68;
+const RISE_DURATION_MS = 500;
+
+interface PodiumStandProps {
+  rows: PlacementRow[];
+  /** Low steps and no animation, for a sheet or an image. */
+  isCompact?: boolean;
+  maxTextScale?: number;
+}
+
+type PodiumColumnProps = Required<PodiumStandProps> & {step: (typeof STEPS)[number]};
+
+function StepGradient(): ReactElement {
+  const gradientId = useId();
+  return (
+    <View style={StyleSheet.absoluteFill}>
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
+            <Stop offset="0" stopColor={colors.surfaceRaised} />
+            <Stop offset="1" stopColor={colors.surfaceRaised} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
+    </View>
+  );
+}
+
+function PodiumColumn({step, rows, isCompact, maxTextScale}: PodiumColumnProps): ReactElement {
+  const {place, delayMs} = step;
+  const height = isCompact ? step.height * COMPACT_HEIGHT_RATIO : step.height;
+  const medalColor = getMedalColor(place) ?? 'text';
+
+  // With the system's reduced motion setting, Reanimated skips the delay and the timing.
+  const progress = useSharedValue(isCompact ? 1 : 0);
+  useEffect(() => {
+    const rise = withTiming(1, {duration: RISE_DURATION_MS, easing: Easing.out(Easing.cubic)});
+    progress.set(withDelay(delayMs, rise));
+  }, [delayMs, progress]);
+  const riseStyle = useAnimatedStyle(() => ({
+    opacity: progress.get(),
+    transform: [{translateY: (1 - progress.get()) * height}],
+  }));
+
+  return (
+    <Animated.View style={[styles.column, riseStyle]}>
+      {place === 1 && <Icon name="crown" color="gold" size={28} />}
+      {rows.map(row => (
+        <View
+          key={row.competitorId}
+          accessible
+          aria-label={describePlacement(row)}
+          style={styles.medalist}>
+          <Avatar
+            name={row.name}
+            size={isCompact || rows.length > 1 ? 44 : 56}
+            borderColor={medalColor}
+          />
+          <Text variant="captionStrong" align="center" maxScale={maxTextScale} style={styles.name}>
+            {row.name}
+          </Text>
+          {row.totalText !== undefined && (
+            <Text variant="caption" color="textSecondary" align="center" maxScale={maxTextScale}>
+              {formatPlacementDetails(row)}
+            </Text>
+          )}
+        </View>
+      ))}
+      <View aria-hidden style={[styles.step, {height}]}>
+        <StepGradient />
+        <View style={[styles.stepEdge, {borderTopColor: colors[medalColor]}]} />
+        <Text variant={isCompact ? 'total' : 'score'} color={medalColor} maxScale={1}>
+          {place}
+        </Text>
+      </View>
+    </Animated.View>
+  );
+}
+
+/** Places 1 to 3 of `rows`. A place that nobody holds has no step. */
+export function PodiumStand({
+  rows,
+  isCompact = false,
+  maxTextScale = 1.15,
+}: PodiumStandProps): ReactElement {
+  return (
+    <View style={styles.stand}>
+      {STEPS.map(step => {
+        const stepRows = rows.filter(({place}) => place === step.place);
+        return (
+          stepRows.length > 0 && (
+            <PodiumColumn
+              key={step.place}
+              step={step}
+              rows={stepRows}
+              isCompact={isCompact}
+              maxTextScale={maxTextScale}
+            />
+          )
+        );
+      })}
+    </View>
+  );
+}

@@ -1,0 +1,58 @@
+import {LAST_MEDAL_PLACE, type Placement, type RingState} from '@domain';
+import {t} from 'i18n';
+import {formatPlace, formatScore, joinDetails} from 'i18n/format';
+
+export interface PlacementRow {
+  competitorId: string;
+  name: string;
+  place: number;
+  /** Undefined in a bracket, where points do not decide the place. */
+  totalText: string | undefined;
+  /** Set when a tiebreak put this competitor ahead of an equal total. */
+  tiebreakText: string | undefined;
+}
+
+export function getCompetitorName({competitors}: RingState, competitorId: string): string {
+  return competitors.find(({id}) => id === competitorId)?.name ?? '';
+}
+
+function describeTiebreakWin(
+  {tiebreaks, ranking}: RingState,
+  {competitorId, place}: Placement,
+): string | undefined {
+  const lastTiebreak = tiebreaks
+    .filter(({competitorIds}) => competitorIds.includes(competitorId))
+    .at(-1);
+  const hasWon = ranking.some(
+    other => other.place > place && lastTiebreak?.competitorIds.includes(other.competitorId),
+  );
+  if (!hasWon) {
+    return undefined;
+  }
+  return t(lastTiebreak?.pickedId ? 'podium.judgesPick' : 'podium.runOff');
+}
+
+export function getPlacementRows(state: RingState): PlacementRow[] {
+  return state.ranking.map(placement => ({
+    competitorId: placement.competitorId,
+    name: getCompetitorName(state, placement.competitorId),
+    place: placement.place,
+    totalText: state.ring.format === 'scored' ? formatScore(placement.total) : undefined,
+    tiebreakText: describeTiebreakWin(state, placement),
+  }));
+}
+
+export function isMedalist({place}: PlacementRow): boolean {
+  return place <= LAST_MEDAL_PLACE;
+}
+
+export function formatPlacementDetails({totalText, tiebreakText}: PlacementRow): string {
+  return joinDetails(totalText, tiebreakText);
+}
+
+/** The accessibility label of a row. */
+export function describePlacement(row: PlacementRow): string {
+  return [formatPlace(row.place), row.name, row.totalText, row.tiebreakText]
+    .filter(Boolean)
+    .join(', ');
+}
