@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from 'components/Icon';
 import {useGetUserQuery} from 'data/api/account';
 import {t, type TranslationKey} from 'i18n';
+import {HomeScreen} from 'scenes/home';
 import {SettingsScreen} from 'scenes/settings';
 import {colors, useTypography} from 'theme';
 import type {TabParams} from './types';
@@ -39,6 +40,11 @@ export function Tabs(): ReactElement {
         tabBarLabelStyle: labelStyle,
         tabBarStyle: {height: TAB_BAR_HEIGHT + bottom},
       }}>
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions('common.tabs.home', 'home')}
+      />
       <Tab.Screen
         name="Settings"
         component={SettingsScreen}

@@ -2,9 +2,11 @@ import {auth} from './auth';
 import {closing} from './closing';
 import {common} from './common';
 import {errors} from './errors';
+import {home} from './home';
 import {nextEvent} from './nextEvent';
 import {podium} from './podium';
 import {rings} from './rings';
+import {scoringLimit} from './scoringLimit';
 import {settings} from './settings';
 
 export const en = {
@@ -12,8 +14,10 @@ export const en = {
   closing,
   common,
   errors,
+  home,
   nextEvent,
   podium,
   rings,
+  scoringLimit,
   settings,
 };

@@ -1,0 +1,68 @@
+import {useState} from 'react';
+import {canScoreAnotherRing} from '@domain';
+import {useListRingsQuery} from 'data/api/rings';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectPlanStatus, selectRingViews, selectUserId} from 'data/redux/selectors';
+import {isScoredOpenRing, mergeRingLists} from 'data/ringList';
+import {t} from 'i18n';
+import {useAppNavigation} from 'navigation/useAppNavigation';
+
+interface ScoringChoices {
+  /** Starts scoring the new ring, which switches a user who is at the limit. */
+  onScore: () => void;
+  /** Without it, Watch only is not offered. */
+  onWatch?: () => void;
+}
+
+export interface ScoringLimitPrompt {
+  scoredRingName: string;
+  onSwitch: () => void;
+  onWatch?: () => void;
+  onUpgrade: () => void;
+  onClose: () => void;
+}
+
+interface ScoringLimit {
+  scoredRingIds: string[];
+  /** Calls `onScore` at once when the plan allows another ring, and otherwise opens the prompt. */
+  requestScoring: (choices: ScoringChoices) => void;
+  /** For when the server has answered `scoring_limit`. */
+  openPrompt: (choices: ScoringChoices) => void;
+  /** The props of `ScoringLimitSheet` while it is open. */
+  prompt: ScoringLimitPrompt | undefined;
+}
+
+export function useScoringLimit(): ScoringLimit {
+  const navigation = useAppNavigation();
+  const planStatus = useAppSelector(selectPlanStatus);
+  const views = useAppSelector(selectRingViews);
+  // A practice ring's screen calls this too, also before sign-in, so it only reads Home's cached list.
+  const isSignedIn = useAppSelector(selectUserId) !== undefined;
+  const {data: serverRings = []} = useListRingsQuery(undefined, {
+    skip: !isSignedIn,
+    refetchOnMountOrArgChange: false,
+  });
+  const scoredRings = mergeRingLists(serverRings, Object.values(views)).filter(isScoredOpenRing);
+  const [choices, setChoices] = useState<ScoringChoices>();
+
+  const closeBefore = (action?: () => void) => (): void => {
+    setChoices(undefined);
+    action?.();
+  };
+  return {
+    scoredRingIds: scoredRings.map(({ring}) => ring.id),
+    requestScoring: requested =>
+      canScoreAnotherRing(planStatus, scoredRings.length)
+        ? requested.onScore()
+        : setChoices(requested),
+    openPrompt: setChoices,
+    prompt: choices && {
+      scoredRingName:
+        scoredRings.map(({ring}) => ring.label).join(', ') || t('scoringLimit.anotherRing'),
+      onSwitch: closeBefore(choices.onScore),
+      onWatch: choices.onWatch && closeBefore(choices.onWatch),
+      onUpgrade: closeBefore(() => navigation.navigate('Paywall', {reason: 'scoring'})),
+      onClose: closeBefore(),
+    },
+  };
+}

@@ -1,0 +1,13 @@
+import {differenceInCalendarDays, max, parseISO} from 'date-fns';
+import {isScoredOpenRing, type ListedRing} from 'data/ringList';
+
+/** A ring that its scorer forgot to close stays in reach for this long, since closing records its results. */
+const SCORED_RING_RETENTION_DAYS = 7;
+
+/** Whether Home still shows the ring on `today`. */
+export function isCurrentRing(item: ListedRing, today: string): boolean {
+  const {tournament, createdAt, closedAt} = item.ring;
+  const lastActiveDate = max([tournament.date, closedAt ?? createdAt].map(date => parseISO(date)));
+  const ageInDays = differenceInCalendarDays(parseISO(today), lastActiveDate);
+  return ageInDays <= (isScoredOpenRing(item) ? SCORED_RING_RETENTION_DAYS : 0);
+}

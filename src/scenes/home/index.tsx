@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {Banner} from 'components/Banner';
+import {TabHeader} from 'components/Header';
+import {ListGroup} from 'components/List';
+import {RingRow} from 'components/RingRow';
+import {Screen} from 'components/Screen';
+import {Section} from 'components/Section';
+import {Skeleton} from 'components/Skeleton';
+import {SyncBanners} from 'components/SyncBanners';
+import {describeError, t} from 'i18n';
+import {HomeActions} from './HomeActions';
+import {Introduction} from './Introduction';
+import {ScoredRingCard} from './ScoredRingCard';
+import {useHomeViewModel} from './useHomeViewModel';
+
+export function HomeScreen(): ReactElement {
+  const viewModel = useHomeViewModel();
+  const {scoredRings, followedRings, errorCode, openRing} = viewModel;
+  return (
+    <Screen header={<TabHeader title={viewModel.title} subtitle={viewModel.dateText} />}>
+      <HomeActions />
+      <SyncBanners />
+      {errorCode !== undefined && (
+        <Banner
+          icon="alert-circle-outline"
+          title={t('home.loadFailed')}
+          message={describeError(errorCode)}
+          action={{label: t('common.retry'), onPress: viewModel.refresh}}
+        />
+      )}
+      {viewModel.status === 'loading' && <Skeleton rowCount={3} />}
+      {viewModel.status === 'empty' && <Introduction />}
+      {scoredRings.length > 0 && (
+        <Section title={t('home.scoring')}>
+          {scoredRings.map(item => (
+            <ScoredRingCard key={item.ring.id} item={item} onPress={() => openRing(item.ring)} />
+          ))}
+        </Section>
+      )}
+      {followedRings.length > 0 && (
+        <Section title={t('home.following')}>
+          <ListGroup>
+            {followedRings.map(item => (
+              <RingRow key={item.ring.id} item={item} onPress={() => openRing(item.ring)} />
+            ))}
+          </ListGroup>
+        </Section>
+      )}
+    </Screen>
+  );
+}
