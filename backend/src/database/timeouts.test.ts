@@ -1,4 +1,4 @@
-import {describe, expect, it} from 'vitest';
+import {describe, it} from 'vitest';
 import {startDatabaseProxy} from '../../test/databaseProxy.ts';
 import {createRing, enterScore} from '../../test/rings.ts';
 import {useTestServer} from '../../test/useTestServer.ts';
@@ -15,7 +15,7 @@ async function connectThroughProxy(onTestFinished) {
 }
 
 describe.concurrent('when a connection goes silent without closing', () => {
-  it('a ring that it had locked accepts scores again', async ({onTestFinished}) => {
+  it('a ring that it had locked accepts scores again', async ({expect, onTestFinished}) => {
     const {proxy, database} = await connectThroughProxy(onTestFinished);
     const scorer = await server.createUser();
     const ring = await createRing(scorer);
@@ -32,7 +32,7 @@ describe.concurrent('when a connection goes silent without closing', () => {
     expect((await enterScore(scorer, ring, 'Ava', [9, 9, 9])).status).toBe(200);
   });
 
-  it('the pool replaces it', async ({onTestFinished}) => {
+  it('the pool replaces it', async ({expect, onTestFinished}) => {
     const {proxy, database} = await connectThroughProxy(onTestFinished);
     await database.checkHealth();
     proxy.freezeConnections();
@@ -42,7 +42,7 @@ describe.concurrent('when a connection goes silent without closing', () => {
     await expect.poll(() => database.checkHealth().then(() => 'healthy')).toBe('healthy');
   });
 
-  it('the listener reconnects', async ({onTestFinished}) => {
+  it('the listener reconnects', async ({expect, onTestFinished}) => {
     const {proxy, database} = await connectThroughProxy(onTestFinished);
     let resumeCount = 0;
     onTestFinished(await database.listen({onSignal() {}, onResume: () => (resumeCount += 1)}));
