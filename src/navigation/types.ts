@@ -30,6 +30,12 @@ export type StackParams = {
   Podium: {ringId: string};
   Practice: undefined;
 
+  Athlete: {athleteId: string};
+  /** Edits `athleteId`, or adds an athlete and marks `competitor` as them. */
+  AthleteForm:
+    {athleteId?: string; competitor?: {ringId: string; id: string; name: string}} | undefined;
+  Links: undefined;
+
   Paywall: {reason: PaywallReason};
 };
 

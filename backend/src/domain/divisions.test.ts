@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {AGE_BANDS, getAgeGroup} from './divisions.ts';
+import {AGE_BANDS, getAgeBand, getAgeGroup} from './divisions.ts';
 
 test('the standard bands are junior up to 17 and adult from 18', () => {
   expect(AGE_BANDS.map(getAgeGroup)).toEqual([
@@ -21,4 +21,14 @@ test.each([
   ['Tigers', 'unknown'],
 ])('the custom band %s is %s', (ageBand, expectedGroup) => {
   expect(getAgeGroup(ageBand)).toBe(expectedGroup);
+});
+
+test.each([
+  [4, '8 & under'],
+  [9, '9–10'],
+  [17, '15–17'],
+  [18, '18–29'],
+  [84, '70+'],
+])('age %i is in the band %s', (age, expectedBand) => {
+  expect(getAgeBand(age)).toBe(expectedBand);
 });

@@ -32,6 +32,11 @@ export interface Division {
   rankBand: string;
 }
 
+/** Returns the first band whose highest age is at least `age`. The last band has no limit. */
+export function getAgeBand(age: number): (typeof AGE_BANDS)[number] {
+  return AGE_BANDS.find(band => age <= Number(band.match(/\d+/g)?.pop())) ?? '70+';
+}
+
 /** Returns `unknown` for custom text that names no age or spans both groups. */
 export function getAgeGroup(ageBand: string): 'junior' | 'adult' | 'unknown' {
   const ages = (ageBand.match(/\d+/g) ?? []).map(Number);

@@ -14,6 +14,11 @@ function getRoute(ringId: string, action: QueuedAction): Route {
       return ['put', `${ringPath}/membership`, {role: action.role, switchRing: true}];
     case 'startNextEvent':
       return ['post', `${ringPath}/next-events`, action.choice];
+    case 'markAthlete': {
+      const markPath = `${ringPath}/competitors/${action.competitorId}/athlete`;
+      const {athleteId} = action;
+      return athleteId === null ? ['delete', markPath] : ['put', markPath, {athleteId}];
+    }
     case 'addCompetitors':
       return ['post', `${ringPath}/competitors`, fields];
     case 'renameCompetitor':

@@ -41,6 +41,9 @@ function computeChanges(
     outcomes = [refuse('ring_closed')];
   } else if (action.type === 'setRole') {
     outcomes = [{...view, role: action.role}];
+  } else if (action.type === 'markAthlete') {
+    // Marks are not part of a ring's state: selectMarks applies them.
+    outcomes = [];
   } else if (action.type === 'startNextEvent') {
     const {nextRingId, choice} = action;
     outcomes = [

@@ -5,6 +5,7 @@ import type {Schemas} from 'data/api/types';
 import type {KeyValueStorage} from 'services/types';
 import {API_CACHE_OPTIONS, persistSlice, retryFailedReads, RING_CACHE_OPTIONS} from './persistence';
 import {connectionSlice, type ConnectionState} from './slices/connection';
+import {marksSlice, type MarksState} from './slices/marks';
 import {practiceSlice, type PracticeState} from './slices/practice';
 import {preferencesSlice, type PreferencesState} from './slices/preferences';
 import {queueSlice, type QueueState} from './slices/queue';
@@ -14,6 +15,7 @@ import {sessionSlice, type SessionState} from './slices/session';
 export interface RootState {
   api: CombinedState<Record<never, never>, Schemas['UserTopic'], 'api'>;
   connection: ConnectionState;
+  marks: MarksState;
   practice: PracticeState;
   preferences: PreferencesState;
   queue: QueueState;
@@ -25,6 +27,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
   return combineReducers({
     api: persistSlice('api', api.reducer, storage, API_CACHE_OPTIONS),
     connection: connectionSlice.reducer,
+    marks: persistSlice('marks', marksSlice.reducer, storage),
     practice: persistSlice('practice', practiceSlice.reducer, storage),
     preferences: persistSlice('preferences', preferencesSlice.reducer, storage),
     queue: persistSlice('queue', queueSlice.reducer, retryFailedReads(storage)),

@@ -1,5 +1,6 @@
 import {v4 as generateUuid, v5 as deriveUuid} from 'uuid';
 import {isRefusal, type NextEventChoice, type Refusal, type RingDraft, type Role} from '@domain';
+import {selectRingMarks} from './markSelectors';
 import {projectCommand} from './projection';
 import {selectAuthorId, selectIsPracticeRing, selectRingView, selectRingViews} from './selectors';
 import {practiceRingsChanged} from './slices/practice';
@@ -59,13 +60,47 @@ export function setRole(ringId: string, role: Role): AppThunk<Submission> {
   return submitCommand(ringId, {type: 'setRole', role});
 }
 
+/** Marks the competitor as the user's athlete. A null `athleteId` removes the mark. */
+export function markAthlete(
+  ringId: string,
+  competitorId: string,
+  athleteId: string | null,
+): AppThunk<Submission> {
+  return submitCommand(ringId, {type: 'markAthlete', competitorId, athleteId});
+}
+
+/** The server copies marks only if it creates the next ring, and another scorer may get there first. */
+function copyOwnMarks(sourceRingId: string, nextRingId: string): AppThunk {
+  return (dispatch, getState) => {
+    const state = getState();
+    const ownMarks = selectRingMarks(state, sourceRingId).filter(({isOwner}) => isOwner);
+    for (const {competitorId, athleteId} of ownMarks) {
+      const source = selectRingView(state, sourceRingId)?.competitors.find(
+        ({id}) => id === competitorId,
+      );
+      const next = selectRingView(state, nextRingId)?.competitors.find(
+        ({originId}) => originId === source?.originId,
+      );
+      if (next) {
+        dispatch(markAthlete(nextRingId, next.id, athleteId));
+      }
+    }
+  };
+}
+
 export function startNextEvent(
   ring: {id: string; firstRingId: string},
   choice: NextEventChoice,
 ): AppThunk<Submission> {
-  return submitCommand(ring.id, {
-    type: 'startNextEvent',
-    choice,
-    nextRingId: deriveUuid(choice.eventType, ring.firstRingId),
-  });
+  return (dispatch, getState) => {
+    const nextRingId = deriveUuid(choice.eventType, ring.firstRingId);
+    const isNewRing = selectRingView(getState(), nextRingId) === undefined;
+    const submission = dispatch(
+      submitCommand(ring.id, {type: 'startNextEvent', choice, nextRingId}),
+    );
+    if (isNewRing && !isRefusal(submission)) {
+      dispatch(copyOwnMarks(ring.id, nextRingId));
+    }
+    return submission;
+  };
 }

@@ -40,11 +40,13 @@ export const selectRefusedCommands = createSelector([selectOwnCommands], command
 
 /**
  * The commands to send, in order. A refusal holds back only what depends on it: the close of its
- * ring, and everything in a ring that it would have created.
+ * ring, and everything in a ring that it would have created. No placement depends on a mark.
  */
 export const selectPendingCommands = createSelector([selectOwnCommands], commands => {
   const refusedRingIds = new Set(
-    commands.filter(({refusalCode}) => refusalCode !== null).map(({ringId}) => ringId),
+    commands
+      .filter(({refusalCode, action}) => refusalCode !== null && action.type !== 'markAthlete')
+      .map(({ringId}) => ringId),
   );
   const missingRingIds = new Set<string | undefined>();
   return commands.filter(command => {

@@ -11,6 +11,17 @@ export const errors = {
   code_invalid: 'Code invalid or expired',
   email_locked: 'Too many wrong codes. Try again in 10 minutes.',
 
+  athlete_limit: 'The free plan has one athlete.',
+  too_many_athletes: 'A roster holds up to 200 athletes.',
+  athlete_not_found: 'That athlete is no longer on your roster.',
+  premium_lapsed: 'Premium has ended, so this is read-only.',
+  invalid_birth_year: 'Enter the year with four digits, like 2014.',
+  invalid_today: 'Check the date on this phone.',
+  own_email: 'That’s your own address. Enter theirs.',
+  link_not_found: 'That request was withdrawn.',
+  link_not_pending: 'That request has already been answered.',
+  athlete_required: 'Choose an athlete.',
+
   ring_not_found: 'Ring not found or closed',
   ring_closed: 'The ring has closed.',
   ring_has_results: 'A ring with results can’t be deleted.',

@@ -1,7 +1,10 @@
+import {athletes} from './athletes';
 import {auth} from './auth';
 import {closing} from './closing';
 import {common} from './common';
 import {errors} from './errors';
+import {history} from './history';
+import {links} from './links';
 import {home} from './home';
 import {nextEvent} from './nextEvent';
 import {podium} from './podium';
@@ -10,10 +13,13 @@ import {scoringLimit} from './scoringLimit';
 import {settings} from './settings';
 
 export const en = {
+  athletes,
   auth,
   closing,
   common,
   errors,
+  history,
+  links,
   home,
   nextEvent,
   podium,

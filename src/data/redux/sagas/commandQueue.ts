@@ -7,6 +7,7 @@ import type {RingSnapshot} from 'data/api/types';
 import {receiveRingEvents} from '../ringEvents';
 import {selectPendingCommands} from '../selectors';
 import {queueStallChanged, retryRequested, socketOpened} from '../slices/connection';
+import {markConfirmed} from '../slices/marks';
 import {commandAccepted, commandRefused, type QueuedCommand} from '../slices/queue';
 import {snapshotReceived} from '../slices/rings';
 import type {AppDispatch} from '../store';
@@ -26,18 +27,26 @@ function* sendCommand(
   dispatch: AppDispatch,
   command: QueuedCommand,
 ): SagaGenerator<ApiError | undefined> {
-  const {data, error} = requireJson(
-    yield* call(() => dispatch(sendRequest<CommandResponse>(createCommandRequest(command)))),
+  const {ringId, action} = command;
+  const result = yield* call(() =>
+    dispatch(sendRequest<CommandResponse | ''>(createCommandRequest(command))),
   );
+  // A mark is answered with 204, whose body axios reports as an empty string.
+  if (action.type === 'markAthlete' && result.data === '') {
+    yield* put(markConfirmed({ringId, action}));
+    yield* put(api.util.invalidateTags(['athletes']));
+    return undefined;
+  }
+  const {data, error} = requireJson(result as ApiResult<CommandResponse>);
   if (error) {
     return error;
   }
   if ('ring' in data) {
     yield* put(snapshotReceived(data));
     yield* put(api.util.invalidateTags(['rings']));
-  } else if (!dispatch(receiveRingEvents(command.ringId, data.events))) {
+  } else if (!dispatch(receiveRingEvents(ringId, data.events))) {
     const snapshot = requireJson(
-      yield* call(() => dispatch(sendRequest<RingSnapshot>({url: `/rings/${command.ringId}`}))),
+      yield* call(() => dispatch(sendRequest<RingSnapshot>({url: `/rings/${ringId}`}))),
     );
     if (snapshot.error) {
       return snapshot.error;

@@ -1,5 +1,6 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import type {NextEventChoice, RingAction, RingDraft, Role} from '@domain';
+import type {MarkAction} from './marks';
 import {eventsApplied, ringResynchronized, snapshotReceived} from './rings';
 import {signedOut} from './session';
 
@@ -8,6 +9,7 @@ export type ScorerAction = Exclude<RingAction, {type: 'linkNextRing'}>;
 /** Stored on the phone: a change to this shape needs a migration in persistence.ts. */
 export type QueuedAction =
   | ScorerAction
+  | MarkAction
   | {type: 'createRing'; draft: RingDraft}
   | {type: 'startNextEvent'; choice: NextEventChoice; nextRingId: string}
   | {type: 'setRole'; role: Role};
