@@ -1,6 +1,7 @@
 import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import type {KeyValueStorage, Unsubscribe} from 'services/types';
+import {FakeBilling} from '../test/fakeBilling';
 
 const TOKEN_KEY = 'keychain:token';
 
@@ -23,6 +24,7 @@ export function createPreviewServices(): AppServices {
     ...createServerServices(`${location.origin}/api`),
     // A hidden tab stays in the foreground, so that two phones can be previewed side by side.
     appState: {onChange: () => doNothing},
+    billing: new FakeBilling(),
     haptics: {confirmKey: doNothing, confirmSave: doNothing, signalError: doNothing},
     keepAwake: {activate: doNothing, deactivate: doNothing},
     network: {onChange: listener => listenToWindow(['online', 'offline'], listener)},

@@ -1,5 +1,6 @@
 import type {User} from 'data/api/types';
 import type {AppServices} from 'services';
+import {FakeBilling} from './fakeBilling';
 import {FakeHttpServer} from './fakeHttp';
 import {FakeSocketServer} from './fakeSocket';
 
@@ -17,6 +18,7 @@ export const TEST_USER: User = {
 /** One phone and the server as it sees it. Starting the app twice on it is a restart. */
 export interface FakePhone {
   services: AppServices;
+  billing: FakeBilling;
   server: FakeHttpServer;
   socketServer: FakeSocketServer;
   storedItems: Map<string, string>;
@@ -26,6 +28,7 @@ export interface FakePhone {
 
 /** Signed in as `user`, or signed out with null. */
 export function createFakePhone(user: User | null = TEST_USER): FakePhone {
+  const billing = new FakeBilling();
   const server = new FakeHttpServer();
   const socketServer = new FakeSocketServer();
   const storedItems = new Map<string, string>(
@@ -33,6 +36,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
   );
   let token = user && 'test-token';
   const phone: FakePhone = {
+    billing,
     server,
     socketServer,
     storedItems,
@@ -45,6 +49,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
           return () => undefined;
         },
       },
+      billing,
       haptics: {confirmKey: jest.fn(), confirmSave: jest.fn(), signalError: jest.fn()},
       http: server.http,
       keepAwake: {activate: jest.fn(), deactivate: jest.fn()},

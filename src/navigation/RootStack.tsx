@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useAppSelector} from 'data/redux/hooks';
 import {DisplayNameScreen} from 'scenes/display-name';
+import {PaywallScreen} from 'scenes/paywall';
 import {SignInScreen} from 'scenes/sign-in';
 import {VerifyCodeScreen} from 'scenes/verify-code';
 import {Tabs} from './Tabs';
@@ -28,6 +29,11 @@ export function RootStack(): ReactElement {
       {stage === 'app' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{animation: 'slide_from_bottom'}}
+          />
         </Stack.Group>
       )}
       {/* Practice uses these before sign-in. The key closes them when the stage changes. */}

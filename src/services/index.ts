@@ -1,5 +1,6 @@
 import type {AxiosInstance} from 'axios';
 import {createContext, use} from 'react';
+import type {Billing} from './billing';
 import type {
   AppStateMonitor,
   Haptics,
@@ -13,6 +14,8 @@ import type {
 /** Everything outside JavaScript that the app uses. An entry point passes it to `App`. */
 export interface AppServices {
   appState: AppStateMonitor;
+  /** Null in a build that has no store adapter. */
+  billing: Billing | null;
   haptics: Haptics;
   http: AxiosInstance;
   keepAwake: KeepAwake;

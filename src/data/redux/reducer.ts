@@ -9,6 +9,7 @@ import {marksSlice, type MarksState} from './slices/marks';
 import {practiceSlice, type PracticeState} from './slices/practice';
 import {preferencesSlice, type PreferencesState} from './slices/preferences';
 import {queueSlice, type QueueState} from './slices/queue';
+import {receiptsSlice, type ReceiptsState} from './slices/receipts';
 import {ringsSlice, type RingsState} from './slices/rings';
 import {sessionSlice, type SessionState} from './slices/session';
 
@@ -19,6 +20,7 @@ export interface RootState {
   practice: PracticeState;
   preferences: PreferencesState;
   queue: QueueState;
+  receipts: ReceiptsState;
   rings: RingsState;
   session: SessionState;
 }
@@ -31,6 +33,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     practice: persistSlice('practice', practiceSlice.reducer, storage),
     preferences: persistSlice('preferences', preferencesSlice.reducer, storage),
     queue: persistSlice('queue', queueSlice.reducer, retryFailedReads(storage)),
+    receipts: persistSlice('receipts', receiptsSlice.reducer, retryFailedReads(storage)),
     rings: persistSlice('rings', ringsSlice.reducer, storage, RING_CACHE_OPTIONS),
     session: persistSlice('session', sessionSlice.reducer, storage, {whitelist: ['user']}),
   });

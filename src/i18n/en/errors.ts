@@ -22,6 +22,10 @@ export const errors = {
   link_not_pending: 'That request has already been answered.',
   athlete_required: 'Choose an athlete.',
 
+  invalid_receipt: 'The store didn’t confirm that purchase. If you paid, try Restore purchases.',
+  purchase_already_claimed:
+    'That subscription belongs to another RingTally account. Sign in with its email address.',
+
   ring_not_found: 'Ring not found or closed',
   ring_closed: 'The ring has closed.',
   ring_has_results: 'A ring with results can’t be deleted.',

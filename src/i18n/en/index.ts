@@ -8,6 +8,7 @@ import {links} from './links';
 import {home} from './home';
 import {nextEvent} from './nextEvent';
 import {podium} from './podium';
+import {paywall} from './paywall';
 import {rings} from './rings';
 import {scoringLimit} from './scoringLimit';
 import {settings} from './settings';
@@ -23,6 +24,7 @@ export const en = {
   home,
   nextEvent,
   podium,
+  paywall,
   rings,
   scoringLimit,
   settings,

@@ -14,6 +14,7 @@ export function createNativeServices(): AppServices {
   return {
     ...createServerServices(serverUrl),
     appState,
+    billing: null,
     haptics,
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     network: createNetworkMonitor(serverUrl),

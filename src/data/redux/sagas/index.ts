@@ -20,6 +20,7 @@ import {
 import {isSessionEnd, signedIn} from '../slices/session';
 import type {AppDispatch, RootState} from '../store';
 import {runCommandQueue} from './commandQueue';
+import {runReceiptDelivery} from './receiptDelivery';
 import {runSocket} from './socketLifecycle';
 
 /** Everything that runs while a user is signed in. Ending the session cancels all of it. */
@@ -28,6 +29,7 @@ function* runSession(services: AppServices, dispatch: AppDispatch): SagaGenerato
     yield* put(api.util.invalidateTags([topic]));
   });
   yield* fork(runCommandQueue, dispatch);
+  yield* fork(runReceiptDelivery, dispatch);
   yield* fork(runSocket, services, dispatch);
 }
 

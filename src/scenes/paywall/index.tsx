@@ -1,0 +1,80 @@
+import type {ReactElement} from 'react';
+import {useWindowDimensions, View} from 'react-native';
+import {Banner} from 'components/Banner';
+import {Card} from 'components/Card';
+import {IconButton} from 'components/IconButton';
+import {Screen} from 'components/Screen';
+import {SectionLabel} from 'components/Section';
+import {Text} from 'components/Text';
+import {t} from 'i18n';
+import type {PaywallReason, ScreenProps} from 'navigation/types';
+import {FeatureList} from './FeatureList';
+import {PaywallFooter} from './PaywallFooter';
+import {PlanChoice, PlanChoiceSkeleton} from './PlanChoice';
+import {styles} from './styles';
+import {usePaywallViewModel, type PaywallViewModel} from './usePaywallViewModel';
+
+/** Below this height the features would push the plans off the screen, so they follow them. */
+const MIN_HEIGHT_FOR_FEATURES_FIRST = 760;
+
+interface PlanSummaryProps {
+  viewModel: PaywallViewModel;
+  reason: PaywallReason;
+}
+
+function PlanSummary({viewModel, reason}: PlanSummaryProps): ReactElement {
+  const date = viewModel.expiryDate;
+  switch (viewModel.planStatus) {
+    case 'premium':
+      return (
+        <Banner
+          icon="crown"
+          tone="gold"
+          title={t('paywall.activeUntil', {date})}
+          message={t('paywall.manageHint')}
+        />
+      );
+    case 'lapsed':
+      return (
+        <Banner
+          icon="history"
+          tone="warning"
+          title={t('paywall.lapsedTitle', {date})}
+          message={t('paywall.lapsedMessage')}
+        />
+      );
+    case 'free':
+      return (
+        <Card isHighlighted style={styles.reason}>
+          <Text variant="caption">{t(`paywall.reasons.${reason}`)}</Text>
+        </Card>
+      );
+  }
+}
+
+export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): ReactElement {
+  const viewModel = usePaywallViewModel();
+  const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_FEATURES_FIRST;
+  const close = (): void => navigation.goBack();
+  return (
+    <Screen
+      hasFooterBorder={isShortScreen}
+      contentStyle={styles.content}
+      header={
+        <View style={styles.header}>
+          <SectionLabel color="gold">{t('paywall.product')}</SectionLabel>
+          <IconButton icon="close" label={t('common.close')} onPress={close} />
+        </View>
+      }
+      footer={<PaywallFooter viewModel={viewModel} onClose={close} />}>
+      <Text role="heading" variant={isShortScreen ? 'total' : 'score'} maxScale={1}>
+        {t(viewModel.stage === 'premium' ? 'paywall.activeTitle' : 'paywall.title')}
+      </Text>
+      <PlanSummary viewModel={viewModel} reason={route.params.reason} />
+      {!isShortScreen && <FeatureList />}
+      {viewModel.stage === 'loading' && <PlanChoiceSkeleton />}
+      {viewModel.stage === 'ready' && <PlanChoice viewModel={viewModel} />}
+      {isShortScreen && <FeatureList />}
+    </Screen>
+  );
+}

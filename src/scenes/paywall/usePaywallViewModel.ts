@@ -1,0 +1,87 @@
+import {useState} from 'react';
+import type {PlanStatus} from '@domain';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {
+  selectPendingReceipts,
+  selectReceiptRefusalCode,
+  sendPendingReceipts,
+} from 'data/redux/receipts';
+import {selectPlanStatus} from 'data/redux/selectors';
+import {describeError, t} from 'i18n';
+import {useServices} from 'services';
+import type {PlanId} from 'services/billing';
+import type {PlanOffer} from './planOffers';
+import {purchasePlan, restorePurchases} from './purchaseActions';
+import {usePlanOffers, type OfferStatus} from './usePlanOffers';
+import {usePremiumExpiryDate} from './usePremiumExpiryDate';
+
+type Operation = 'purchase' | 'restore' | 'confirm';
+
+export interface PaywallViewModel {
+  /** `pending` while a receipt waits for the server, so that nobody pays twice. */
+  stage: OfferStatus | 'pending' | 'premium';
+  planStatus: PlanStatus;
+  expiryDate: string;
+  offers: PlanOffer[];
+  selectedOffer: PlanOffer | undefined;
+  runningOperation: Operation | undefined;
+  errorMessage: string | undefined;
+  pendingMessage: string;
+  selectPlan: (planId: PlanId) => void;
+  reloadOffers: () => void;
+  purchase: (planId: PlanId) => void;
+  restore: () => void;
+  confirmReceipts: () => void;
+}
+
+export function usePaywallViewModel(): PaywallViewModel {
+  const dispatch = useAppDispatch();
+  const {status: offerStatus, offers, reload} = usePlanOffers(useServices().billing);
+  const planStatus = useAppSelector(selectPlanStatus);
+  const [pendingReceipt] = useAppSelector(selectPendingReceipts);
+  const refusalCode = useAppSelector(selectReceiptRefusalCode);
+  const [selectedPlanId, selectPlan] = useState<PlanId>('yearly');
+  const [runningOperation, setRunningOperation] = useState<Operation>();
+  const [storeMessage, setStoreMessage] = useState<string>();
+
+  async function runOperation(
+    operation: Operation,
+    execute: () => Promise<string | void>,
+  ): Promise<void> {
+    if (runningOperation) {
+      return;
+    }
+    setRunningOperation(operation);
+    setStoreMessage(undefined);
+    setStoreMessage((await execute()) ?? undefined);
+    setRunningOperation(undefined);
+  }
+
+  function getStage(): PaywallViewModel['stage'] {
+    if (planStatus === 'premium') {
+      return 'premium';
+    }
+    const isFirstAttempt = runningOperation === 'purchase' || runningOperation === 'restore';
+    return pendingReceipt && !isFirstAttempt ? 'pending' : offerStatus;
+  }
+
+  return {
+    stage: getStage(),
+    planStatus,
+    expiryDate: usePremiumExpiryDate(),
+    offers,
+    selectedOffer: offers.find(({id}) => id === selectedPlanId) ?? offers[0],
+    runningOperation,
+    errorMessage: storeMessage ?? (refusalCode && describeError(refusalCode)),
+    pendingMessage: t(
+      pendingReceipt?.errorCode === 'purchase_pending'
+        ? 'paywall.pendingPaymentMessage'
+        : 'paywall.pendingMessage',
+    ),
+    selectPlan,
+    reloadOffers: reload,
+    purchase: planId => void runOperation('purchase', () => dispatch(purchasePlan(planId))),
+    restore: () => void runOperation('restore', () => dispatch(restorePurchases())),
+    confirmReceipts: () => void runOperation('confirm', () => dispatch(sendPendingReceipts())),
+  };
+}
