@@ -2,6 +2,7 @@ import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import type {KeyValueStorage, Unsubscribe} from 'services/types';
 import {FakeBilling} from '../test/fakeBilling';
+import {imageSharing} from './imageSharing';
 
 const TOKEN_KEY = 'keychain:token';
 
@@ -26,6 +27,7 @@ export function createPreviewServices(): AppServices {
     appState: {onChange: () => doNothing},
     billing: new FakeBilling(),
     haptics: {confirmKey: doNothing, confirmSave: doNothing, signalError: doNothing},
+    imageSharing,
     keepAwake: {activate: doNothing, deactivate: doNothing},
     network: {onChange: listener => listenToWindow(['online', 'offline'], listener)},
     storage,

@@ -52,6 +52,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
       billing,
       haptics: {confirmKey: jest.fn(), confirmSave: jest.fn(), signalError: jest.fn()},
       http: server.http,
+      imageSharing: {shareView: jest.fn()},
       keepAwake: {activate: jest.fn(), deactivate: jest.fn()},
       network: {
         onChange(listener) {

@@ -3,6 +3,8 @@ import type {ReactElement} from 'react';
 import {useAppSelector} from 'data/redux/hooks';
 import {DisplayNameScreen} from 'scenes/display-name';
 import {PaywallScreen} from 'scenes/paywall';
+import {PodiumScreen} from 'scenes/podium';
+import {PracticeScreen} from 'scenes/practice';
 import {SignInScreen} from 'scenes/sign-in';
 import {VerifyCodeScreen} from 'scenes/verify-code';
 import {Tabs} from './Tabs';
@@ -37,7 +39,10 @@ export function RootStack(): ReactElement {
         </Stack.Group>
       )}
       {/* Practice uses these before sign-in. The key closes them when the stage changes. */}
-      <Stack.Group navigationKey={stage}>{null}</Stack.Group>
+      <Stack.Group navigationKey={stage}>
+        <Stack.Screen name="Practice" component={PracticeScreen} />
+        <Stack.Screen name="Podium" component={PodiumScreen} />
+      </Stack.Group>
     </Stack.Navigator>
   );
 }

@@ -4,6 +4,7 @@ import type {Billing} from './billing';
 import type {
   AppStateMonitor,
   Haptics,
+  ImageSharing,
   KeepAwake,
   KeyValueStorage,
   NetworkMonitor,
@@ -18,6 +19,7 @@ export interface AppServices {
   billing: Billing | null;
   haptics: Haptics;
   http: AxiosInstance;
+  imageSharing: ImageSharing;
   keepAwake: KeepAwake;
   network: NetworkMonitor;
   openSocket: OpenSocket;

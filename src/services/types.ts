@@ -1,3 +1,6 @@
+import type {RefObject} from 'react';
+import type {View} from 'react-native';
+
 export type Unsubscribe = () => void;
 
 export interface KeyValueStorage {
@@ -43,4 +46,9 @@ export interface Haptics {
 export interface KeepAwake {
   activate(): void;
   deactivate(): void;
+}
+
+export interface ImageSharing {
+  /** Opens the share sheet with a picture of the view. Resolves when the user shares or cancels. */
+  shareView(viewRef: RefObject<View | null>): Promise<void>;
 }

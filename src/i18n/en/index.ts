@@ -8,6 +8,7 @@ import {links} from './links';
 import {home} from './home';
 import {nextEvent} from './nextEvent';
 import {podium} from './podium';
+import {practice} from './practice';
 import {paywall} from './paywall';
 import {rings} from './rings';
 import {scoringLimit} from './scoringLimit';
@@ -24,6 +25,7 @@ export const en = {
   home,
   nextEvent,
   podium,
+  practice,
   paywall,
   rings,
   scoringLimit,

@@ -15,6 +15,7 @@ export const podium = {
   },
   names: {
     title: 'Missing names',
+    fillIn: {one: 'Fill in 1 missing name', other: 'Fill in %{count} missing names'},
     add: 'Add a name',
     addFor: 'Add a name for %{name}',
     field: 'Name',

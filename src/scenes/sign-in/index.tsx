@@ -36,6 +36,7 @@ export function SignInScreen(): ReactElement {
         isLoading={viewModel.isSending}
         onPress={viewModel.sendCode}
       />
+      <Button label={t('practice.tryFirst')} variant="text" onPress={viewModel.openPractice} />
       <Text variant="caption" color="textSecondary" align="center" maxScale={1}>
         {t('common.disclaimer')}
       </Text>

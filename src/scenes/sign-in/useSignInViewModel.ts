@@ -18,6 +18,7 @@ interface SignInViewModel {
   requestError: string | undefined;
   canRetry: boolean;
   sendCode: () => void;
+  openPractice: () => void;
 }
 
 export function useSignInViewModel(): SignInViewModel {
@@ -44,5 +45,6 @@ export function useSignInViewModel(): SignInViewModel {
     requestError: error && describeError(getErrorCode(error)),
     canRetry: isUnanswered(error),
     sendCode: () => void sendCode(),
+    openPractice: () => navigation.navigate('Practice'),
   };
 }

@@ -5,6 +5,7 @@ import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import {appState} from './appState';
 import {haptics} from './haptics';
+import {imageSharing} from './imageSharing';
 import {createNetworkMonitor} from './network';
 import {getServerUrl} from './serverUrl';
 import {tokenStorage} from './tokenStorage';
@@ -16,6 +17,7 @@ export function createNativeServices(): AppServices {
     appState,
     billing: null,
     haptics,
+    imageSharing,
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     network: createNetworkMonitor(serverUrl),
     storage: createAsyncStorage('ringtally'),

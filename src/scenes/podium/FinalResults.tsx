@@ -1,0 +1,134 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useState, type ReactElement} from 'react';
+import {View} from 'react-native';
+import {Banner} from 'components/Banner';
+import {Button} from 'components/Button';
+import {Header} from 'components/Header';
+import {ListGroup, ListRow} from 'components/List';
+import {Pill} from 'components/Pill';
+import {Row} from 'components/Row';
+import {Screen} from 'components/Screen';
+import type {RingView} from 'data/redux/slices/rings';
+import {t} from 'i18n';
+import {formatRingSubtitle} from 'i18n/format';
+import {NextEventOffer, NextEventSheet} from 'scenes/next-event';
+import {MissingNamesSheet} from './MissingNamesSheet';
+import {PlacementListItem} from './PlacementListItem';
+import {isMedalist} from './placements';
+import {PodiumStand} from './PodiumStand';
+import {styles} from './styles';
+import {SummaryCapture} from './SummaryCapture';
+import {SummaryImage} from './SummaryImage';
+import {TiebreakSection} from './TiebreakSection';
+import {usePodiumViewModel} from './usePodiumViewModel';
+
+export function FinalResults({view}: {view: RingView}): ReactElement {
+  const {ring} = view;
+  const viewModel = usePodiumViewModel(view);
+  const {rows, unnamedRows, refusedCount} = viewModel;
+  const otherRows = rows.filter(row => !isMedalist(row));
+  const [isSharing, setIsSharing] = useState(false);
+  const [sheet, setSheet] = useState<'nextEvent' | 'missingNames' | null>(null);
+  const closeSheet = useCallback(() => setSheet(null), []);
+
+  const header = (
+    <Header title={t('podium.title')} subtitle={formatRingSubtitle(ring)}>
+      <View style={styles.headerPill}>
+        <Pill text={t(ring.isPractice ? 'rings.practice' : 'podium.unofficial')} />
+      </View>
+    </Header>
+  );
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      <PodiumStand rows={rows} />
+      {viewModel.isClosePending && (
+        <Banner
+          icon="cloud-off-outline"
+          title={t('podium.pending.title')}
+          message={t('podium.pending.message')}
+        />
+      )}
+      {refusedCount > 0 && (
+        <Banner
+          tone="warning"
+          icon="alert-outline"
+          title={t('closing.refusedTitle', {count: refusedCount})}
+          action={{label: t('closing.review'), onPress: viewModel.reviewRefusedCommands}}
+        />
+      )}
+      <NextEventOffer view={view} />
+    </View>
+  );
+
+  const listFooter = (
+    <View style={[styles.listFooter, otherRows.length > 0 && styles.listFooterAfterRows]}>
+      <TiebreakSection state={view} />
+      <ListGroup>
+        <ListRow
+          icon={ring.format === 'bracket' ? 'tournament' : 'format-list-numbered'}
+          title={t(ring.format === 'bracket' ? 'podium.seeBouts' : 'podium.seeScores')}
+          onPress={viewModel.openRing}
+        />
+        {unnamedRows.length > 0 && (
+          <ListRow
+            icon="account-edit-outline"
+            title={t('podium.names.fillIn', {count: unnamedRows.length})}
+            onPress={() => setSheet('missingNames')}
+          />
+        )}
+      </ListGroup>
+    </View>
+  );
+
+  const footer = (
+    <Row align="stretch">
+      {viewModel.isScorer && (
+        <Button
+          label={t('nextEvent.title')}
+          variant="secondary"
+          isFlexible
+          onPress={() => setSheet('nextEvent')}
+        />
+      )}
+      <Button
+        label={t('podium.share')}
+        icon="share-variant"
+        isFlexible
+        isLoading={isSharing}
+        onPress={() => setIsSharing(true)}
+      />
+    </Row>
+  );
+
+  return (
+    <View style={styles.root}>
+      {isSharing && (
+        <SummaryCapture onFinish={() => setIsSharing(false)}>
+          <SummaryImage ring={ring} rows={rows} />
+        </SummaryCapture>
+      )}
+      <Screen header={header} footer={footer} isScrollable={false}>
+        <FlashList
+          data={otherRows}
+          keyExtractor={row => row.competitorId}
+          renderItem={({item, index}) => (
+            <PlacementListItem
+              row={item}
+              isFirst={index === 0}
+              isLast={index === otherRows.length - 1}
+            />
+          )}
+          ListHeaderComponent={listHeader}
+          ListFooterComponent={listFooter}
+          contentContainerStyle={styles.list}
+          maintainVisibleContentPosition={{disabled: true}}
+        />
+      </Screen>
+      {sheet === 'nextEvent' && <NextEventSheet view={view} onClose={closeSheet} />}
+      {sheet === 'missingNames' && unnamedRows.length > 0 && (
+        <MissingNamesSheet ringId={ring.id} rows={unnamedRows} onClose={closeSheet} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {getListItemStyle} from 'components/List';
+import {PlaceBadge} from 'components/PlaceBadge';
+import {Row} from 'components/Row';
+import {Text} from 'components/Text';
+import {describePlacement, type PlacementRow} from './placements';
+import {styles} from './styles';
+
+interface PlacementListItemProps {
+  row: PlacementRow;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+export function PlacementListItem({row, isFirst, isLast}: PlacementListItemProps): ReactElement {
+  return (
+    <Row
+      accessible
+      aria-label={describePlacement(row)}
+      style={[getListItemStyle(isFirst, isLast), styles.row]}>
+      <PlaceBadge place={row.place} />
+      <Text variant="bodyStrong" style={styles.fill}>
+        {row.name}
+      </Text>
+      {row.totalText !== undefined && <Text variant="total">{row.totalText}</Text>}
+    </Row>
+  );
+}

@@ -1,0 +1,51 @@
+import {isPlaceholderName} from '@domain';
+
+/** A club or nickname in brackets or quotes, or anything after a spaced dash. */
+const ANNOTATION = /\(.*?\)|\[.*?\]|["“].*?["”]|\s[-–—]\s.*/g;
+const WORD_SEPARATOR = /[\s・·/]+|(?<=\.)/;
+const SUFFIX = /^(?:jr|sr|jnr|snr|ii|iii|iv|\d+(?:st|nd|rd|th))\.?$/i;
+/** As in "al-Hassan", "d’Angelo" and the Arabic article. */
+const ATTACHED_PARTICLE = /^(?:\p{Ll}+[-'’](?=\p{Lu})|\u0627\u0644(?=.))/u;
+const LETTER = /\p{L}\p{M}*/u;
+const UPPERCASE_WORD = /^\p{Lu}[\p{Lu}'’-]{2,}$/u;
+const SURNAME_FIRST_SCRIPT = /^[\p{Script=Han}\p{Script=Hangul}]/u;
+const MASK_CHARACTER = '○';
+
+function splitWords(text: string): string[] {
+  return text
+    .split(WORD_SEPARATOR)
+    .filter((word, index) => LETTER.test(word) && (index === 0 || !SUFFIX.test(word)));
+}
+
+/** Returns the words with the given name first, also for "Okafor, Maya" and "OKAFOR Maya". */
+function getOrderedWords(name: string): string[] {
+  const [beforeComma = '', afterComma = ''] = name.replace(ANNOTATION, ' ').split(',');
+  const givenNames = splitWords(afterComma).filter(word => !SUFFIX.test(word));
+  const words = [...givenNames, ...splitWords(beforeComma)];
+  const givenNameIndex = words.findIndex(word => !UPPERCASE_WORD.test(word));
+  return givenNameIndex > 0
+    ? [...words.slice(givenNameIndex), ...words.slice(0, givenNameIndex)]
+    : words;
+}
+
+/** In Chinese, Japanese and Korean one character can be the whole surname, so it is masked. */
+function maskLeadingSurname(name: string): string {
+  const characters = [...name];
+  const spaceIndex = characters.indexOf(' ');
+  const surnameLength = spaceIndex > 0 ? spaceIndex : Math.floor(characters.length / 2);
+  return MASK_CHARACTER.repeat(surnameLength) + characters.slice(surnameLength).join('');
+}
+
+/** Keeps the given name and the surname's initial: "Maya de la Cruz Jr." becomes "Maya C.". */
+export function abbreviateName(name: string): string {
+  const words = getOrderedWords(name);
+  const [givenName, ...otherWords] = words;
+  if (givenName === undefined || isPlaceholderName(name)) {
+    return name;
+  }
+  if (SURNAME_FIRST_SCRIPT.test(givenName)) {
+    return maskLeadingSurname(words.slice(0, 2).join(' '));
+  }
+  const initial = otherWords.at(-1)?.replace(ATTACHED_PARTICLE, '').match(LETTER)?.[0];
+  return initial ? `${givenName} ${initial.toUpperCase()}.` : givenName;
+}
