@@ -1,10 +1,12 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useAppSelector} from 'data/redux/hooks';
+import {CompetitorsScreen} from 'scenes/competitors';
 import {DisplayNameScreen} from 'scenes/display-name';
 import {PaywallScreen} from 'scenes/paywall';
 import {PodiumScreen} from 'scenes/podium';
 import {PracticeScreen} from 'scenes/practice';
+import {RingLiveScreen} from 'scenes/ring-live';
 import {SignInScreen} from 'scenes/sign-in';
 import {VerifyCodeScreen} from 'scenes/verify-code';
 import {Tabs} from './Tabs';
@@ -40,6 +42,9 @@ export function RootStack(): ReactElement {
       )}
       {/* Practice uses these before sign-in. The key closes them when the stage changes. */}
       <Stack.Group navigationKey={stage}>
+        <Stack.Screen name="RingLive" component={RingLiveScreen} />
+        <Stack.Screen name="Competitors" component={CompetitorsScreen} />
+
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="Podium" component={PodiumScreen} />
       </Stack.Group>

@@ -37,6 +37,7 @@ interface ListRowProps {
   /** Defaults to the title and subtitle. */
   label?: string;
   onPress?: () => void;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -49,6 +50,7 @@ export function ListRow({
   trailing,
   label,
   onPress,
+  isDisabled,
   style,
 }: ListRowProps): ReactElement {
   const content = (
@@ -75,6 +77,7 @@ export function ListRow({
     <Touchable
       label={label ?? [title, subtitle].filter(Boolean).join(', ')}
       onPress={onPress}
+      disabled={isDisabled}
       style={[styles.row, style]}>
       {content}
     </Touchable>

@@ -2,6 +2,7 @@ import {athletes} from './athletes';
 import {auth} from './auth';
 import {closing} from './closing';
 import {common} from './common';
+import {competitors} from './competitors';
 import {errors} from './errors';
 import {history} from './history';
 import {links} from './links';
@@ -10,6 +11,7 @@ import {nextEvent} from './nextEvent';
 import {podium} from './podium';
 import {practice} from './practice';
 import {paywall} from './paywall';
+import {ringLive} from './ringLive';
 import {rings} from './rings';
 import {scoringLimit} from './scoringLimit';
 import {settings} from './settings';
@@ -19,6 +21,7 @@ export const en = {
   auth,
   closing,
   common,
+  competitors,
   errors,
   history,
   links,
@@ -27,6 +30,7 @@ export const en = {
   podium,
   practice,
   paywall,
+  ringLive,
   rings,
   scoringLimit,
   settings,

@@ -1,0 +1,108 @@
+import {useRef, useState, type ReactElement} from 'react';
+import {ScrollView} from 'react-native';
+import {Button} from 'components/Button';
+import {ConfirmSheet} from 'components/ConfirmSheet';
+import {ListGroup, ListRow} from 'components/List';
+import {Section} from 'components/Section';
+import {Sheet} from 'components/Sheet';
+import {SwitchRow} from 'components/SwitchRow';
+import {TextField} from 'components/TextField';
+import type {RingView} from 'data/redux/slices/rings';
+import {t} from 'i18n';
+import {styles} from './styles';
+import {useAddCompetitorsViewModel} from './useAddCompetitorsViewModel';
+
+interface AddCompetitorsSheetProps {
+  view: RingView;
+  onClose: () => void;
+}
+
+function NameListForm({
+  view,
+  onDirtyChange,
+  onClose,
+}: AddCompetitorsSheetProps & {onDirtyChange: (isDirty: boolean) => void}): ReactElement {
+  const viewModel = useAddCompetitorsViewModel(view, onDirtyChange, onClose);
+  const {plannedNames, errorMessage} = viewModel;
+  return (
+    <>
+      <ScrollView
+        style={styles.scroller}
+        contentContainerStyle={styles.form}
+        keyboardShouldPersistTaps="handled">
+        <TextField
+          label={t('competitors.names')}
+          placeholder={t('competitors.namesPlaceholder')}
+          value={viewModel.text}
+          error={errorMessage}
+          onChangeText={viewModel.changeText}
+          multiline
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        {plannedNames.length > 0 && !errorMessage && (
+          <Section title={t('competitors.preview')}>
+            <ListGroup>
+              {viewModel.hasPlaceholders && (
+                <SwitchRow
+                  title={t('competitors.fillPlaceholders')}
+                  value={viewModel.fillsPlaceholders}
+                  onChange={viewModel.setFillsPlaceholders}
+                />
+              )}
+              {plannedNames.map(({name, placeholder}, index) => (
+                <ListRow
+                  key={index}
+                  icon="account-outline"
+                  title={name}
+                  subtitle={placeholder && t('competitors.replaces', {name: placeholder.name})}
+                />
+              ))}
+            </ListGroup>
+          </Section>
+        )}
+      </ScrollView>
+      {plannedNames.length > 0 ? (
+        <Button
+          label={t('competitors.addCount', {count: plannedNames.length})}
+          isDisabled={errorMessage !== undefined}
+          onPress={viewModel.addNames}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('competitors.addUnnamed')}
+          onPress={viewModel.addUnnamed}
+        />
+      )}
+    </>
+  );
+}
+
+export function AddCompetitorsSheet({view, onClose}: AddCompetitorsSheetProps): ReactElement {
+  const isDirty = useRef(false);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  return (
+    <>
+      <Sheet
+        title={t('competitors.add')}
+        isScrollable={false}
+        onClose={() => (isDirty.current ? setIsConfirmingDiscard(true) : onClose())}>
+        <NameListForm
+          view={view}
+          onDirtyChange={value => (isDirty.current = value)}
+          onClose={onClose}
+        />
+      </Sheet>
+      {isConfirmingDiscard && (
+        <ConfirmSheet
+          title={t('competitors.discardTitle')}
+          confirmLabel={t('competitors.discard')}
+          cancelLabel={t('competitors.keepEditing')}
+          onConfirm={onClose}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {getOpenConflicts, type Conflict} from '@domain';
+import {Banner} from 'components/Banner';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectRefusedCommands} from 'data/redux/selectors';
+import type {RingView} from 'data/redux/slices/rings';
+import {t} from 'i18n';
+import {useAppNavigation} from 'navigation/useAppNavigation';
+import {NextEventOffer} from 'scenes/next-event';
+import {getShortName} from './ringText';
+import {styles} from './styles';
+
+interface RingBannersProps {
+  view: RingView;
+  onReviewConflict: (conflict: Conflict) => void;
+}
+
+export function RingBanners({view, onReviewConflict}: RingBannersProps): ReactElement {
+  const navigation = useAppNavigation();
+  const refusedCount = useAppSelector(
+    state => selectRefusedCommands(state).filter(({ringId}) => ringId === view.ring.id).length,
+  );
+  const [conflict, ...otherConflicts] = getOpenConflicts(view);
+  return (
+    <View style={styles.banners}>
+      {refusedCount > 0 && (
+        <Banner
+          tone="error"
+          icon="alert-circle"
+          title={t('ringLive.refusedTitle', {count: refusedCount})}
+          action={{label: t('ringLive.review'), onPress: () => navigation.navigate('Unsent')}}
+        />
+      )}
+      {conflict && (
+        <Banner
+          tone="warning"
+          icon="alert"
+          title={t(`ringLive.conflict.${conflict.kind}Title`, {
+            name: getShortName(view, conflict.competitorId),
+          })}
+          message={
+            otherConflicts.length > 0
+              ? t('ringLive.conflict.messageWithMore', {count: otherConflicts.length})
+              : t('ringLive.conflict.message')
+          }
+          action={{label: t('ringLive.review'), onPress: () => onReviewConflict(conflict)}}
+        />
+      )}
+      <NextEventOffer view={view} />
+    </View>
+  );
+}

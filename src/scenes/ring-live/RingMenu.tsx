@@ -1,0 +1,112 @@
+import {useState, type ReactElement} from 'react';
+import {checkRingDeletion} from '@domain';
+import {ListGroup, ListRow} from 'components/List';
+import {Sheet} from 'components/Sheet';
+import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
+import {setRole} from 'data/redux/ringCommands';
+import {selectUserId} from 'data/redux/selectors';
+import type {RingView} from 'data/redux/slices/rings';
+import {t} from 'i18n';
+import {formatCalendarDate, joinDetails} from 'i18n/format';
+import {useAppNavigation} from 'navigation/useAppNavigation';
+import {CloseRingSheet, describeCloseBlocker} from 'scenes/close-ring';
+import {NextEventSheet} from 'scenes/next-event';
+import {ExitRingSheet} from './ExitRingSheet';
+
+interface RingMenuProps {
+  view: RingView;
+  onClose: () => void;
+}
+
+export function RingMenu({view, onClose}: RingMenuProps): ReactElement {
+  const {ring, role} = view;
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const userId = useAppSelector(selectUserId);
+  const [step, setStep] = useState<'menu' | 'nextEvent' | 'close' | 'leave' | 'delete'>('menu');
+
+  if (step === 'nextEvent') {
+    return <NextEventSheet view={view} onClose={onClose} />;
+  }
+  if (step === 'close') {
+    return <CloseRingSheet view={view} onClose={onClose} />;
+  }
+  if (step !== 'menu') {
+    return <ExitRingSheet ringId={ring.id} kind={step} onClose={onClose} />;
+  }
+
+  const isScoring = role === 'scorer' && ring.status === 'open';
+  const isShared = !ring.isPractice;
+  const closeBlocker = describeCloseBlocker(view);
+  function becomeWatcher(): void {
+    dispatch(setRole(ring.id, 'watcher'));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title={ring.label}
+      subtitle={joinDetails(
+        ring.tournament.name,
+        formatCalendarDate(ring.tournament.date),
+        ring.division.rankBand,
+      )}
+      onClose={onClose}>
+      <ListGroup>
+        <ListRow
+          icon="account-group-outline"
+          title={t('ringLive.competitors')}
+          onPress={() => navigation.navigate('Competitors', {ringId: ring.id})}
+        />
+        {role === 'scorer' && (
+          <ListRow
+            icon="skip-next-outline"
+            title={t('ringLive.nextEvent')}
+            onPress={() => setStep('nextEvent')}
+          />
+        )}
+        {isScoring && (
+          <ListRow
+            icon="flag-checkered"
+            title={t('ringLive.closeRing')}
+            label={t('ringLive.closeRing')}
+            subtitle={closeBlocker ?? undefined}
+            isDisabled={Boolean(closeBlocker)}
+            onPress={() => setStep('close')}
+          />
+        )}
+        {isShared && isScoring && (
+          <ListRow
+            icon="eye-outline"
+            title={t('ringLive.watchOnly')}
+            trailing={null}
+            onPress={becomeWatcher}
+          />
+        )}
+        {isShared && role === null && (
+          <ListRow
+            icon="eye-plus-outline"
+            title={t('ringLive.follow')}
+            trailing={null}
+            onPress={becomeWatcher}
+          />
+        )}
+        {isShared && role !== null && !isScoring && (
+          <ListRow
+            icon="eye-off-outline"
+            title={t('ringLive.unfollow')}
+            onPress={() => setStep('leave')}
+          />
+        )}
+        {isShared && userId !== undefined && !checkRingDeletion(view, userId) && (
+          <ListRow
+            icon="delete-outline"
+            titleColor="accentText"
+            title={t('ringLive.deleteRing')}
+            onPress={() => setStep('delete')}
+          />
+        )}
+      </ListGroup>
+    </Sheet>
+  );
+}

@@ -1,0 +1,75 @@
+import type {ReactElement} from 'react';
+import {View} from 'react-native';
+import {getCountedEntries, getTotalForTopThree, type Competitor} from '@domain';
+import {Card} from 'components/Card';
+import {Pill} from 'components/Pill';
+import {SectionLabel} from 'components/Section';
+import {Text} from 'components/Text';
+import type {RingView} from 'data/redux/slices/rings';
+import {t} from 'i18n';
+import {formatPlace, formatScore, formatScores, joinDetails} from 'i18n/format';
+import {formatPosition, getCompetitorName} from '../ringText';
+import {findNextWaitingId} from './scoreTargets';
+import {styles} from './styles';
+
+interface FocusCardProps {
+  view: RingView;
+  competitor: Competitor;
+  onPress: () => void;
+}
+
+interface FocusTexts {
+  heading: string;
+  detail: string;
+  total?: string;
+  hint?: string;
+}
+
+function describeFocus(view: RingView, competitorId: string): FocusTexts {
+  const position = formatPosition(view, competitorId);
+  const row = view.ranking.find(candidate => candidate.competitorId === competitorId);
+  if (row) {
+    const judgeScores = getCountedEntries(view.entries).get(competitorId)?.judgeScores ?? [];
+    return {
+      heading: joinDetails(formatPlace(row.place), position),
+      detail: formatScores(judgeScores),
+      total: formatScore(row.total),
+    };
+  }
+  const nextId = findNextWaitingId(view, competitorId);
+  const neededTotal = getTotalForTopThree(view);
+  return {
+    heading: t('ringLive.upNowPosition', {position}),
+    detail:
+      nextId === undefined
+        ? t('ringLive.lastToGo')
+        : t('ringLive.next', {name: getCompetitorName(view, nextId)}),
+    hint:
+      neededTotal === null
+        ? undefined
+        : t('ringLive.needsTotal', {total: formatScore(neededTotal)}),
+  };
+}
+
+export function FocusCard({view, competitor, onPress}: FocusCardProps): ReactElement {
+  const {heading, detail, total, hint} = describeFocus(view, competitor.id);
+  return (
+    <Card
+      isHighlighted
+      label={[heading, competitor.name, total, hint, detail].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.focusCard}>
+      <View style={styles.focusTexts}>
+        <SectionLabel color="accentText">{heading}</SectionLabel>
+        <Text variant="total" numberOfLines={2} maxScale={1.1}>
+          {competitor.name}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {detail}
+        </Text>
+      </View>
+      {total !== undefined && <Text variant="score">{total}</Text>}
+      {hint !== undefined && <Pill tone="strong" text={hint} />}
+    </Card>
+  );
+}

@@ -1,0 +1,73 @@
+import {FlashList} from '@shopify/flash-list';
+import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
+import {View} from 'react-native';
+import {Card} from 'components/Card';
+import {ConnectionPill} from 'components/ConnectionPill';
+import {Section} from 'components/Section';
+import {Text} from 'components/Text';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectPendingRingCommands} from 'data/redux/selectors';
+import type {RingView} from 'data/redux/slices/rings';
+import {t} from 'i18n';
+import {canScore} from '../RingFrame';
+import {CompetitorRow} from './CompetitorRow';
+import {buildListItems, type ListItem} from './listItems';
+import {styles} from './styles';
+
+/** FlashList would otherwise scroll to follow the old first row, and hide a new leader. */
+const KEEP_SCROLL_OFFSET = {disabled: true};
+
+interface RankingListProps {
+  view: RingView;
+  focusedId: string | undefined;
+  header: ReactNode;
+  onSelect: (competitorId: string) => void;
+}
+
+export function RankingList({view, focusedId, header, onSelect}: RankingListProps): ReactElement {
+  const pendingCommands = useAppSelector(state => selectPendingRingCommands(state, view.ring.id));
+  const items = useMemo(() => {
+    const pendingIds = new Set(
+      pendingCommands.flatMap(({action}) => ('competitorId' in action ? action.competitorId : [])),
+    );
+    return buildListItems(view, focusedId, pendingIds);
+  }, [view, focusedId, pendingCommands]);
+  const renderItem = useCallback(
+    ({item}: {item: ListItem}) =>
+      item.kind === 'heading' ? (
+        <Section title={item.title} style={styles.listHeading} />
+      ) : (
+        <CompetitorRow {...item} onPress={onSelect} />
+      ),
+    [onSelect],
+  );
+
+  const listHeader = (
+    <View style={styles.listHeader}>
+      {header}
+      <Section title={t('ringLive.ranking')} accessory={<ConnectionPill ringId={view.ring.id} />}>
+        {view.ranking.length === 0 && (
+          <Card style={styles.emptyRanking}>
+            <Text variant="bodyStrong">{t('ringLive.noScores')}</Text>
+            <Text variant="caption" color="textSecondary">
+              {t(canScore(view) ? 'ringLive.noScoresScorer' : 'ringLive.noScoresWatcher')}
+            </Text>
+          </Card>
+        )}
+      </Section>
+    </View>
+  );
+
+  return (
+    <FlashList
+      testID="ranking"
+      data={items}
+      keyExtractor={({id}) => id}
+      getItemType={({kind}) => kind}
+      renderItem={renderItem}
+      ListHeaderComponent={listHeader}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      contentContainerStyle={styles.list}
+    />
+  );
+}

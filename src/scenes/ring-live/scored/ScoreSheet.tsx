@@ -1,0 +1,109 @@
+import {useCallback, useState, type ReactElement} from 'react';
+import {Button} from 'components/Button';
+import {Icon} from 'components/Icon';
+import {Row} from 'components/Row';
+import {Sheet} from 'components/Sheet';
+import {Text} from 'components/Text';
+import {useToast, type Toast} from 'components/Toast';
+import type {RingView} from 'data/redux/slices/rings';
+import {t} from 'i18n';
+import {formatEventType, joinDetails} from 'i18n/format';
+import {Keypad} from '../keypad';
+import {createKeypadState, type KeypadState} from '../keypad/keypadState';
+import {formatPosition, formatTiebreakName, getCompetitorName} from '../ringText';
+import {findNextTarget, getTargetKey, listTargetEntries, type ScoreTarget} from './scoreTargets';
+import {styles} from './styles';
+import {useScoreActions} from './useScoreActions';
+
+interface ScoreSheetProps {
+  view: RingView;
+  initialTarget: ScoreTarget;
+  /** Half-typed scores by target key. They outlive the sheet. */
+  drafts: Map<string, KeypadState>;
+  onSaved: (target: ScoreTarget) => void;
+  onUndone: (target: ScoreTarget) => void;
+  onClose: () => void;
+}
+
+/** A toast would cover the keys, so after "Save and next" the confirmation is part of the keypad. */
+function SavedNotice({toast: {message, action}}: {toast: Toast}): ReactElement {
+  return (
+    <Row gap="sm" aria-live="polite" style={styles.savedNotice}>
+      <Icon name="check" color="success" size={20} />
+      <Text variant="captionStrong" numberOfLines={1} maxScale={1.15} style={styles.fill}>
+        {message}
+      </Text>
+      {action && <Button variant="text" {...action} />}
+    </Row>
+  );
+}
+
+export function ScoreSheet({
+  view,
+  initialTarget,
+  drafts,
+  onSaved,
+  onUndone,
+  onClose,
+}: ScoreSheetProps): ReactElement {
+  const showToast = useToast();
+  const {findOwnEntry, saveScore} = useScoreActions(view);
+  const [{target, notice}, setStep] = useState<{target: ScoreTarget; notice?: Toast}>({
+    target: initialTarget,
+  });
+  const targetKey = getTargetKey(target);
+  const nextTarget = findNextTarget(view, target);
+  const name = getCompetitorName(view, target.competitorId);
+  const shownEntry = findOwnEntry(target) ?? listTargetEntries(view, target)[0];
+  const storeDraft = useCallback(
+    (state: KeypadState) => void drafts.set(targetKey, state),
+    [drafts, targetKey],
+  );
+
+  function submitScores(scores: number[], followingTarget?: ScoreTarget): void {
+    const toast = saveScore(target, scores, () => {
+      setStep({target});
+      onUndone(target);
+    });
+    if (!toast) {
+      return;
+    }
+    drafts.delete(targetKey);
+    onSaved(target);
+    if (followingTarget) {
+      setStep({target: followingTarget, notice: toast});
+    } else {
+      showToast(toast);
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('ringLive.keypad.title', {name})}
+      isTitleHidden
+      isScrollable={false}
+      onClose={onClose}>
+      <Keypad
+        key={targetKey}
+        ringState={view}
+        name={name}
+        subtitle={
+          target.round > 0
+            ? formatTiebreakName(target.round)
+            : joinDetails(
+                formatPosition(view, target.competitorId),
+                formatEventType(view.ring.eventType),
+              )
+        }
+        initialState={
+          drafts.get(targetKey) ?? createKeypadState(view.ring.judgeCount, shownEntry?.judgeScores)
+        }
+        notice={notice && <SavedNotice toast={notice} />}
+        onChange={storeDraft}
+        onSave={submitScores}
+        onSaveAndNext={nextTarget && (scores => submitScores(scores, nextTarget))}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  getActiveResults,
+  haveSameIds,
+  type RingState,
+  type ScoreEntry,
+  type Tiebreak,
+} from '@domain';
+
+/** What one keypad entry is for. */
+export type ScoreTarget = Pick<ScoreEntry, 'competitorId' | 'round' | 'groupIds'>;
+
+export function createMainTarget(competitorId: string): ScoreTarget {
+  return {competitorId, round: 0, groupIds: []};
+}
+
+export function getTargetKey({competitorId, round, groupIds}: ScoreTarget): string {
+  return [competitorId, round, ...groupIds].join();
+}
+
+/** The active entries of every author. The first is the one that counts. */
+export function listTargetEntries({entries}: RingState, target: ScoreTarget): ScoreEntry[] {
+  const targetKey = getTargetKey(target);
+  return getActiveResults(entries).filter(
+    entry => !entry.isPick && getTargetKey(entry) === targetKey,
+  );
+}
+
+export function findTiebreak(
+  {tiebreaks}: RingState,
+  {round, groupIds}: Omit<ScoreTarget, 'competitorId'>,
+): Tiebreak | undefined {
+  return tiebreaks.find(
+    tiebreak => tiebreak.round === round && haveSameIds(tiebreak.competitorIds, groupIds),
+  );
+}
+
+/** The first waiting competitor after `competitorId` in the order, continuing from the top. */
+export function findNextWaitingId(
+  {competitors}: RingState,
+  competitorId?: string,
+): string | undefined {
+  const index = competitors.findIndex(({id}) => id === competitorId);
+  return [...competitors.slice(index + 1), ...competitors.slice(0, Math.max(index, 0))].find(
+    ({status}) => status === 'waiting',
+  )?.id;
+}
+
+export function findNextTarget(state: RingState, target: ScoreTarget): ScoreTarget | undefined {
+  const competitorId =
+    target.round === 0
+      ? findNextWaitingId(state, target.competitorId)
+      : state.competitors.find(
+          ({id}) =>
+            id !== target.competitorId &&
+            target.groupIds.includes(id) &&
+            listTargetEntries(state, {...target, competitorId: id}).length === 0,
+        )?.id;
+  return competitorId === undefined ? undefined : {...target, competitorId};
+}

@@ -1,0 +1,72 @@
+import {useCallback, useState} from 'react';
+import type {Competitor, Conflict, Tiebreak} from '@domain';
+import {useToast} from 'components/Toast';
+import type {RingView} from 'data/redux/slices/rings';
+import type {KeypadState} from '../keypad/keypadState';
+import {findNextWaitingId, type ScoreTarget} from './scoreTargets';
+
+export type OpenSheet =
+  | {kind: 'score'; target: ScoreTarget}
+  | {kind: 'competitor'; competitorId: string}
+  | {kind: 'tiebreak'; tiebreak: Tiebreak}
+  | {kind: 'conflict'; conflict: Conflict}
+  | {kind: 'add'};
+
+/** The user's choice, or else whoever waits next after the last competitor that this phone scored. */
+interface Focus {
+  chosenId?: string;
+  lastScoredId?: string;
+}
+
+export interface ScoredRingViewModel {
+  focusedCompetitor: Competitor | undefined;
+  /** Empty while anyone waits, since a later score can still dissolve a tie. */
+  dueTiebreaks: Tiebreak[];
+  sheet: OpenSheet | null;
+  drafts: Map<string, KeypadState>;
+  toggleFocus: (competitorId: string) => void;
+  focusAfter: (target: ScoreTarget) => void;
+  focusOn: (target: ScoreTarget) => void;
+  openSheet: (sheet: OpenSheet) => void;
+  openCompetitor: (competitorId: string) => void;
+  closeSheet: () => void;
+}
+
+export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
+  const showToast = useToast();
+  const [focus, setFocus] = useState<Focus>({});
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const [drafts] = useState(() => new Map<string, KeypadState>());
+
+  const findParticipant = (competitorId?: string): Competitor | undefined =>
+    view.competitors.find(({id, status}) => id === competitorId && status !== 'withdrawn');
+  const nextWaitingId = findNextWaitingId(view, focus.lastScoredId) ?? findNextWaitingId(view);
+
+  const openSheet = useCallback(
+    (nextSheet: OpenSheet) => {
+      showToast(null);
+      setSheet(nextSheet);
+    },
+    [showToast],
+  );
+
+  return {
+    focusedCompetitor: findParticipant(focus.chosenId) ?? findParticipant(nextWaitingId),
+    dueTiebreaks:
+      nextWaitingId === undefined ? view.tiebreaks.filter(({status}) => status === 'open') : [],
+    sheet,
+    drafts,
+    toggleFocus: useCallback(
+      id => setFocus(current => ({...current, chosenId: current.chosenId === id ? undefined : id})),
+      [],
+    ),
+    focusAfter: ({competitorId}) => setFocus({lastScoredId: competitorId}),
+    focusOn: ({competitorId, round}) => setFocus(round === 0 ? {chosenId: competitorId} : {}),
+    openSheet,
+    openCompetitor: useCallback(
+      competitorId => openSheet({kind: 'competitor', competitorId}),
+      [openSheet],
+    ),
+    closeSheet: useCallback(() => setSheet(null), []),
+  };
+}
