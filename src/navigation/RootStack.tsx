@@ -1,8 +1,11 @@
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement} from 'react';
 import {useAppSelector} from 'data/redux/hooks';
+import {AthleteScreen} from 'scenes/athlete';
+import {AthleteFormScreen} from 'scenes/athlete-form';
 import {CompetitorsScreen} from 'scenes/competitors';
 import {DisplayNameScreen} from 'scenes/display-name';
+import {LinksScreen} from 'scenes/links';
 import {PaywallScreen} from 'scenes/paywall';
 import {PodiumScreen} from 'scenes/podium';
 import {PracticeScreen} from 'scenes/practice';
@@ -33,6 +36,9 @@ export function RootStack(): ReactElement {
       {stage === 'app' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="Athlete" component={AthleteScreen} />
+          <Stack.Screen name="AthleteForm" component={AthleteFormScreen} />
+          <Stack.Screen name="Links" component={LinksScreen} />
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}

@@ -8,6 +8,7 @@ import {Icon, type IconName} from 'components/Icon';
 import {useGetUserQuery} from 'data/api/account';
 import {t, type TranslationKey} from 'i18n';
 import {HomeScreen} from 'scenes/home';
+import {RosterScreen} from 'scenes/roster';
 import {SettingsScreen} from 'scenes/settings';
 import {colors, useTypography} from 'theme';
 import type {TabParams} from './types';
@@ -44,6 +45,11 @@ export function Tabs(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={createTabOptions('common.tabs.home', 'home')}
+      />
+      <Tab.Screen
+        name="Roster"
+        component={RosterScreen}
+        options={createTabOptions('common.tabs.roster', 'account-group')}
       />
       <Tab.Screen
         name="Settings"

@@ -53,9 +53,10 @@ export const athletes = {
     chooseRank: 'Choose a rank',
     rankRequired: 'Choose a rank.',
     delete: 'Delete athlete',
+    confirmDelete: 'Delete for good',
     deleteTitle: 'Delete %{name}?',
     deleteMessage:
-      'Their History, badges, clips and links are deleted for good. Ring results stay as they are.',
+      'Their History, badges, clips and links are deleted too. Ring results stay as they are.',
     discardTitle: 'Discard your changes?',
     discard: 'Discard',
     keepEditing: 'Keep editing',

@@ -1,5 +1,7 @@
 export const links = {
   title: 'Links',
+  summary: 'Share with family and instructors',
+  noAthletes: 'Add your athlete first, then accept this request.',
   emptyTitle: 'Share the season',
   emptyMessage:
     'Linked parents, instructors and supporters see an athlete’s rings, History and clips. They can’t change anything.',
@@ -17,8 +19,8 @@ export const links = {
     followed: 'Athletes you follow',
     sent: 'Sent',
   },
-  invitationText: 'Invites you to follow their athlete',
-  requestText: 'Asks to follow one of your athletes',
+  invitationText: 'Invites you to follow their athlete as the %{relationship}.',
+  requestText: 'Asks to follow one of your athletes as the %{relationship}.',
   sharedBy: 'Shared by %{name}',
   accept: 'Accept',
   decline: 'Decline',
@@ -36,7 +38,7 @@ export const links = {
     inviteHint: 'They’ll see the athlete’s rings, History and clips, and can’t change anything.',
     askHint:
       'Enter the email of the person who has the athlete on their roster. They choose who you can follow.',
-    athlete: 'Athlete',
+    athlete: 'To follow',
     email: 'Their email',
     emailPlaceholder: 'name@example.com',
     theirRelationship: 'They are the',

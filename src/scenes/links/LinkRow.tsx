@@ -1,0 +1,68 @@
+import {useState, type ReactElement} from 'react';
+import {Avatar} from 'components/Avatar';
+import {ConfirmSheet} from 'components/ConfirmSheet';
+import {IconButton} from 'components/IconButton';
+import {ListRow} from 'components/List';
+import {FieldError} from 'components/TextField';
+import {getErrorCode} from 'data/api/client';
+import {useRemoveLinkMutation, type Link} from 'data/api/links';
+import {describeError, t, type TranslationKey} from 'i18n';
+import {joinDetails} from 'i18n/format';
+import {formatOtherParty, formatRelationship} from './formatLink';
+import {styles} from './styles';
+
+function getRemovalMessageKey({status, isOwner}: Link): TranslationKey {
+  if (status !== 'accepted') {
+    return 'links.removeSent';
+  }
+  return isOwner ? 'links.removeShared' : 'links.removeFollowed';
+}
+
+/** An accepted link, or one that the user sent. */
+export function LinkRow({link}: {link: Link}): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const [removeLink, {isLoading, isSuccess, error}] = useRemoveLinkMutation();
+  const person = formatOtherParty(link);
+  const athlete = link.athleteName ?? '';
+  const isFollowed = link.status === 'accepted' && !link.isOwner;
+  const title = isFollowed ? athlete : person;
+  const subtitle = joinDetails(
+    link.status !== 'accepted' && t(`links.${link.status}`),
+    formatRelationship(link),
+    isFollowed ? t('links.sharedBy', {name: person}) : athlete,
+  );
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        leading={
+          <Avatar
+            name={title}
+            borderColor={link.status === 'accepted' ? 'success' : 'inputBorder'}
+          />
+        }
+        trailing={
+          <IconButton
+            icon="link-variant-off"
+            color="textSecondary"
+            label={t('links.removeLabel', {name: title})}
+            onPress={() => setIsConfirming(true)}
+          />
+        }
+        style={styles.row}
+      />
+      {isConfirming && !isSuccess && (
+        <ConfirmSheet
+          title={t('links.removeTitle')}
+          message={t(getRemovalMessageKey(link), {person, athlete})}
+          confirmLabel={t('links.remove')}
+          isLoading={isLoading}
+          onConfirm={() => void removeLink(link.id)}
+          onClose={() => setIsConfirming(false)}>
+          <FieldError message={error && describeError(getErrorCode(error))} />
+        </ConfirmSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import {yupResolver} from '@hookform/resolvers/yup';
+import {useForm, type Control} from 'react-hook-form';
+import {object, string, type InferType} from 'yup';
+import {normalizeEmail, RELATIONSHIPS} from '@domain';
+import {useToast} from 'components/Toast';
+import type {RosterAthlete} from 'data/api/athletes';
+import {getErrorCode} from 'data/api/client';
+import {useCreateLinkMutation} from 'data/api/links';
+import {emailSchema} from 'data/validation';
+import {describeError, t} from 'i18n';
+
+const schema = object({
+  email: emailSchema,
+  relationship: string().oneOf(RELATIONSHIPS).required(),
+  athleteId: string().defined(),
+});
+
+interface LinkFormViewModel {
+  control: Control<InferType<typeof schema>>;
+  isSending: boolean;
+  requestError: string | undefined;
+  sendLink: () => void;
+}
+
+export function useLinkFormViewModel(
+  athletes: RosterAthlete[],
+  onSent: () => void,
+): LinkFormViewModel {
+  const showToast = useToast();
+  const [createLink, {isLoading, error}] = useCreateLinkMutation();
+  const {control, handleSubmit} = useForm<InferType<typeof schema>>({
+    defaultValues: {email: '', relationship: 'parent', athleteId: athletes[0]?.id ?? ''},
+    resolver: yupResolver(schema),
+  });
+  const sendLink = handleSubmit(async ({email, relationship, athleteId}) => {
+    const {data: link} = await createLink({
+      email: normalizeEmail(email),
+      relationship,
+      athleteId: athleteId || undefined,
+    });
+    if (link) {
+      const messageKey =
+        link.status === 'accepted' ? 'links.form.alreadyLinked' : 'links.form.sent';
+      showToast({message: t(messageKey, {email: link.recipientEmail})});
+      onSent();
+    }
+  });
+  return {
+    control,
+    isSending: isLoading,
+    requestError: error && describeError(getErrorCode(error)),
+    sendLink: () => void sendLink(),
+  };
+}
