@@ -4,9 +4,7 @@ export const closing = {
   message: 'Check this against the medals. Results can’t be changed once the ring is closed.',
   confirm: 'Close and show podium',
   keepOpen: 'Keep it open',
-  refusedTitle: {one: '1 change wasn’t accepted', other: '%{count} changes weren’t accepted'},
-  refusedMessage: 'The ring stays open until you retry or discard what wasn’t accepted.',
-  review: 'Review',
+  refusedMessage: 'The ring stays open until you retry or discard what wasn’t saved.',
   blockers: {
     conflict_open: {
       one: 'Settle the entries that differ first.',

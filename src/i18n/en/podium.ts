@@ -7,12 +7,7 @@ export const podium = {
   shareFailed: 'Couldn’t share the results. Please try again.',
   seeScores: 'See all scores',
   seeBouts: 'See all bouts',
-  ties: {
-    title: 'How ties were decided',
-    runOff: 'Run-off for %{ordinal}',
-    laterRunOff: 'Run-off %{round} for %{ordinal}',
-    pick: 'Judges’ pick for %{ordinal}',
-  },
+  ties: 'How ties were decided',
   names: {
     title: 'Missing names',
     fillIn: {one: 'Fill in 1 missing name', other: 'Fill in %{count} missing names'},

@@ -20,14 +20,8 @@ export const practice = {
   resetMessage: 'This clears the practice scores and bouts. Your real rings aren’t touched.',
   resetConfirm: 'Reset practice',
   hints: {
-    judgesShow: 'Judges show %{scores}',
-    enterFor: 'Enter these for %{name}.',
-    tie: 'It’s a tie',
-    startTiebreak: 'Start the tiebreak to score the run-off.',
-    anyScores: 'Make up the scores',
-    anyPair: 'You call the bouts',
-    countPoints: 'Pick any pair, give points, then finish the bout.',
-    finished: 'That’s everyone',
-    closeRing: 'Close the ring to see the podium.',
+    scores: 'Try %{scores}',
+    scoresMessage: 'That’s what the judges show for %{name}.',
+    bout: 'Score a bout with any points you like.',
   },
 };

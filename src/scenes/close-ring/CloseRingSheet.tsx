@@ -36,9 +36,9 @@ export function CloseRingSheet({view, onClose}: CloseRingSheetProps): ReactEleme
         <Banner
           tone="warning"
           icon="alert-outline"
-          title={t('closing.refusedTitle', {count: refusedCount})}
+          title={t('ringLive.refusedTitle', {count: refusedCount})}
           message={t('closing.refusedMessage')}
-          action={{label: t('closing.review'), onPress: viewModel.reviewRefusedCommands}}
+          action={{label: t('ringLive.review'), onPress: viewModel.reviewRefusedCommands}}
         />
       )}
       {blockerText === null ? (

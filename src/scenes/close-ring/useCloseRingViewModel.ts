@@ -34,7 +34,7 @@ export function useCloseRingViewModel(view: RingView, onClose: () => void): Clos
       // An earlier close that the server refused would hold this one back.
       dispatch(commandsDiscarded(earlierCloseIds));
       haptics.confirmSave();
-      navigation.navigate('Podium', {ringId});
+      navigation.navigate('Podium', {ringId}, {pop: true});
     }
   }
 

@@ -53,8 +53,8 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
         <Banner
           tone="warning"
           icon="alert-outline"
-          title={t('closing.refusedTitle', {count: refusedCount})}
-          action={{label: t('closing.review'), onPress: viewModel.reviewRefusedCommands}}
+          title={t('ringLive.refusedTitle', {count: refusedCount})}
+          action={{label: t('ringLive.review'), onPress: viewModel.reviewRefusedCommands}}
         />
       )}
       <NextEventOffer view={view} />

@@ -3,27 +3,18 @@ import type {RingState, Tiebreak} from '@domain';
 import {ListGroup, ListRow} from 'components/List';
 import {Section} from 'components/Section';
 import {t} from 'i18n';
-import {formatOrdinal, formatScore, formatShortName, joinDetails} from 'i18n/format';
-import {getCompetitorName} from './placements';
+import {formatScore, joinDetails} from 'i18n/format';
+import {formatTiebreakTitle, getCompetitorName, getShortName} from 'scenes/ring-live/ringText';
 
-function describeTiebreak(
-  state: RingState,
-  {round, place, pickedId, totals}: Tiebreak,
-): {title: string; subtitle: string} {
-  const ordinal = formatOrdinal(place);
+function describeOutcome(state: RingState, {pickedId, totals}: Tiebreak): string {
   if (pickedId !== null) {
-    return {title: t('podium.ties.pick', {ordinal}), subtitle: getCompetitorName(state, pickedId)};
+    return t('ringLive.tiebreak.picked', {name: getCompetitorName(state, pickedId)});
   }
-  const results = [...totals]
-    .sort((first, second) => second.total - first.total)
-    .map(({competitorId, total}) => {
-      const name = formatShortName(getCompetitorName(state, competitorId), state.competitors);
-      return `${name} ${formatScore(total)}`;
-    });
-  return {
-    title: t(round === 1 ? 'podium.ties.runOff' : 'podium.ties.laterRunOff', {ordinal, round}),
-    subtitle: joinDetails(...results),
-  };
+  return joinDetails(
+    ...[...totals]
+      .sort((first, second) => second.total - first.total)
+      .map(({competitorId, total}) => `${getShortName(state, competitorId)} ${formatScore(total)}`),
+  );
 }
 
 export function TiebreakSection({state}: {state: RingState}): ReactElement | null {
@@ -31,13 +22,14 @@ export function TiebreakSection({state}: {state: RingState}): ReactElement | nul
     return null;
   }
   return (
-    <Section title={t('podium.ties.title')}>
+    <Section title={t('podium.ties')}>
       <ListGroup>
         {state.tiebreaks.map(tiebreak => (
           <ListRow
             key={`${tiebreak.place}:${tiebreak.round}`}
             icon="scale-balance"
-            {...describeTiebreak(state, tiebreak)}
+            title={formatTiebreakTitle(tiebreak)}
+            subtitle={describeOutcome(state, tiebreak)}
           />
         ))}
       </ListGroup>

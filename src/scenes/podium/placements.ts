@@ -1,6 +1,7 @@
 import {LAST_MEDAL_PLACE, type Placement, type RingState} from '@domain';
 import {t} from 'i18n';
 import {formatPlace, formatScore, joinDetails} from 'i18n/format';
+import {getCompetitorName} from 'scenes/ring-live/ringText';
 
 export interface PlacementRow {
   competitorId: string;
@@ -10,10 +11,6 @@ export interface PlacementRow {
   totalText: string | undefined;
   /** Set when a tiebreak put this competitor ahead of an equal total. */
   tiebreakText: string | undefined;
-}
-
-export function getCompetitorName({competitors}: RingState, competitorId: string): string {
-  return competitors.find(({id}) => id === competitorId)?.name ?? '';
 }
 
 function describeTiebreakWin(

@@ -31,15 +31,6 @@ export function usePodiumViewModel(view: RingView): PodiumViewModel {
   const rows = useMemo(() => getPlacementRows(view), [view]);
   const isScorer = view.role === 'scorer';
 
-  function openRing(): void {
-    const previousRoute = navigation.getState().routes.at(-2);
-    if (previousRoute?.name === 'RingLive') {
-      navigation.popTo('RingLive', {ringId});
-    } else {
-      navigation.push('RingLive', {ringId});
-    }
-  }
-
   return {
     rows,
     unnamedRows: isScorer ? rows.filter(({name}) => isPlaceholderName(name)) : [],
@@ -49,7 +40,7 @@ export function usePodiumViewModel(view: RingView): PodiumViewModel {
     closeRefusalCode: closeCommand?.refusalCode ?? null,
     refusedCount: commands.filter(command => command.refusalCode && command !== closeCommand)
       .length,
-    openRing,
+    openRing: () => navigation.navigate('RingLive', {ringId}, {pop: true}),
     reviewRefusedCommands: () => navigation.navigate('Unsent'),
   };
 }

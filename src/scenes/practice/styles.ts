@@ -4,6 +4,4 @@ import {spacing} from 'theme';
 export const styles = StyleSheet.create({
   introduction: {gap: spacing.xs},
   cardTexts: {flex: 1, gap: spacing.xs},
-  keypadHint: {justifyContent: 'center'},
-  keypadHintText: {flexShrink: 1},
 });

@@ -8,6 +8,7 @@ import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {NextEventOffer} from 'scenes/next-event';
+import {PracticeBracketHint} from 'scenes/practice/PracticeHint';
 import {getShortName} from './ringText';
 import {styles} from './styles';
 
@@ -48,6 +49,7 @@ export function RingBanners({view, onReviewConflict}: RingBannersProps): ReactEl
         />
       )}
       <NextEventOffer view={view} />
+      <PracticeBracketHint state={view} />
     </View>
   );
 }

@@ -21,6 +21,8 @@ interface KeypadProps {
   ringState: RingState;
   name: string;
   subtitle: string;
+  /** Replaces `subtitle`, in a highlight colour. */
+  hint?: string;
   initialState: KeypadState;
   /** Shown above the name. */
   notice?: ReactNode;
@@ -34,6 +36,7 @@ export function Keypad({
   ringState,
   name,
   subtitle,
+  hint,
   initialState,
   notice,
   onChange,
@@ -61,8 +64,12 @@ export function Keypad({
             {state.error ? (
               <FieldError message={t(`ringLive.keypad.errors.${state.error}`)} />
             ) : (
-              <Text variant="caption" color="textSecondary" numberOfLines={1} maxScale={1.15}>
-                {subtitle}
+              <Text
+                variant={hint ? 'captionStrong' : 'caption'}
+                color={hint ? 'gold' : 'textSecondary'}
+                numberOfLines={1}
+                maxScale={1.15}>
+                {hint ?? subtitle}
               </Text>
             )}
           </View>

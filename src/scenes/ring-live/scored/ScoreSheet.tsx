@@ -8,6 +8,7 @@ import {useToast, type Toast} from 'components/Toast';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatEventType, joinDetails} from 'i18n/format';
+import {describeSuggestedScores} from 'scenes/practice/PracticeHint';
 import {Keypad} from '../keypad';
 import {createKeypadState, type KeypadState} from '../keypad/keypadState';
 import {formatPosition, formatTiebreakName, getCompetitorName} from '../ringText';
@@ -96,6 +97,7 @@ export function ScoreSheet({
                 formatEventType(view.ring.eventType),
               )
         }
+        hint={describeSuggestedScores(view, target)}
         initialState={
           drafts.get(targetKey) ?? createKeypadState(view.ring.judgeCount, shownEntry?.judgeScores)
         }
