@@ -1,0 +1,26 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createFakePhone, type FakePhone} from './fakeServices';
+import {advanceTime, renderApp, type RenderedApp} from './render';
+import type {ScriptedRing} from './scriptedRing';
+
+/** Opens `ring` on a phone whose requests get no answer, so that every command stays in the queue. */
+export async function openRingScreen(
+  ring: ScriptedRing,
+  name: 'RingLive' | 'Competitors' = 'RingLive',
+): Promise<RenderedApp & {phone: FakePhone}> {
+  const phone = createFakePhone();
+  ring.serve(phone);
+  return {...(await renderApp(phone, {name, params: {ringId: ring.id}})), phone};
+}
+
+export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole('button', {name}));
+    await advanceTime();
+  }
+}
+
+export async function chooseOption(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('radio', {name}));
+  await advanceTime();
+}
