@@ -2,7 +2,9 @@ import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import type {KeyValueStorage, Unsubscribe} from 'services/types';
 import {FakeBilling} from '../test/fakeBilling';
+import {PreviewDatePicker} from './datePicker';
 import {imageSharing} from './imageSharing';
+import {deepLinks, qrScanner, textSharing} from './invitations';
 
 const TOKEN_KEY = 'keychain:token';
 
@@ -26,11 +28,15 @@ export function createPreviewServices(): AppServices {
     // A hidden tab stays in the foreground, so that two phones can be previewed side by side.
     appState: {onChange: () => doNothing},
     billing: new FakeBilling(),
+    DatePicker: PreviewDatePicker,
+    deepLinks,
     haptics: {confirmKey: doNothing, confirmSave: doNothing, signalError: doNothing},
     imageSharing,
     keepAwake: {activate: doNothing, deactivate: doNothing},
     network: {onChange: listener => listenToWindow(['online', 'offline'], listener)},
+    qrScanner,
     storage,
+    textSharing,
     tokenStorage: {
       load: () => storage.getItem(TOKEN_KEY),
       save: token => storage.setItem(TOKEN_KEY, token),

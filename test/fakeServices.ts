@@ -2,6 +2,7 @@ import type {User} from 'data/api/types';
 import type {AppServices} from 'services';
 import {FakeBilling} from './fakeBilling';
 import {FakeHttpServer} from './fakeHttp';
+import {createFakeInvitationServices} from './fakeInvitations';
 import {FakeSocketServer} from './fakeSocket';
 
 export const TEST_USER: User = {
@@ -43,6 +44,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
     reportNetworkChange: () => undefined,
     setForeground: () => undefined,
     services: {
+      ...createFakeInvitationServices(),
       appState: {
         onChange(listener) {
           phone.setForeground = listener;

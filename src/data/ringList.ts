@@ -1,14 +1,9 @@
-import {getBracket, summarizeRing, type RingSummary, type Tournament} from '@domain';
+import {summarizeRing, type RingSummary, type Tournament} from '@domain';
 import type {RingView} from 'data/redux/slices/rings';
 
 export interface ListedRing extends RingSummary {
-  /** Known only for a bracket ring whose state is on this phone. */
-  boutCount?: number;
-}
-
-function summarizeView(view: RingView): ListedRing {
-  const boutCount = view.ring.format === 'bracket' ? getBracket(view).bouts.length : undefined;
-  return {...summarizeRing(view, view.role), boutCount};
+  /** Present when the ring's state is on this phone. */
+  view?: RingView;
 }
 
 /**
@@ -21,7 +16,7 @@ export function mergeRingLists(serverRings: RingSummary[], views: RingView[]): L
     const hasMissedClose =
       view.ring.status === 'open' && ringsById.get(view.ring.id)?.ring.status === 'closed';
     if (!hasMissedClose) {
-      ringsById.set(view.ring.id, summarizeView(view));
+      ringsById.set(view.ring.id, {...summarizeRing(view, view.role), view});
     }
   }
   return [...ringsById.values()].sort(

@@ -4,16 +4,21 @@ import {useAppSelector} from 'data/redux/hooks';
 import {AthleteScreen} from 'scenes/athlete';
 import {AthleteFormScreen} from 'scenes/athlete-form';
 import {CompetitorsScreen} from 'scenes/competitors';
+import {CreateRingScreen} from 'scenes/create-ring';
 import {DisplayNameScreen} from 'scenes/display-name';
+import {InviteScreen} from 'scenes/invite';
+import {JoinRingScreen} from 'scenes/join-ring';
 import {LinksScreen} from 'scenes/links';
 import {PaywallScreen} from 'scenes/paywall';
 import {PodiumScreen} from 'scenes/podium';
 import {PracticeScreen} from 'scenes/practice';
 import {RingLiveScreen} from 'scenes/ring-live';
 import {SignInScreen} from 'scenes/sign-in';
+import {UnsentScreen} from 'scenes/unsent';
 import {VerifyCodeScreen} from 'scenes/verify-code';
 import {Tabs} from './Tabs';
 import type {StackParams} from './types';
+import {useJoinLinks} from './useJoinLinks';
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -24,6 +29,7 @@ export function RootStack(): ReactElement {
     }
     return user.displayName === '' ? 'displayName' : 'app';
   });
+  useJoinLinks(stage === 'app');
   return (
     <Stack.Navigator screenOptions={{headerShown: false}}>
       {stage === 'signIn' && (
@@ -36,6 +42,10 @@ export function RootStack(): ReactElement {
       {stage === 'app' && (
         <Stack.Group>
           <Stack.Screen name="Tabs" component={Tabs} />
+          <Stack.Screen name="CreateRing" component={CreateRingScreen} />
+          <Stack.Screen name="Invite" component={InviteScreen} />
+          <Stack.Screen name="JoinRing" component={JoinRingScreen} />
+          <Stack.Screen name="Unsent" component={UnsentScreen} />
           <Stack.Screen name="Athlete" component={AthleteScreen} />
           <Stack.Screen name="AthleteForm" component={AthleteFormScreen} />
           <Stack.Screen name="Links" component={LinksScreen} />

@@ -10,6 +10,7 @@ import {t, type TranslationKey} from 'i18n';
 import {HomeScreen} from 'scenes/home';
 import {RosterScreen} from 'scenes/roster';
 import {SettingsScreen} from 'scenes/settings';
+import {TodayScreen} from 'scenes/today';
 import {colors, useTypography} from 'theme';
 import type {TabParams} from './types';
 
@@ -45,6 +46,11 @@ export function Tabs(): ReactElement {
         name="Home"
         component={HomeScreen}
         options={createTabOptions('common.tabs.home', 'home')}
+      />
+      <Tab.Screen
+        name="Today"
+        component={TodayScreen}
+        options={createTabOptions('common.tabs.today', 'calendar-star')}
       />
       <Tab.Screen
         name="Roster"

@@ -1,6 +1,8 @@
 import type {AxiosInstance} from 'axios';
 import {createContext, use} from 'react';
 import type {Billing} from './billing';
+import type {DatePicker} from './datePicker';
+import type {DeepLinks, QrScanner, TextSharing} from './invitations';
 import type {
   AppStateMonitor,
   Haptics,
@@ -17,13 +19,17 @@ export interface AppServices {
   appState: AppStateMonitor;
   /** Null in a build that has no store adapter. */
   billing: Billing | null;
+  DatePicker: DatePicker;
+  deepLinks: DeepLinks;
   haptics: Haptics;
   http: AxiosInstance;
   imageSharing: ImageSharing;
   keepAwake: KeepAwake;
   network: NetworkMonitor;
   openSocket: OpenSocket;
+  qrScanner: QrScanner;
   storage: KeyValueStorage;
+  textSharing: TextSharing;
   tokenStorage: TokenStorage;
   uses24HourClock: () => boolean;
 }

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
 import {ConnectionPill} from 'components/ConnectionPill';
 import type {IconName} from 'components/Icon';
 import {ListRow} from 'components/List';
@@ -8,12 +7,6 @@ import {isOpenRing, type ListedRing} from 'data/ringList';
 import {t} from 'i18n';
 import {formatDivision, formatEventType, joinDetails} from 'i18n/format';
 import {getRingProgress} from './progress';
-
-interface RingRowProps {
-  item: ListedRing;
-  onPress: () => void;
-  style?: StyleProp<ViewStyle>;
-}
 
 function getIcon({ring}: ListedRing): IconName {
   if (ring.status === 'closed') {
@@ -29,26 +22,33 @@ function describeStatus(item: ListedRing): string | undefined {
     : winner && t('home.wonBy', {name: winner.name});
 }
 
+/** What a screen reader says for a ring in a list. */
+export function getRingLabel(item: ListedRing): string {
+  const {label, eventType, division} = item.ring;
+  return [label, formatEventType(eventType), formatDivision(division), describeStatus(item)]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function RingStatusPill({item}: {item: ListedRing}): ReactElement {
+  return isOpenRing(item) ? (
+    <ConnectionPill ringId={item.ring.id} isCompact />
+  ) : (
+    <Pill text={t('rings.final')} />
+  );
+}
+
 /** One ring of a list, with its progress or its winner. */
-export function RingRow({item, onPress, style}: RingRowProps): ReactElement {
+export function RingRow({item, onPress}: {item: ListedRing; onPress: () => void}): ReactElement {
   const {ring} = item;
-  const eventName = formatEventType(ring.eventType);
-  const details = [formatDivision(ring.division), describeStatus(item)];
   return (
     <ListRow
       icon={getIcon(item)}
-      title={joinDetails(ring.label, eventName)}
-      subtitle={joinDetails(...details)}
-      label={[ring.label, eventName, ...details].filter(Boolean).join(', ')}
-      trailing={
-        isOpenRing(item) ? (
-          <ConnectionPill ringId={ring.id} isCompact />
-        ) : (
-          <Pill text={t('rings.final')} />
-        )
-      }
+      title={joinDetails(ring.label, formatEventType(ring.eventType))}
+      subtitle={joinDetails(formatDivision(ring.division), describeStatus(item))}
+      label={getRingLabel(item)}
+      trailing={<RingStatusPill item={item} />}
       onPress={onPress}
-      style={style}
     />
   );
 }

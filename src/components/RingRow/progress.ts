@@ -1,3 +1,4 @@
+import {getBracket} from '@domain';
 import type {ListedRing} from 'data/ringList';
 import {t} from 'i18n';
 
@@ -11,7 +12,7 @@ export function getRingProgress({
   ring,
   participantCount,
   performedCount,
-  boutCount,
+  view,
 }: ListedRing): RingProgress {
   if (ring.format === 'scored' && participantCount > 0) {
     return {
@@ -19,6 +20,7 @@ export function getRingProgress({
       fraction: performedCount / participantCount,
     };
   }
+  const boutCount = view && getBracket(view).bouts.length;
   const totalBoutCount = participantCount - 1;
   if (boutCount && totalBoutCount > 0) {
     return {

@@ -3,18 +3,23 @@ import {auth} from './auth';
 import {closing} from './closing';
 import {common} from './common';
 import {competitors} from './competitors';
+import {createRing} from './createRing';
 import {errors} from './errors';
 import {history} from './history';
-import {links} from './links';
 import {home} from './home';
+import {invite} from './invite';
+import {joinRing} from './joinRing';
+import {links} from './links';
 import {nextEvent} from './nextEvent';
+import {paywall} from './paywall';
 import {podium} from './podium';
 import {practice} from './practice';
-import {paywall} from './paywall';
 import {ringLive} from './ringLive';
 import {rings} from './rings';
 import {scoringLimit} from './scoringLimit';
 import {settings} from './settings';
+import {today} from './today';
+import {unsent} from './unsent';
 
 export const en = {
   athletes,
@@ -22,16 +27,21 @@ export const en = {
   closing,
   common,
   competitors,
+  createRing,
   errors,
   history,
-  links,
   home,
+  invite,
+  joinRing,
+  links,
   nextEvent,
+  paywall,
   podium,
   practice,
-  paywall,
   ringLive,
   rings,
   scoringLimit,
   settings,
+  today,
+  unsent,
 };

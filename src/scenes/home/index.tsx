@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {TabHeader} from 'components/Header';
 import {ListGroup} from 'components/List';
+import {RingCard} from 'components/RingCard';
 import {RingRow} from 'components/RingRow';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
@@ -10,7 +11,6 @@ import {SyncBanners} from 'components/SyncBanners';
 import {describeError, t} from 'i18n';
 import {HomeActions} from './HomeActions';
 import {Introduction} from './Introduction';
-import {ScoredRingCard} from './ScoredRingCard';
 import {useHomeViewModel} from './useHomeViewModel';
 
 export function HomeScreen(): ReactElement {
@@ -33,7 +33,7 @@ export function HomeScreen(): ReactElement {
       {scoredRings.length > 0 && (
         <Section title={t('home.scoring')}>
           {scoredRings.map(item => (
-            <ScoredRingCard key={item.ring.id} item={item} onPress={() => openRing(item.ring)} />
+            <RingCard key={item.ring.id} item={item} onPress={() => openRing(item.ring)} />
           ))}
         </Section>
       )}

@@ -4,10 +4,14 @@ import {uses24HourClock} from 'react-native-localize';
 import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import {appState} from './appState';
+import {NativeDatePicker} from './datePicker';
+import {deepLinks} from './deepLinks';
 import {haptics} from './haptics';
 import {imageSharing} from './imageSharing';
 import {createNetworkMonitor} from './network';
+import {qrScanner} from './qrScanner';
 import {getServerUrl} from './serverUrl';
+import {textSharing} from './textSharing';
 import {tokenStorage} from './tokenStorage';
 
 export function createNativeServices(): AppServices {
@@ -16,11 +20,15 @@ export function createNativeServices(): AppServices {
     ...createServerServices(serverUrl),
     appState,
     billing: null,
+    DatePicker: NativeDatePicker,
+    deepLinks,
     haptics,
     imageSharing,
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     network: createNetworkMonitor(serverUrl),
+    qrScanner,
     storage: createAsyncStorage('ringtally'),
+    textSharing,
     tokenStorage,
     uses24HourClock,
   };
