@@ -14,6 +14,8 @@ interface ChipProps {
   label?: string;
   icon?: IconName;
   iconColor?: ColorName;
+  /** Marks one of the user's athletes. */
+  isStarred?: boolean;
 }
 
 export function Chip({
@@ -23,6 +25,7 @@ export function Chip({
   label = text,
   icon,
   iconColor,
+  isStarred,
 }: ChipProps): ReactElement {
   return (
     <Touchable
@@ -35,6 +38,7 @@ export function Chip({
       <Text variant="captionStrong" numberOfLines={1} style={styles.text}>
         {text}
       </Text>
+      {isStarred && <Icon name="star" color="gold" size={16} />}
     </Touchable>
   );
 }

@@ -41,7 +41,8 @@ export function useCloseRingViewModel(view: RingView, onClose: () => void): Clos
   return {
     blockerText: describeCloseBlocker(view),
     refusedCount: commands.filter(
-      ({action, refusalCode}) => refusalCode !== null && action.type !== 'closeRing',
+      ({action, refusalCode}) =>
+        refusalCode !== null && action.type !== 'closeRing' && action.type !== 'markAthlete',
     ).length,
     closeRing,
     reviewRefusedCommands: () => navigation.navigate('Unsent'),

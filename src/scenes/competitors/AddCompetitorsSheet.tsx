@@ -9,6 +9,7 @@ import {SwitchRow} from 'components/SwitchRow';
 import {TextField} from 'components/TextField';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
+import {RosterSection} from 'scenes/marks';
 import {styles} from './styles';
 import {useAddCompetitorsViewModel} from './useAddCompetitorsViewModel';
 
@@ -40,6 +41,9 @@ function NameListForm({
           autoCapitalize="words"
           autoCorrect={false}
         />
+        {plannedNames.length === 0 && !view.ring.isPractice && (
+          <RosterSection view={view} onAdded={onClose} />
+        )}
         {plannedNames.length > 0 && !errorMessage && (
           <Section title={t('competitors.preview')}>
             <ListGroup>

@@ -4,10 +4,12 @@ import {ConfirmSheet} from 'components/ConfirmSheet';
 import {ListGroup, ListRow} from 'components/List';
 import {Sheet} from 'components/Sheet';
 import {useToast} from 'components/Toast';
+import {useIsTournamentMember} from 'data/hooks/useMarks';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {joinDetails} from 'i18n/format';
+import {AthletePickerSheet, MarkRow} from 'scenes/marks';
 import {canScore} from 'scenes/ring-live/RingFrame';
 import {formatPosition} from 'scenes/ring-live/ringText';
 import {RenameSheet} from './RenameSheet';
@@ -30,8 +32,12 @@ export function CompetitorSheet({
   const {id: competitorId, name} = competitor;
   const submitAction = useSubmitRingAction(view.ring.id);
   const showToast = useToast();
-  const [step, setStep] = useState<'menu' | 'rename' | 'remove'>('menu');
+  const canMark = useIsTournamentMember(view);
+  const [step, setStep] = useState<'menu' | 'mark' | 'rename' | 'remove'>('menu');
 
+  if (step === 'mark') {
+    return <AthletePickerSheet view={view} competitor={competitor} onClose={onClose} />;
+  }
   if (step === 'rename') {
     return <RenameSheet view={view} competitor={competitor} onClose={onClose} />;
   }
@@ -79,6 +85,13 @@ export function CompetitorSheet({
       )}
       onClose={onClose}>
       {children}
+      {canMark && (
+        <MarkRow
+          ringId={view.ring.id}
+          competitorId={competitorId}
+          onPress={() => setStep('mark')}
+        />
+      )}
       {canRename && (
         <ListGroup>
           <ListRow

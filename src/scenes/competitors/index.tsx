@@ -6,13 +6,16 @@ import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {getListItemStyle, ListRow} from 'components/List';
+import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {RingLoader} from 'components/RingLoader';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
+import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
+import {joinDetails} from 'i18n/format';
 import type {ScreenProps} from 'navigation/types';
 import {canScore} from 'scenes/ring-live/RingFrame';
 import {AddCompetitorsSheet} from './AddCompetitorsSheet';
@@ -28,6 +31,7 @@ export function CompetitorsScreen({route}: ScreenProps<'Competitors'>): ReactEle
 function CompetitorList({view}: {view: RingView}): ReactElement {
   const {ring, competitors} = view;
   const submitAction = useSubmitRingAction(ring.id);
+  const markedIds = useMarkedCompetitorIds(ring.id);
   const [isAdding, setIsAdding] = useState(false);
   const [selectedId, setSelectedId] = useState<string>();
   const selectedCompetitor = competitors.find(({id}) => id === selectedId);
@@ -35,10 +39,16 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
 
   function renderCompetitor({item: {id, name, order, status}}: {item: Competitor}): ReactElement {
     const isLast = order === competitors.length - 1;
+    const isOwnAthlete = markedIds.includes(id);
     const moveBy = (offset: number): boolean =>
       submitAction({type: 'moveCompetitor', competitorId: id, order: order + offset});
     return (
-      <Row style={[getListItemStyle(order === 0, isLast), styles.row]}>
+      <Row
+        style={[
+          getListItemStyle(order === 0, isLast),
+          styles.row,
+          isOwnAthlete && ownAthleteStyles.row,
+        ]}>
         <ListRow
           leading={
             <Text variant="captionStrong" color="textSecondary" style={styles.number}>
@@ -47,7 +57,10 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
           }
           title={name}
           titleColor={status === 'withdrawn' ? 'textSecondary' : 'text'}
-          subtitle={status === 'withdrawn' ? t('ringLive.withdrawn') : undefined}
+          subtitle={joinDetails(
+            status === 'withdrawn' && t('ringLive.withdrawn'),
+            isOwnAthlete && t('athletes.marks.yourAthlete'),
+          )}
           trailing={isEditable ? null : undefined}
           onPress={() => setSelectedId(id)}
           style={[styles.name, isEditable && styles.editableName]}

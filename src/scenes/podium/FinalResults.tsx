@@ -8,9 +8,15 @@ import {ListGroup, ListRow} from 'components/List';
 import {Pill} from 'components/Pill';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
+import {
+  useIsTournamentMember,
+  useMarkedCompetitorIds,
+  useServerRingMarks,
+} from 'data/hooks/useMarks';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatRingSubtitle} from 'i18n/format';
+import {BadgeBanners, CompetitorPickerSheet} from 'scenes/marks';
 import {NextEventOffer, NextEventSheet} from 'scenes/next-event';
 import {MissingNamesSheet} from './MissingNamesSheet';
 import {PlacementListItem} from './PlacementListItem';
@@ -26,9 +32,16 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
   const {ring} = view;
   const viewModel = usePodiumViewModel(view);
   const {rows, unnamedRows, refusedCount} = viewModel;
-  const otherRows = rows.filter(row => !isMedalist(row));
+  const canMark = useIsTournamentMember(view);
+  const serverMarks = useServerRingMarks(ring.id);
+  const markedIds = useMarkedCompetitorIds(ring.id);
+  const markedRows = rows.map(row => ({
+    ...row,
+    isOwnAthlete: markedIds.includes(row.competitorId),
+  }));
+  const otherRows = markedRows.filter(row => !isMedalist(row));
   const [isSharing, setIsSharing] = useState(false);
-  const [sheet, setSheet] = useState<'nextEvent' | 'missingNames' | null>(null);
+  const [sheet, setSheet] = useState<'nextEvent' | 'mark' | 'missingNames' | null>(null);
   const closeSheet = useCallback(() => setSheet(null), []);
 
   const header = (
@@ -41,7 +54,8 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
 
   const listHeader = (
     <View style={styles.listHeader}>
-      <PodiumStand rows={rows} />
+      <PodiumStand rows={markedRows} />
+      {serverMarks && <BadgeBanners marks={serverMarks} />}
       {viewModel.isClosePending && (
         <Banner
           icon="cloud-off-outline"
@@ -70,6 +84,13 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
           title={t(ring.format === 'bracket' ? 'podium.seeBouts' : 'podium.seeScores')}
           onPress={viewModel.openRing}
         />
+        {canMark && (
+          <ListRow
+            icon="star-outline"
+            title={t('athletes.marks.open')}
+            onPress={() => setSheet('mark')}
+          />
+        )}
         {unnamedRows.length > 0 && (
           <ListRow
             icon="account-edit-outline"
@@ -125,6 +146,7 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
           maintainVisibleContentPosition={{disabled: true}}
         />
       </Screen>
+      {sheet === 'mark' && <CompetitorPickerSheet view={view} onClose={closeSheet} />}
       {sheet === 'nextEvent' && <NextEventSheet view={view} onClose={closeSheet} />}
       {sheet === 'missingNames' && unnamedRows.length > 0 && (
         <MissingNamesSheet ringId={ring.id} rows={unnamedRows} onClose={closeSheet} />

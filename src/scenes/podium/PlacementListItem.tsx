@@ -1,5 +1,7 @@
 import type {ReactElement} from 'react';
 import {getListItemStyle} from 'components/List';
+import {OwnAthleteStar} from 'components/OwnAthleteStar';
+import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
@@ -17,10 +19,15 @@ export function PlacementListItem({row, isFirst, isLast}: PlacementListItemProps
     <Row
       accessible
       aria-label={describePlacement(row)}
-      style={[getListItemStyle(isFirst, isLast), styles.row]}>
+      style={[
+        getListItemStyle(isFirst, isLast),
+        styles.row,
+        row.isOwnAthlete && ownAthleteStyles.row,
+      ]}>
       <PlaceBadge place={row.place} />
       <Text variant="bodyStrong" style={styles.fill}>
         {row.name}
+        {row.isOwnAthlete && <OwnAthleteStar />}
       </Text>
       {row.totalText !== undefined && <Text variant="total">{row.totalText}</Text>}
     </Row>

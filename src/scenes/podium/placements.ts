@@ -11,6 +11,8 @@ export interface PlacementRow {
   totalText: string | undefined;
   /** Set when a tiebreak put this competitor ahead of an equal total. */
   tiebreakText: string | undefined;
+  /** Set only on the Podium itself: marks are private, so the share image has none. */
+  isOwnAthlete?: boolean;
 }
 
 function describeTiebreakWin(
@@ -49,7 +51,13 @@ export function formatPlacementDetails({totalText, tiebreakText}: PlacementRow):
 
 /** The accessibility label of a row. */
 export function describePlacement(row: PlacementRow): string {
-  return [formatPlace(row.place), row.name, row.totalText, row.tiebreakText]
+  return [
+    formatPlace(row.place),
+    row.name,
+    row.totalText,
+    row.tiebreakText,
+    row.isOwnAthlete && t('athletes.marks.yourAthlete'),
+  ]
     .filter(Boolean)
     .join(', ');
 }

@@ -5,6 +5,7 @@ import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {useKeepAwake} from 'data/hooks/useKeepAwake';
+import {useServerRingMarks} from 'data/hooks/useMarks';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatRingSubtitle} from 'i18n/format';
@@ -37,6 +38,7 @@ export function RingFrame({
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   useKeepAwake(canScore(view));
+  useServerRingMarks(ring.id);
 
   const header = (
     <Header title={ring.label} subtitle={formatRingSubtitle(ring)}>

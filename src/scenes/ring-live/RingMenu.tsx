@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {checkRingDeletion} from '@domain';
 import {ListGroup, ListRow} from 'components/List';
 import {Sheet} from 'components/Sheet';
+import {useIsTournamentMember} from 'data/hooks/useMarks';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {setRole} from 'data/redux/ringCommands';
 import {selectUserId} from 'data/redux/selectors';
@@ -10,6 +11,7 @@ import {t} from 'i18n';
 import {formatCalendarDate, joinDetails} from 'i18n/format';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {CloseRingSheet, describeCloseBlocker} from 'scenes/close-ring';
+import {CompetitorPickerSheet} from 'scenes/marks';
 import {NextEventSheet} from 'scenes/next-event';
 import {ExitRingSheet} from './ExitRingSheet';
 
@@ -23,8 +25,14 @@ export function RingMenu({view, onClose}: RingMenuProps): ReactElement {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const userId = useAppSelector(selectUserId);
-  const [step, setStep] = useState<'menu' | 'nextEvent' | 'close' | 'leave' | 'delete'>('menu');
+  const isTournamentMember = useIsTournamentMember(view);
+  const [step, setStep] = useState<'menu' | 'mark' | 'nextEvent' | 'close' | 'leave' | 'delete'>(
+    'menu',
+  );
 
+  if (step === 'mark') {
+    return <CompetitorPickerSheet view={view} onClose={onClose} />;
+  }
   if (step === 'nextEvent') {
     return <NextEventSheet view={view} onClose={onClose} />;
   }
@@ -58,6 +66,13 @@ export function RingMenu({view, onClose}: RingMenuProps): ReactElement {
           title={t('ringLive.competitors')}
           onPress={() => navigation.navigate('Competitors', {ringId: ring.id})}
         />
+        {isTournamentMember && view.competitors.length > 0 && (
+          <ListRow
+            icon="star-outline"
+            title={t('athletes.marks.open')}
+            onPress={() => setStep('mark')}
+          />
+        )}
         {role === 'scorer' && (
           <ListRow
             icon="skip-next-outline"
@@ -83,7 +98,7 @@ export function RingMenu({view, onClose}: RingMenuProps): ReactElement {
             onPress={becomeWatcher}
           />
         )}
-        {isShared && role === null && (
+        {isTournamentMember && role === null && (
           <ListRow
             icon="eye-plus-outline"
             title={t('ringLive.follow')}

@@ -10,6 +10,7 @@ import Animated, {
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {Avatar} from 'components/Avatar';
 import {Icon} from 'components/Icon';
+import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {Text} from 'components/Text';
 import {colors, getMedalColor} from 'theme';
 import {describePlacement, formatPlacementDetails, type PlacementRow} from '../placements';
@@ -82,6 +83,7 @@ function PodiumColumn({step, rows, isCompact, maxTextScale}: PodiumColumnProps):
           />
           <Text variant="captionStrong" align="center" maxScale={maxTextScale} style={styles.name}>
             {row.name}
+            {row.isOwnAthlete && <OwnAthleteStar />}
           </Text>
           {row.totalText !== undefined && (
             <Text variant="caption" color="textSecondary" align="center" maxScale={maxTextScale}>

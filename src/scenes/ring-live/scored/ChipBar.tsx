@@ -3,11 +3,13 @@ import {memo, useEffect, useEffectEvent, useRef, type ReactElement} from 'react'
 import {View} from 'react-native';
 import type {Competitor} from '@domain';
 import {Chip} from 'components/Chip';
+import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {t} from 'i18n';
 import {formatShortName} from 'i18n/format';
 import {styles} from './styles';
 
 interface ChipBarProps {
+  ringId: string;
   competitors: Competitor[];
   focusedId: string | undefined;
   onSelect: (competitorId: string) => void;
@@ -17,6 +19,7 @@ interface CompetitorChipProps {
   competitor: Competitor;
   text: string;
   isFocused: boolean;
+  isOwnAthlete: boolean;
   onSelect: (competitorId: string) => void;
 }
 
@@ -24,6 +27,7 @@ const CompetitorChip = memo(function CompetitorChip({
   competitor: {id, name, status},
   text,
   isFocused,
+  isOwnAthlete,
   onSelect,
 }: CompetitorChipProps): ReactElement {
   const isScored = status !== 'waiting';
@@ -31,7 +35,14 @@ const CompetitorChip = memo(function CompetitorChip({
     <View style={styles.chip}>
       <Chip
         text={text}
-        label={isScored ? `${name}, ${t('ringLive.scored')}` : name}
+        label={[
+          name,
+          isScored && t('ringLive.scored'),
+          isOwnAthlete && t('athletes.marks.yourAthlete'),
+        ]
+          .filter(Boolean)
+          .join(', ')}
+        isStarred={isOwnAthlete}
         icon={isScored ? 'check' : undefined}
         iconColor="success"
         isSelected={isFocused}
@@ -42,7 +53,8 @@ const CompetitorChip = memo(function CompetitorChip({
 });
 
 /** It sits outside the ranking's list, so switching competitors never scrolls the ranking. */
-export function ChipBar({competitors, focusedId, onSelect}: ChipBarProps): ReactElement {
+export function ChipBar({ringId, competitors, focusedId, onSelect}: ChipBarProps): ReactElement {
+  const markedIds = useMarkedCompetitorIds(ringId);
   const listRef = useRef<FlashListRef<Competitor>>(null);
   const participants = competitors.filter(({status}) => status !== 'withdrawn');
   const focusedIndex = participants.findIndex(({id}) => id === focusedId);
@@ -67,6 +79,7 @@ export function ChipBar({competitors, focusedId, onSelect}: ChipBarProps): React
             competitor={item}
             text={formatShortName(item.name, participants)}
             isFocused={item.id === focusedId}
+            isOwnAthlete={markedIds.includes(item.id)}
             onSelect={onSelect}
           />
         )}

@@ -2,6 +2,8 @@ import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
 import {getListItemStyle} from 'components/List';
+import {OwnAthleteStar} from 'components/OwnAthleteStar';
+import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PendingPill} from 'components/PendingPill';
 import {Pill} from 'components/Pill';
 import {PlaceBadge} from 'components/PlaceBadge';
@@ -13,7 +15,10 @@ import type {CompetitorItem} from './listItems';
 import {styles} from './styles';
 import {useRankSlide} from './useRankSlide';
 
-type CompetitorRowProps = CompetitorItem & {onPress: (competitorId: string) => void};
+type CompetitorRowProps = CompetitorItem & {
+  isOwnAthlete: boolean;
+  onPress: (competitorId: string) => void;
+};
 
 function describeRow({
   name,
@@ -24,7 +29,8 @@ function describeRow({
   isProvisional,
   isTied,
   isPending,
-}: CompetitorItem): string {
+  isOwnAthlete,
+}: Omit<CompetitorRowProps, 'onPress'>): string {
   return [
     place !== undefined && formatPlace(place),
     name,
@@ -33,6 +39,7 @@ function describeRow({
     isTied && t('ringLive.tied'),
     isProvisional && t('ringLive.check'),
     isPending && t('rings.pending'),
+    isOwnAthlete && t('athletes.marks.yourAthlete'),
   ]
     .filter(Boolean)
     .join(', ');
@@ -46,12 +53,19 @@ export const CompetitorRow = memo(function CompetitorRow({
   return (
     <Animated.View
       onLayout={slide.onLayout}
-      style={[getListItemStyle(item.isFirst, item.isLast), slide.style]}>
+      style={[
+        getListItemStyle(item.isFirst, item.isLast),
+        item.isOwnAthlete && ownAthleteStyles.row,
+        slide.style,
+      ]}>
       <Touchable label={describeRow(item)} onPress={() => onPress(item.id)} style={styles.row}>
         {item.place !== undefined && <PlaceBadge place={item.place} />}
         <View style={styles.rowBody}>
           <View style={styles.rowTexts}>
-            <Text variant="bodyStrong">{item.name}</Text>
+            <Text variant="bodyStrong">
+              {item.name}
+              {item.isOwnAthlete && <OwnAthleteStar />}
+            </Text>
             {item.scoresText !== undefined && (
               <Text variant="caption" color="textSecondary">
                 {item.scoresText}

@@ -5,6 +5,7 @@ import {Card} from 'components/Card';
 import {ConnectionPill} from 'components/ConnectionPill';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
+import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPendingRingCommands} from 'data/redux/selectors';
 import type {RingView} from 'data/redux/slices/rings';
@@ -26,9 +27,12 @@ interface RankingListProps {
 
 export function RankingList({view, focusedId, header, onSelect}: RankingListProps): ReactElement {
   const pendingCommands = useAppSelector(state => selectPendingRingCommands(state, view.ring.id));
+  const markedIds = useMarkedCompetitorIds(view.ring.id);
   const items = useMemo(() => {
     const pendingIds = new Set(
-      pendingCommands.flatMap(({action}) => ('competitorId' in action ? action.competitorId : [])),
+      pendingCommands.flatMap(({action}) =>
+        'competitorId' in action && action.type !== 'markAthlete' ? action.competitorId : [],
+      ),
     );
     return buildListItems(view, focusedId, pendingIds);
   }, [view, focusedId, pendingCommands]);
@@ -37,9 +41,9 @@ export function RankingList({view, focusedId, header, onSelect}: RankingListProp
       item.kind === 'heading' ? (
         <Section title={item.title} style={styles.listHeading} />
       ) : (
-        <CompetitorRow {...item} onPress={onSelect} />
+        <CompetitorRow {...item} isOwnAthlete={markedIds.includes(item.id)} onPress={onSelect} />
       ),
-    [onSelect],
+    [markedIds, onSelect],
   );
 
   const listHeader = (

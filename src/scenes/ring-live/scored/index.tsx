@@ -114,6 +114,7 @@ export function ScoredRing({view}: {view: RingView}): ReactElement {
       ) : (
         <>
           <ChipBar
+            ringId={view.ring.id}
             competitors={view.competitors}
             focusedId={focusedCompetitor?.id}
             onSelect={viewModel.toggleFocus}
