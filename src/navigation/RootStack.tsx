@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useAppSelector} from 'data/redux/hooks';
 import {AthleteScreen} from 'scenes/athlete';
 import {AthleteFormScreen} from 'scenes/athlete-form';
+import {BoutScreen} from 'scenes/bout';
 import {CompetitorsScreen} from 'scenes/competitors';
 import {CreateRingScreen} from 'scenes/create-ring';
 import {DisplayNameScreen} from 'scenes/display-name';
@@ -59,6 +60,7 @@ export function RootStack(): ReactElement {
       {/* Practice uses these before sign-in. The key closes them when the stage changes. */}
       <Stack.Group navigationKey={stage}>
         <Stack.Screen name="RingLive" component={RingLiveScreen} />
+        <Stack.Screen name="Bout" component={BoutScreen} />
         <Stack.Screen name="Competitors" component={CompetitorsScreen} />
 
         <Stack.Screen name="Practice" component={PracticeScreen} />

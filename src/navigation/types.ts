@@ -26,6 +26,7 @@ export type StackParams = {
   Unsent: undefined;
 
   RingLive: {ringId: string};
+  Bout: {ringId: string};
   Competitors: {ringId: string};
   Podium: {ringId: string};
   Practice: undefined;

@@ -22,6 +22,10 @@ export const colors = {
   bronze: '#E0A072',
   redSide: '#A8141B',
   blueSide: '#1449B8',
+  /** Lighter than `blueSide`, which is too dark for a thin line on a card. */
+  blueStripe: '#3574F0',
+  /** Darkens a key on either side's panel. */
+  sideKey: 'rgba(0, 0, 0, 0.34)',
   scrim: 'rgba(0, 0, 0, 0.7)',
   pressed: 'rgba(255, 255, 255, 0.16)',
 } as const;

@@ -4,6 +4,7 @@ import {api} from 'data/api';
 import type {Schemas} from 'data/api/types';
 import type {KeyValueStorage} from 'services/types';
 import {API_CACHE_OPTIONS, persistSlice, retryFailedReads, RING_CACHE_OPTIONS} from './persistence';
+import {boutDraftsSlice, type BoutDraftsState} from './slices/boutDrafts';
 import {connectionSlice, type ConnectionState} from './slices/connection';
 import {marksSlice, type MarksState} from './slices/marks';
 import {practiceSlice, type PracticeState} from './slices/practice';
@@ -15,6 +16,7 @@ import {sessionSlice, type SessionState} from './slices/session';
 
 export interface RootState {
   api: CombinedState<Record<never, never>, Schemas['UserTopic'], 'api'>;
+  boutDrafts: BoutDraftsState;
   connection: ConnectionState;
   marks: MarksState;
   practice: PracticeState;
@@ -28,6 +30,7 @@ export interface RootState {
 export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> {
   return combineReducers({
     api: persistSlice('api', api.reducer, storage, API_CACHE_OPTIONS),
+    boutDrafts: persistSlice('boutDrafts', boutDraftsSlice.reducer, storage),
     connection: connectionSlice.reducer,
     marks: persistSlice('marks', marksSlice.reducer, storage),
     practice: persistSlice('practice', practiceSlice.reducer, storage),

@@ -1,5 +1,6 @@
 import {athletes} from './athletes';
 import {auth} from './auth';
+import {bracket} from './bracket';
 import {closing} from './closing';
 import {common} from './common';
 import {competitors} from './competitors';
@@ -24,6 +25,7 @@ import {unsent} from './unsent';
 export const en = {
   athletes,
   auth,
+  bracket,
   closing,
   common,
   competitors,

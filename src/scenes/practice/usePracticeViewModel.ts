@@ -1,6 +1,7 @@
 import {getActiveResults, summarizeRing} from '@domain';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {createRing} from 'data/redux/ringCommands';
+import {boutDraftCleared} from 'data/redux/slices/boutDrafts';
 import {practiceRingsChanged} from 'data/redux/slices/practice';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
@@ -63,6 +64,9 @@ export function usePracticeViewModel(): PracticeViewModel {
   return {
     samples: SAMPLE_EVENT_TYPES.map(getSample),
     canReset: Object.keys(views).length > 0,
-    resetPractice: () => dispatch(practiceRingsChanged({})),
+    resetPractice() {
+      Object.keys(views).forEach(ringId => dispatch(boutDraftCleared(ringId)));
+      dispatch(practiceRingsChanged({}));
+    },
   };
 }

@@ -1,11 +1,11 @@
 import {getActiveResults} from './results.ts';
-import type {Bout, BoutResult} from './state.ts';
+import type {Bout, BoutResult, Pairing} from './state.ts';
 
 export function getLoserId({winnerId, redId, blueId}: BoutResult): string {
   return winnerId === redId ? blueId : redId;
 }
 
-export function hasCompetitor(bout: BoutResult, competitorId: string): boolean {
+export function hasCompetitor(bout: Pairing, competitorId: string): boolean {
   return bout.redId === competitorId || bout.blueId === competitorId;
 }
 
@@ -13,18 +13,18 @@ export function getPoints(bout: BoutResult, competitorId: string): number {
   return bout.redId === competitorId ? bout.redPoints : bout.bluePoints;
 }
 
-export function isSamePair(left: BoutResult, right: BoutResult): boolean {
+export function isSamePair(left: Pairing, right: Pairing): boolean {
   return hasCompetitor(left, right.redId) && hasCompetitor(left, right.blueId);
 }
 
 /** Third-place bouts form a round of their own, whatever their `roundNo`. */
-export function isSameRound(left: BoutResult, right: BoutResult): boolean {
+export function isSameRound(left: Pairing, right: Pairing): boolean {
   return left.isThirdPlace || right.isThirdPlace
     ? left.isThirdPlace === right.isThirdPlace
     : left.roundNo === right.roundNo;
 }
 
-export function overlapInRound(left: BoutResult, right: BoutResult): boolean {
+export function overlapInRound(left: Pairing, right: Pairing): boolean {
   return (
     isSameRound(left, right) &&
     (hasCompetitor(left, right.redId) || hasCompetitor(left, right.blueId))

@@ -73,15 +73,19 @@ export interface ScoreEntry extends AuthoredResult {
 
 export type BoutDecision = 'points' | 'disqualification' | 'withdrawal' | 'winner_only';
 
-export interface BoutResult {
+/** Who fights whom, and in which round. */
+export interface Pairing {
   roundNo: number;
+  isThirdPlace: boolean;
   redId: string;
   blueId: string;
+}
+
+export interface BoutResult extends Pairing {
   redPoints: number;
   bluePoints: number;
   winnerId: string;
   decision: BoutDecision;
-  isThirdPlace: boolean;
 }
 
 export interface Bout extends AuthoredResult, BoutResult {}

@@ -77,7 +77,7 @@ function* handleMessage(
       yield* put(ringResynchronized(message.snapshot));
       break;
     case 'bout.points':
-      yield* put(boutPointsReceived(message));
+      yield* put(boutPointsReceived({...message, receivedAtMs: Date.now()}));
       break;
     case 'user.updated':
       yield* put(userDataChanged(message.topic));

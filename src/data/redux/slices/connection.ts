@@ -10,7 +10,7 @@ export interface ConnectionState {
   /** How many mounted screens show each ring. */
   subscriberCounts: Record<string, number>;
   /** Running bouts by ring id, then by the id of the scorer who reports them. */
-  liveBouts: Record<string, Record<string, Schemas['LiveBout']>>;
+  liveBouts: Record<string, Record<string, {bout: Schemas['LiveBout']; receivedAtMs: number}>>;
 }
 
 const initialState: ConnectionState = {
@@ -56,11 +56,18 @@ export const connectionSlice = createSlice({
     },
     boutPointsReceived(
       state,
-      {payload}: PayloadAction<{ringId: string; authorId: string; bout?: Schemas['LiveBout']}>,
+      {
+        payload,
+      }: PayloadAction<{
+        ringId: string;
+        authorId: string;
+        bout?: Schemas['LiveBout'];
+        receivedAtMs: number;
+      }>,
     ) {
       const bouts = (state.liveBouts[payload.ringId] ??= {});
       if (payload.bout) {
-        bouts[payload.authorId] = payload.bout;
+        bouts[payload.authorId] = {bout: payload.bout, receivedAtMs: payload.receivedAtMs};
       } else {
         delete bouts[payload.authorId];
       }

@@ -1,0 +1,25 @@
+import type {ReactElement} from 'react';
+import type {RingState} from '@domain';
+import {Text, type TextProps} from 'components/Text';
+import {getCompetitorName, getShortName} from 'scenes/ring-live/ringText';
+import {styles} from './styles';
+
+interface CompetitorNameProps extends TextProps {
+  view: RingState;
+  competitorId: string;
+  isShort?: boolean;
+}
+
+/** A competitor's name wherever the bracket and bout screens show one on its own. */
+export function CompetitorName({
+  view,
+  competitorId,
+  isShort,
+  ...textProps
+}: CompetitorNameProps): ReactElement {
+  return (
+    <Text variant="bodyStrong" style={styles.shrink} {...textProps}>
+      {isShort ? getShortName(view, competitorId) : getCompetitorName(view, competitorId)}
+    </Text>
+  );
+}
