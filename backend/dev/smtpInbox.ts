@@ -17,8 +17,11 @@ export interface SmtpInbox {
   stop(): Promise<void>;
 }
 
-/** Accepts every mail on a free loopback port and delivers none. */
-export async function startSmtpInbox(onMail?: (mail: ReceivedMail) => void): Promise<SmtpInbox> {
+/** Accepts every mail on loopback and delivers none. `port` 0 takes a free port. */
+export async function startSmtpInbox(
+  onMail?: (mail: ReceivedMail) => void,
+  port = 0,
+): Promise<SmtpInbox> {
   const mails: ReceivedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
@@ -35,7 +38,7 @@ export async function startSmtpInbox(onMail?: (mail: ReceivedMail) => void): Pro
       }, callback);
     },
   });
-  const netServer = smtpServer.listen(0, '127.0.0.1');
+  const netServer = smtpServer.listen(port, '127.0.0.1');
   await once(netServer, 'listening');
   return {
     url: `smtp://127.0.0.1:${(netServer.address() as AddressInfo).port}`,
