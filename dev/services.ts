@@ -2,6 +2,8 @@ import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import type {KeyValueStorage, Unsubscribe} from 'services/types';
 import {FakeBilling} from '../test/fakeBilling';
+import {createFakePushGateway} from './fakePushGateway';
+import {createMockNotificationCenter} from './mockNotificationCenter';
 import {PreviewDatePicker} from './datePicker';
 import {imageSharing} from './imageSharing';
 import {deepLinks, qrScanner, textSharing} from './invitations';
@@ -23,11 +25,19 @@ function listenToWindow(eventNames: string[], listener: () => void): Unsubscribe
 
 /** The real server, through Vite's proxy, and browser stand-ins for everything native. */
 export function createPreviewServices(): AppServices {
+  const serverServices = createServerServices(`${location.origin}/api`);
+  const billing = new FakeBilling();
+  const pushGateway = createFakePushGateway(console.info, serverServices.pushGateway);
+  // For the browser's console and for tests, as in `fakes.pushGateway.trigger('ring_closed')`.
+  Object.assign(window, {fakes: {billing, pushGateway}});
   return {
-    ...createServerServices(`${location.origin}/api`),
+    ...serverServices,
     // A hidden tab stays in the foreground, so that two phones can be previewed side by side.
     appState: {onChange: () => doNothing},
-    billing: new FakeBilling(),
+    billing,
+    crashReporter: {
+      recordError: (error, source) => console.error(`Non-fatal error in ${source}`, error),
+    },
     DatePicker: PreviewDatePicker,
     deepLinks,
     haptics: {confirmKey: doNothing, confirmSave: doNothing, signalError: doNothing},
@@ -35,6 +45,8 @@ export function createPreviewServices(): AppServices {
     keepAwake: {activate: doNothing, deactivate: doNothing},
     network: {onChange: listener => listenToWindow(['online', 'offline'], listener)},
     qrScanner,
+    notificationCenter: createMockNotificationCenter(),
+    pushGateway,
     storage,
     textSharing,
     tokenStorage: {

@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import {FailureNoticeHost} from 'components/FailureNoticeHost';
 import {SheetHost} from 'components/Sheet/SheetHost';
 import {ToastHost} from 'components/Toast';
 import {useAppSelector} from 'data/redux/hooks';
@@ -32,9 +33,11 @@ export function AppProviders({services, store, children}: AppProvidersProps): Re
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <TextScaleProvider>
               <PaperProvider theme={paperTheme} settings={paperSettings}>
-                <ToastHost>
-                  <SheetHost>{children}</SheetHost>
-                </ToastHost>
+                <FailureNoticeHost>
+                  <ToastHost>
+                    <SheetHost>{children}</SheetHost>
+                  </ToastHost>
+                </FailureNoticeHost>
               </PaperProvider>
             </TextScaleProvider>
           </SafeAreaProvider>

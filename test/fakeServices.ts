@@ -1,8 +1,10 @@
 import type {User} from 'data/api/types';
 import type {AppServices} from 'services';
+import {createFakePushGateway, FAKE_PUSH_TOKEN, type FakePushGateway} from '../dev/fakePushGateway';
 import {FakeBilling} from './fakeBilling';
 import {FakeHttpServer} from './fakeHttp';
 import {createFakeInvitationServices} from './fakeInvitations';
+import {FakeNotificationCenter} from './fakeNotificationCenter';
 import {FakeSocketServer} from './fakeSocket';
 
 export const TEST_USER: User = {
@@ -10,7 +12,7 @@ export const TEST_USER: User = {
   email: 'dana@example.com',
   displayName: 'Dana R.',
   premiumUntil: null,
-  pushToken: null,
+  pushToken: FAKE_PUSH_TOKEN,
   notifyRingClose: true,
   notifyPlacement: true,
   notifyLinks: true,
@@ -20,6 +22,8 @@ export const TEST_USER: User = {
 export interface FakePhone {
   services: AppServices;
   billing: FakeBilling;
+  notificationCenter: FakeNotificationCenter;
+  pushGateway: FakePushGateway;
   server: FakeHttpServer;
   socketServer: FakeSocketServer;
   storedItems: Map<string, string>;
@@ -30,6 +34,8 @@ export interface FakePhone {
 /** Signed in as `user`, or signed out with null. */
 export function createFakePhone(user: User | null = TEST_USER): FakePhone {
   const billing = new FakeBilling();
+  const notificationCenter = new FakeNotificationCenter();
+  const pushGateway = createFakePushGateway(() => undefined);
   const server = new FakeHttpServer();
   const socketServer = new FakeSocketServer();
   const storedItems = new Map<string, string>(
@@ -38,6 +44,8 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
   let token = user && 'test-token';
   const phone: FakePhone = {
     billing,
+    notificationCenter,
+    pushGateway,
     server,
     socketServer,
     storedItems,
@@ -52,6 +60,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
         },
       },
       billing,
+      crashReporter: {recordError: jest.fn()},
       haptics: {confirmKey: jest.fn(), confirmSave: jest.fn(), signalError: jest.fn()},
       http: server.http,
       imageSharing: {shareView: jest.fn()},
@@ -62,7 +71,9 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
           return () => undefined;
         },
       },
+      notificationCenter,
       openSocket: socketServer.openSocket,
+      pushGateway,
       storage: {
         getItem: async key => storedItems.get(key) ?? null,
         setItem: async (key, value) => void storedItems.set(key, value),

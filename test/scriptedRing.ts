@@ -29,6 +29,7 @@ export class ScriptedRing {
   readonly id: string;
   /** Competitor ids by name. */
   readonly ids: Record<string, string>;
+  readonly draft: RingDraft;
   readonly events: RingEvent[] = [];
   state: RingState;
   private readonly role: Role;
@@ -52,6 +53,7 @@ export class ScriptedRing {
       createRingState(draft, {authorId: TEST_USER.id, issuedAt: new Date().toISOString()}),
     );
     this.id = draft.id;
+    this.draft = draft;
     this.ids = Object.fromEntries(draft.competitors.map(({id, name}) => [name, id]));
     this.role = role;
   }

@@ -13,6 +13,7 @@ import {SettingsScreen} from 'scenes/settings';
 import {TodayScreen} from 'scenes/today';
 import {colors, useTypography} from 'theme';
 import type {TabParams} from './types';
+import {useNotificationNavigation} from './useNotificationNavigation';
 
 const TAB_BAR_HEIGHT = 60;
 
@@ -31,6 +32,7 @@ function createTabOptions(titleKey: TranslationKey, icon: IconName): BottomTabNa
 export function Tabs(): ReactElement {
   // Keeps the plan and settings in the session current.
   useGetUserQuery();
+  useNotificationNavigation();
   const {bottom} = useSafeAreaInsets();
   const labelStyle = useTypography('label', 1).style;
   return (

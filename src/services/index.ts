@@ -1,6 +1,8 @@
 import type {AxiosInstance} from 'axios';
 import {createContext, use} from 'react';
 import type {Billing} from './billing';
+import type {CrashReporter} from './crashReporter';
+import type {NotificationCenter, PushGateway} from './notifications';
 import type {DatePicker} from './datePicker';
 import type {DeepLinks, QrScanner, TextSharing} from './invitations';
 import type {
@@ -21,12 +23,15 @@ export interface AppServices {
   billing: Billing | null;
   DatePicker: DatePicker;
   deepLinks: DeepLinks;
+  crashReporter: CrashReporter;
   haptics: Haptics;
   http: AxiosInstance;
   imageSharing: ImageSharing;
   keepAwake: KeepAwake;
   network: NetworkMonitor;
+  notificationCenter: NotificationCenter;
   openSocket: OpenSocket;
+  pushGateway: PushGateway;
   qrScanner: QrScanner;
   storage: KeyValueStorage;
   textSharing: TextSharing;

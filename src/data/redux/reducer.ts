@@ -6,7 +6,9 @@ import type {KeyValueStorage} from 'services/types';
 import {API_CACHE_OPTIONS, persistSlice, retryFailedReads, RING_CACHE_OPTIONS} from './persistence';
 import {boutDraftsSlice, type BoutDraftsState} from './slices/boutDrafts';
 import {connectionSlice, type ConnectionState} from './slices/connection';
+import {failuresSlice, type FailuresState} from './slices/failures';
 import {marksSlice, type MarksState} from './slices/marks';
+import {notificationsSlice, type NotificationsState} from './slices/notifications';
 import {practiceSlice, type PracticeState} from './slices/practice';
 import {preferencesSlice, type PreferencesState} from './slices/preferences';
 import {queueSlice, type QueueState} from './slices/queue';
@@ -18,7 +20,9 @@ export interface RootState {
   api: CombinedState<Record<never, never>, Schemas['UserTopic'], 'api'>;
   boutDrafts: BoutDraftsState;
   connection: ConnectionState;
+  failures: FailuresState;
   marks: MarksState;
+  notifications: NotificationsState;
   practice: PracticeState;
   preferences: PreferencesState;
   queue: QueueState;
@@ -32,7 +36,11 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     api: persistSlice('api', api.reducer, storage, API_CACHE_OPTIONS),
     boutDrafts: persistSlice('boutDrafts', boutDraftsSlice.reducer, storage),
     connection: connectionSlice.reducer,
+    failures: failuresSlice.reducer,
     marks: persistSlice('marks', marksSlice.reducer, storage),
+    notifications: persistSlice('notifications', notificationsSlice.reducer, storage, {
+      blacklist: ['hasPermission'],
+    }),
     practice: persistSlice('practice', practiceSlice.reducer, storage),
     preferences: persistSlice('preferences', preferencesSlice.reducer, storage),
     queue: persistSlice('queue', queueSlice.reducer, retryFailedReads(storage)),

@@ -10,7 +10,9 @@ import createSagaMiddleware, {type Task} from 'redux-saga';
 import {api} from 'data/api';
 import type {AppServices} from 'services';
 import {createRootReducer, type RootState} from './reducer';
+import {retryFailedWrites} from './retryFailedWrites';
 import {runApp} from './sagas';
+import {writeFailed, writeRecovered} from './slices/failures';
 
 export type {RootState};
 export type AppDispatch = ThunkDispatch<RootState, AppServices, UnknownAction>;
@@ -25,9 +27,21 @@ export interface RunningStore {
 }
 
 export function createAppStore(services: AppServices): RunningStore {
-  const sagaMiddleware = createSagaMiddleware();
+  const {crashReporter} = services;
+  const sagaMiddleware = createSagaMiddleware({
+    onError: error => crashReporter.recordError(error, 'saga'),
+  });
+  const storage = retryFailedWrites(services.storage, {
+    onFailure(key, error) {
+      crashReporter.recordError(error, 'storage');
+      store.dispatch(writeFailed(key));
+    },
+    onRecovery(key) {
+      store.dispatch(writeRecovered(key));
+    },
+  });
   const store = configureStore({
-    reducer: createRootReducer(services.storage),
+    reducer: createRootReducer(storage),
     // The two development checks walk every cached ring on every action.
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({

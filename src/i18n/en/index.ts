@@ -6,12 +6,14 @@ import {common} from './common';
 import {competitors} from './competitors';
 import {createRing} from './createRing';
 import {errors} from './errors';
+import {failures} from './failures';
 import {history} from './history';
 import {home} from './home';
 import {invite} from './invite';
 import {joinRing} from './joinRing';
 import {links} from './links';
 import {nextEvent} from './nextEvent';
+import {notifications} from './notifications';
 import {paywall} from './paywall';
 import {podium} from './podium';
 import {practice} from './practice';
@@ -31,12 +33,14 @@ export const en = {
   competitors,
   createRing,
   errors,
+  failures,
   history,
   home,
   invite,
   joinRing,
   links,
   nextEvent,
+  notifications,
   paywall,
   podium,
   practice,

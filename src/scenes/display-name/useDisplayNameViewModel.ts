@@ -16,15 +16,21 @@ interface DisplayNameViewModel {
   saveName: () => void;
 }
 
-export function useDisplayNameViewModel(): DisplayNameViewModel {
+export function useDisplayNameViewModel(
+  initialName = '',
+  onSaved?: () => void,
+): DisplayNameViewModel {
   const [updateUser, {isLoading, error}] = useUpdateUserMutation();
   const {control, handleSubmit} = useForm({
-    defaultValues: {displayName: ''},
+    defaultValues: {displayName: initialName},
     resolver: yupResolver(schema),
   });
-  const saveName = handleSubmit(({displayName}) =>
-    updateUser({displayName: normalizeName(displayName)}),
-  );
+  const saveName = handleSubmit(async ({displayName}) => {
+    const result = await updateUser({displayName: normalizeName(displayName)});
+    if (!result.error) {
+      onSaved?.();
+    }
+  });
   return {
     control,
     isSaving: isLoading,

@@ -6,15 +6,18 @@ import {createServerServices} from 'services/server';
 import {appState} from './appState';
 import {NativeDatePicker} from './datePicker';
 import {deepLinks} from './deepLinks';
+import {createCrashReporter} from './crashReporter';
 import {haptics} from './haptics';
 import {imageSharing} from './imageSharing';
 import {createNetworkMonitor} from './network';
 import {qrScanner} from './qrScanner';
+import {createNotificationCenter} from './notificationCenter';
 import {getServerUrl} from './serverUrl';
 import {textSharing} from './textSharing';
 import {tokenStorage} from './tokenStorage';
 
 export function createNativeServices(): AppServices {
+  const crashReporter = createCrashReporter();
   const serverUrl = getServerUrl();
   return {
     ...createServerServices(serverUrl),
@@ -22,11 +25,13 @@ export function createNativeServices(): AppServices {
     billing: null,
     DatePicker: NativeDatePicker,
     deepLinks,
+    crashReporter,
     haptics,
     imageSharing,
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     network: createNetworkMonitor(serverUrl),
     qrScanner,
+    notificationCenter: createNotificationCenter(),
     storage: createAsyncStorage('ringtally'),
     textSharing,
     tokenStorage,

@@ -10,6 +10,7 @@ import {
   type SagaGenerator,
 } from 'typed-redux-saga';
 import type {AppServices} from 'services';
+import {markCommandQueueFailed} from '../failures';
 import {restoreSession} from '../sessionActions';
 import {
   appBackgrounded,
@@ -20,7 +21,9 @@ import {
 import {isSessionEnd, signedIn} from '../slices/session';
 import type {AppDispatch, RootState} from '../store';
 import {runCommandQueue} from './commandQueue';
+import {runNotifications} from './notifications';
 import {runReceiptDelivery} from './receiptDelivery';
+import {restartOnError} from './restartOnError';
 import {runSocket} from './socketLifecycle';
 
 /** Everything that runs while a user is signed in. Ending the session cancels all of it. */
@@ -28,9 +31,28 @@ function* runSession(services: AppServices, dispatch: AppDispatch): SagaGenerato
   yield* takeEvery(userDataChanged, function* ({payload: topic}) {
     yield* put(api.util.invalidateTags([topic]));
   });
-  yield* fork(runCommandQueue, dispatch);
-  yield* fork(runReceiptDelivery, dispatch);
-  yield* fork(runSocket, services, dispatch);
+  const {crashReporter} = services;
+  yield* fork(
+    restartOnError,
+    crashReporter,
+    () => runCommandQueue(dispatch),
+    () => dispatch(markCommandQueueFailed()),
+  );
+  yield* fork(restartOnError, crashReporter, () => runNotifications(services, dispatch));
+  yield* fork(restartOnError, crashReporter, () => runReceiptDelivery(dispatch));
+  yield* fork(restartOnError, crashReporter, () => runSocket(services, dispatch));
+}
+
+/** The slices reset themselves when a session ends. This removes what is kept outside them. */
+async function clearNativeData({
+  tokenStorage,
+  notificationCenter,
+  crashReporter,
+}: AppServices): Promise<void> {
+  await Promise.all([
+    tokenStorage.clear().catch(error => crashReporter.recordError(error, 'storage')),
+    notificationCenter.clear().catch(error => crashReporter.recordError(error, 'notifications')),
+  ]);
 }
 
 /** Starts once the persisted slices have loaded. */
@@ -49,7 +71,7 @@ export function* runApp(services: AppServices, dispatch: AppDispatch): SagaGener
       const sessionTask = yield* fork(runSession, services, dispatch);
       yield* take(isSessionEnd);
       yield* cancel(sessionTask);
-      yield* fork(() => services.tokenStorage.clear().catch(() => undefined));
+      yield* fork(clearNativeData, services);
     }
   } finally {
     stopNetworkMonitor();
