@@ -15,7 +15,7 @@ export async function openRingScreen(
 
 export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
   for (const name of names) {
-    fireEvent.press(screen.getByRole('button', {name}));
+    fireEvent.press(screen.getByLabelText(name));
     await advanceTime();
   }
 }

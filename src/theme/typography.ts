@@ -1,5 +1,5 @@
 import {createContext, use} from 'react';
-import type {TextStyle} from 'react-native';
+import {useWindowDimensions, type TextStyle} from 'react-native';
 
 /** PostScript names, which are also the names of the font files. */
 export const fonts = {
@@ -52,4 +52,12 @@ export function useTypography(variant: TextVariant, scaleLimit = Infinity): Typo
     },
     maxFontSizeMultiplier: limit / scale,
   };
+}
+
+const MIN_UNSCALED_ROW_WIDTH = 290;
+
+/** True when the text is so large for the screen that a name needs a line of its own. */
+export function useIsCramped(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  return width / (fontScale * use(TextScaleContext)) < MIN_UNSCALED_ROW_WIDTH;
 }

@@ -15,6 +15,7 @@ import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-nati
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {scheduleOnRN} from 'react-native-worklets';
 import {Text} from 'components/Text';
+import {useToast} from 'components/Toast';
 import {t} from 'i18n';
 import {spacing} from 'theme';
 import {RegisterSheetContext} from './SheetHost';
@@ -111,7 +112,10 @@ export function Sheet(props: SheetProps): ReactElement {
   const {onClose} = props;
   const navigation = use(NavigationContext);
   const registerSheet = use(RegisterSheetContext);
+  const showToast = useToast();
   useEffect(registerSheet, [registerSheet]);
+  // An earlier toast would cover the sheet's controls.
+  useEffect(() => showToast(null), [showToast]);
   // A sheet would otherwise stay above the next screen.
   useEffect(() => navigation?.addListener('blur', onClose), [navigation, onClose]);
   useEffect(() => {

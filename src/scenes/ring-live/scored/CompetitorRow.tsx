@@ -7,10 +7,12 @@ import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PendingPill} from 'components/PendingPill';
 import {Pill} from 'components/Pill';
 import {PlaceBadge} from 'components/PlaceBadge';
+import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
 import {formatPlace, formatScore} from 'i18n/format';
+import {useIsCramped} from 'theme';
 import type {CompetitorItem} from './listItems';
 import {styles} from './styles';
 import {useRankSlide} from './useRankSlide';
@@ -50,46 +52,47 @@ export const CompetitorRow = memo(function CompetitorRow({
   ...item
 }: CompetitorRowProps): ReactElement {
   const slide = useRankSlide(item.id, item.rankIndex);
+  const isCramped = useIsCramped();
+  const name = (
+    <Text variant="bodyStrong">
+      {item.name}
+      {item.isOwnAthlete && <OwnAthleteStar />}
+    </Text>
+  );
   return (
     <Animated.View
       onLayout={slide.onLayout}
-      style={[
-        getListItemStyle(item.isFirst, item.isLast),
-        item.isOwnAthlete && ownAthleteStyles.row,
-        slide.style,
-      ]}>
+      style={[getListItemStyle(item.isFirst, item.isLast), item.isOwnAthlete && ownAthleteStyles.row, slide.style]}>
       <Touchable label={describeRow(item)} onPress={() => onPress(item.id)} style={styles.row}>
-        {item.place !== undefined && <PlaceBadge place={item.place} />}
-        <View style={styles.rowBody}>
-          <View style={styles.rowTexts}>
-            <Text variant="bodyStrong">
-              {item.name}
-              {item.isOwnAthlete && <OwnAthleteStar />}
-            </Text>
-            {item.scoresText !== undefined && (
-              <Text variant="caption" color="textSecondary">
-                {item.scoresText}
-              </Text>
-            )}
-            {item.tiebreakText ? (
-              <Text variant="captionStrong" color="gold">
-                {item.tiebreakText}
-              </Text>
-            ) : null}
+        {isCramped && name}
+        <Row>
+          {item.place !== undefined && <PlaceBadge place={item.place} />}
+          <View style={styles.rowBody}>
+            <View style={styles.rowTexts}>
+              {!isCramped && name}
+              {item.scoresText !== undefined && (
+                <Text variant="caption" color="textSecondary">
+                  {item.scoresText}
+                </Text>
+              )}
+              {item.tiebreakText ? (
+                <Text variant="captionStrong" color="gold">
+                  {item.tiebreakText}
+                </Text>
+              ) : null}
+            </View>
+            {item.isProvisional && <Pill tone="warning" icon="alert" text={t('ringLive.check')} />}
+            {item.isTied && !item.isProvisional && <Pill tone="strong" icon="scale-balance" text={t('ringLive.tied')} />}
+            {item.isPending && <PendingPill />}
           </View>
-          {item.isProvisional && <Pill tone="warning" icon="alert" text={t('ringLive.check')} />}
-          {item.isTied && !item.isProvisional && (
-            <Pill tone="strong" icon="scale-balance" text={t('ringLive.tied')} />
+          {item.total === undefined ? (
+            <Text variant="caption" color="textSecondary">
+              {item.statusText}
+            </Text>
+          ) : (
+            <Text variant="total">{formatScore(item.total)}</Text>
           )}
-          {item.isPending && <PendingPill />}
-        </View>
-        {item.total === undefined ? (
-          <Text variant="caption" color="textSecondary">
-            {item.statusText}
-          </Text>
-        ) : (
-          <Text variant="total">{formatScore(item.total)}</Text>
-        )}
+        </Row>
       </Touchable>
     </Animated.View>
   );

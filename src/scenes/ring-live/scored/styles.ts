@@ -22,9 +22,7 @@ export const styles = StyleSheet.create({
   focusTexts: {flexGrow: 1, flexShrink: 1, flexBasis: 150},
   row: {
     minHeight: 58,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },

@@ -1,6 +1,5 @@
 import {useCallback, useState} from 'react';
 import type {Competitor, Conflict, Tiebreak} from '@domain';
-import {useToast} from 'components/Toast';
 import type {RingView} from 'data/redux/slices/rings';
 import type {KeypadState} from '../keypad/keypadState';
 import {findNextWaitingId, type ScoreTarget} from './scoreTargets';
@@ -33,7 +32,6 @@ export interface ScoredRingViewModel {
 }
 
 export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
-  const showToast = useToast();
   const [focus, setFocus] = useState<Focus>({});
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const [drafts] = useState(() => new Map<string, KeypadState>());
@@ -41,14 +39,6 @@ export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
   const findParticipant = (competitorId?: string): Competitor | undefined =>
     view.competitors.find(({id, status}) => id === competitorId && status !== 'withdrawn');
   const nextWaitingId = findNextWaitingId(view, focus.lastScoredId) ?? findNextWaitingId(view);
-
-  const openSheet = useCallback(
-    (nextSheet: OpenSheet) => {
-      showToast(null);
-      setSheet(nextSheet);
-    },
-    [showToast],
-  );
 
   return {
     focusedCompetitor: findParticipant(focus.chosenId) ?? findParticipant(nextWaitingId),
@@ -62,10 +52,10 @@ export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
     ),
     focusAfter: ({competitorId}) => setFocus({lastScoredId: competitorId}),
     focusOn: ({competitorId, round}) => setFocus(round === 0 ? {chosenId: competitorId} : {}),
-    openSheet,
+    openSheet: setSheet,
     openCompetitor: useCallback(
-      competitorId => openSheet({kind: 'competitor', competitorId}),
-      [openSheet],
+      competitorId => setSheet({kind: 'competitor', competitorId}),
+      [],
     ),
     closeSheet: useCallback(() => setSheet(null), []),
   };
