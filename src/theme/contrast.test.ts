@@ -13,22 +13,26 @@ function getContrast(foreground, background) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const combine = (foregrounds, backgrounds) => foregrounds.flatMap(foreground => backgrounds.map(background => [foreground, background]));
+const combine = (foregrounds, backgrounds) =>
+  foregrounds.flatMap(foreground => backgrounds.map(background => [foreground, background]));
 const SURFACES = ['background', 'surface', 'surfaceRaised', 'accentSurface', 'warningSurface'];
 
-test.each([...combine(['text'], [...SURFACES, 'redSide', 'blueSide']), ...combine(['textInverse'], ['text', 'gold', 'silver', 'bronze'])])(
-  'scores and names in %s on %s have a contrast of 7',
-  (foreground, background) => {
-    expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(7);
-  },
-);
+test.each([
+  ...combine(['text'], [...SURFACES, 'redSide', 'blueSide']),
+  ...combine(['textInverse'], ['text', 'gold', 'silver', 'bronze']),
+])('scores and names in %s on %s have a contrast of 7', (foreground, background) => {
+  expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(7);
+});
 
-test.each([...combine(['textSecondary', 'accentText', 'warning', 'success', 'gold', 'silver', 'bronze'], SURFACES), ['text', 'accent']])(
-  'text in %s on %s has a contrast of 4.5',
-  (foreground, background) => {
-    expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(4.5);
-  },
-);
+test.each([
+  ...combine(
+    ['textSecondary', 'accentText', 'warning', 'success', 'gold', 'silver', 'bronze'],
+    SURFACES,
+  ),
+  ['text', 'accent'],
+])('text in %s on %s has a contrast of 4.5', (foreground, background) => {
+  expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(4.5);
+});
 
 test.each(['background', 'surface'])("a field's border on %s has a contrast of 3", background => {
   expect(getContrast('inputBorder', background)).toBeGreaterThanOrEqual(3);

@@ -2,11 +2,30 @@ import {createRing, enterScore, joinRing} from '../../backend/test/rings.ts';
 import {test} from './support/fixtures.ts';
 import {openRingFromHome, typeScores} from './support/scoring.ts';
 
-const NAMES = ['Ava Lindqvist', 'Maya Okafor', 'Grace Whitfield', 'Priya Nair', 'Zoe Martínez', 'Hana Kim', 'Imani Brooks', 'Sofia Rossi'];
-const SCORES = [[9.6, 9.7, 9.6], [9.5, 9.6, 9.4], [9.2, 9.3, 9.2], [9.4, 9.5, 9.4], [9.3, 9.4, 9.3]];
+const NAMES = [
+  'Ava Lindqvist',
+  'Maya Okafor',
+  'Grace Whitfield',
+  'Priya Nair',
+  'Zoe Martínez',
+  'Hana Kim',
+  'Imani Brooks',
+  'Sofia Rossi',
+];
+const SCORES = [
+  [9.6, 9.7, 9.6],
+  [9.5, 9.6, 9.4],
+  [9.2, 9.3, 9.2],
+  [9.4, 9.5, 9.4],
+  [9.3, 9.4, 9.3],
+];
 
 async function createRingInProgress(server, isSmallPhone) {
-  const names = isSmallPhone ? NAMES.map(name => name.replace(/^(Ava|Hana|Priya) .*/, '$1 Featherstonehaugh-Montgomery Smythe')) : NAMES;
+  const names = isSmallPhone
+    ? NAMES.map(name =>
+        name.replace(/^(Ava|Hana|Priya) .*/, '$1 Featherstonehaugh-Montgomery Smythe'),
+      )
+    : NAMES;
   const scorer = await server.createUser({displayName: 'Jo K.'});
   const ring = await createRing(scorer, {names});
   for (const [index, scores] of SCORES.entries()) {
@@ -57,7 +76,11 @@ test('watching a ring', async ({server, openPhone, isSmallPhone}) => {
 
 test('a run-off', async ({server, openPhone, isSmallPhone}) => {
   const {scorer, ring, names} = await createRingInProgress(server, isSmallPhone);
-  for (const [index, scores] of [[9.7, 9.7, 9.5], [9.1, 9.2, 9.2], [9.0, 9.2, 9.1]].entries()) {
+  for (const [index, scores] of [
+    [9.7, 9.7, 9.5],
+    [9.1, 9.2, 9.2],
+    [9.0, 9.2, 9.1],
+  ].entries()) {
     await enterScore(scorer, ring, names[5 + index], scores).expect(200);
   }
   await enterScore(scorer, ring, names[0], [9.6, 9.6, 9.6], 1).expect(200);
@@ -76,7 +99,10 @@ test('a run-off', async ({server, openPhone, isSmallPhone}) => {
 
 test('a new ring with five judges', async ({server, openPhone}) => {
   const scorer = await server.createUser();
-  await createRing(scorer, {judgeCount: 5, names: [1, 2, 3, 4].map(number => `Competitor ${number}`)});
+  await createRing(scorer, {
+    judgeCount: 5,
+    names: [1, 2, 3, 4].map(number => `Competitor ${number}`),
+  });
   const phone = await openPhone(scorer);
   await openRingFromHome(phone);
   await phone.capture('competitors-new-ring');

@@ -24,7 +24,10 @@ async function createConflict(fixtures) {
   return setup;
 }
 
-test('acceptance check 2: a score totals 28.5 and reorders the ranking on both phones', async ({server, openPhone}) => {
+test('acceptance check 2: a score totals 28.5 and reorders the ranking on both phones', async ({
+  server,
+  openPhone,
+}) => {
   const {scorer, ring, phones} = await openTwoPhones({server, openPhone}, 'watcher');
   await enterScore(scorer, ring, 'Ava', [9.3, 9.3, 9.3]).expect(200);
 
@@ -37,7 +40,9 @@ test('acceptance check 2: a score totals 28.5 and reorders the ranking on both p
 });
 
 test('acceptance check 3: 10.5 is refused with an inline error', async ({server, openPhone}) => {
-  const {phones: [phone]} = await openTwoPhones({server, openPhone}, 'watcher');
+  const {
+    phones: [phone],
+  } = await openTwoPhones({server, openPhone}, 'watcher');
   await phone.pressButtons('Enter score for Ava');
 
   await typeScores(phone, '9.5 9.6 10.5');
@@ -46,7 +51,10 @@ test('acceptance check 3: 10.5 is refused with an inline error', async ({server,
   await expect(phone.getButton('Save')).toBeDisabled();
 });
 
-test('acceptance check 4: differing scores show a banner on both phones and disable Close ring', async ({server, openPhone}) => {
+test('acceptance check 4: differing scores show a banner on both phones and disable Close ring', async ({
+  server,
+  openPhone,
+}) => {
   const {phones} = await createConflict({server, openPhone});
 
   for (const phone of phones) {
@@ -55,7 +63,10 @@ test('acceptance check 4: differing scores show a banner on both phones and disa
   }
 });
 
-test('acceptance check 5: picking an entry clears the banner and sets the ranking for everyone', async ({server, openPhone}) => {
+test('acceptance check 5: picking an entry clears the banner and sets the ranking for everyone', async ({
+  server,
+  openPhone,
+}) => {
   const {phones} = await createConflict({server, openPhone});
 
   await phones[0].pressButtons(/^Scores differ for Ava/);
@@ -68,8 +79,15 @@ test('acceptance check 5: picking an entry clears the banner and sets the rankin
   }
 });
 
-test('acceptance check 6: the winner of the run-off is 1st on the podium', async ({server, openPhone}) => {
-  const {scorer, ring, phones: [phone]} = await openTwoPhones({server, openPhone}, 'watcher', ['Ava', 'Maya']);
+test('acceptance check 6: the winner of the run-off is 1st on the podium', async ({
+  server,
+  openPhone,
+}) => {
+  const {
+    scorer,
+    ring,
+    phones: [phone],
+  } = await openTwoPhones({server, openPhone}, 'watcher', ['Ava', 'Maya']);
   await enterScore(scorer, ring, 'Ava', [9.5, 9.6, 9.4]).expect(200);
   await enterScore(scorer, ring, 'Maya', [9.7, 9.6, 9.2]).expect(200);
 
@@ -78,14 +96,22 @@ test('acceptance check 6: the winner of the run-off is 1st on the podium', async
   await phone.pressButtons('Save and next');
   await typeScores(phone, '9.6 9.6 9.6');
   await phone.pressButtons('Save', 'Close ring');
-  await phone.getByRole('dialog').getByRole('button', {name: /^Close ring/}).click();
+  await phone
+    .getByRole('dialog')
+    .getByRole('button', {name: /^Close ring/})
+    .click();
 
   await phone.getByRole('heading', {name: 'Final results'}).waitFor();
   await expect(phone.getByLabel(/^1st place, Maya/).last()).toBeVisible();
 });
 
-test('acceptance check 8: a score entered in airplane mode is pending, then syncs', async ({server, openPhone}) => {
-  const {phones: [phone, watcherPhone]} = await openTwoPhones({server, openPhone}, 'watcher');
+test('acceptance check 8: a score entered in airplane mode is pending, then syncs', async ({
+  server,
+  openPhone,
+}) => {
+  const {
+    phones: [phone, watcherPhone],
+  } = await openTwoPhones({server, openPhone}, 'watcher');
   await phone.setAirplaneMode(true);
 
   await scoreCompetitor(phone, 'Ava', '9.5 9.6 9.4');
@@ -108,7 +134,10 @@ async function openLongRanking({server, openPhone}) {
   return {...setup, phone, list: phone.getByTestId('ranking')};
 }
 
-test('a new leader is visible when the ranking is scrolled to the top', async ({server, openPhone}) => {
+test('a new leader is visible when the ranking is scrolled to the top', async ({
+  server,
+  openPhone,
+}) => {
   const {scorer, ring, phone, list} = await openLongRanking({server, openPhone});
 
   await enterScore(scorer, ring, 'Girl8', [9.9, 9.9, 9.9]).expect(200);

@@ -2,13 +2,22 @@ import {applyKeypadInput, createKeypadState, getScores} from './keypadState';
 
 /** "<" is backspace. */
 function typeKeys(keys, state = createKeypadState(3)) {
-  return [...keys].reduce((current, character) => applyKeypadInput(current, character === '<' ? {type: 'backspace'} : {type: 'character', character}), state);
+  return [...keys].reduce(
+    (current, character) =>
+      applyKeypadInput(
+        current,
+        character === '<' ? {type: 'backspace'} : {type: 'character', character},
+      ),
+    state,
+  );
 }
 
 test('each of the 101 scores can be typed', () => {
   const scores = Array.from({length: 101}, (_unused, tenths) => tenths / 10);
 
-  const typedScores = scores.map(score => getScores(typeKeys(score.toFixed(1), createKeypadState(1)))[0]);
+  const typedScores = scores.map(
+    score => getScores(typeKeys(score.toFixed(1), createKeypadState(1)))[0],
+  );
 
   expect(typedScores).toEqual(scores);
 });
@@ -54,7 +63,10 @@ test("backspace in an empty field clears the previous judge's score", () => {
 });
 
 test('selecting a judge replaces only that score', () => {
-  const selected = applyKeypadInput(createKeypadState(3, [9.5, 9.6, 9.4]), {type: 'select', index: 1});
+  const selected = applyKeypadInput(createKeypadState(3, [9.5, 9.6, 9.4]), {
+    type: 'select',
+    index: 1,
+  });
 
   expect(getScores(typeKeys('9.8', selected))).toEqual([9.5, 9.8, 9.4]);
 });

@@ -62,7 +62,11 @@ export const CompetitorRow = memo(function CompetitorRow({
   return (
     <Animated.View
       onLayout={slide.onLayout}
-      style={[getListItemStyle(item.isFirst, item.isLast), item.isOwnAthlete && ownAthleteStyles.row, slide.style]}>
+      style={[
+        getListItemStyle(item.isFirst, item.isLast),
+        item.isOwnAthlete && ownAthleteStyles.row,
+        slide.style,
+      ]}>
       <Touchable label={describeRow(item)} onPress={() => onPress(item.id)} style={styles.row}>
         {isCramped && name}
         <Row>
@@ -82,7 +86,9 @@ export const CompetitorRow = memo(function CompetitorRow({
               ) : null}
             </View>
             {item.isProvisional && <Pill tone="warning" icon="alert" text={t('ringLive.check')} />}
-            {item.isTied && !item.isProvisional && <Pill tone="strong" icon="scale-balance" text={t('ringLive.tied')} />}
+            {item.isTied && !item.isProvisional && (
+              <Pill tone="strong" icon="scale-balance" text={t('ringLive.tied')} />
+            )}
             {item.isPending && <PendingPill />}
           </View>
           {item.total === undefined ? (

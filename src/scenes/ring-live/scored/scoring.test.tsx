@@ -109,10 +109,18 @@ describe('watching', () => {
     const ring = new ScriptedRing({role: 'watcher'});
     const {phone} = await openRingScreen(ring);
 
-    act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events: ring.enterScore('Maya', [9.5, 9.6, 9.4])}));
+    act(() =>
+      phone.socketServer.push({
+        type: 'ring.events',
+        ringId: ring.id,
+        events: ring.enterScore('Maya', [9.5, 9.6, 9.4]),
+      }),
+    );
     await advanceTime();
 
-    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Maya: 28.5, 1st place');
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+      'Maya: 28.5, 1st place',
+    );
   });
 });
 
@@ -146,7 +154,10 @@ describe('conflicts', () => {
     await pressButtons(/^Scores differ/);
     const [{competitorId, entryIds}] = ring.state.conflicts;
 
-    const events = ring.apply({type: 'resolveConflict', competitorId, round: 0, entryIds, chosenId: entryIds[1]}, OTHER_SCORER_ID);
+    const events = ring.apply(
+      {type: 'resolveConflict', competitorId, round: 0, entryIds, chosenId: entryIds[1]},
+      OTHER_SCORER_ID,
+    );
     act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events}));
     await advanceTime();
 
@@ -181,9 +192,26 @@ describe('tiebreaks', () => {
 
   test('a tied run-off opens the next round', async () => {
     await openInOneTapMode(createTiedRing(['Ava', 'Maya', 'Priya']));
-    await pressButtons('Enter score for Priya', '9.1', '9.1', '9.1', 'Save', /^Run-off for 1st place/);
+    await pressButtons(
+      'Enter score for Priya',
+      '9.1',
+      '9.1',
+      '9.1',
+      'Save',
+      /^Run-off for 1st place/,
+    );
 
-    await pressButtons('Enter score for Ava', '9.5', '9.5', '9.5', 'Save and next', '9.4', '9.5', '9.6', 'Save');
+    await pressButtons(
+      'Enter score for Ava',
+      '9.5',
+      '9.5',
+      '9.5',
+      'Save and next',
+      '9.4',
+      '9.5',
+      '9.6',
+      'Save',
+    );
 
     expect(getButton(/^Run-off 2 for 1st place/)).toBeOnTheScreen();
   });

@@ -53,10 +53,7 @@ export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
     focusAfter: ({competitorId}) => setFocus({lastScoredId: competitorId}),
     focusOn: ({competitorId, round}) => setFocus(round === 0 ? {chosenId: competitorId} : {}),
     openSheet: setSheet,
-    openCompetitor: useCallback(
-      competitorId => setSheet({kind: 'competitor', competitorId}),
-      [],
-    ),
+    openCompetitor: useCallback(competitorId => setSheet({kind: 'competitor', competitorId}), []),
     closeSheet: useCallback(() => setSheet(null), []),
   };
 }
