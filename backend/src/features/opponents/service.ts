@@ -14,17 +14,43 @@ import {
   describeOpponentDetails,
   describeRingOpponents,
 } from './responses.ts';
+import type {Opponent} from './store.ts';
 import {publishOpponentsUpdated} from './signals.ts';
-import {synchronizeOpponents, type OpponentHistory, type OpponentIndex} from './synchronization.ts';
+import {
+  listHistories,
+  synchronizeOpponents,
+  type OpponentHistory,
+  type OpponentIndex,
+} from './synchronization.ts';
 
 type OpponentDetails = ResponseBody<'getOpponent'>;
 
-function requireHistory({histories}: OpponentIndex, opponentId: string): OpponentHistory {
+function requireHistory(
+  {histories}: Pick<OpponentIndex, 'histories'>,
+  opponentId: string,
+): OpponentHistory {
   const history = histories.find(({opponent}) => opponent.id === opponentId);
   if (!history) {
     throw new Problem(404, 'opponent_not_found', 'The caller has no opponent with this id.');
   }
   return history;
+}
+
+/** Builds the response from `index`, since loading every ring again would double the request's time. */
+async function updateOpponent(
+  stores: Stores,
+  index: OpponentIndex,
+  opponent: Opponent,
+): Promise<OpponentDetails> {
+  const {id, ownerId, name, nameKeys} = opponent;
+  await stores.opponents.update(id, {name, nameKeys});
+  await publishOpponentsUpdated(stores, [ownerId]);
+  const histories = listHistories([opponent], index.encounters);
+  return describeOpponentDetails(
+    requireHistory({histories}, id),
+    index.athletes,
+    await stores.notes.listByOwner(ownerId),
+  );
 }
 
 export class OpponentService {
@@ -57,8 +83,8 @@ export class OpponentService {
     });
   }
 
-  async renameOpponent(userId: string, opponentId: string, name: string): Promise<OpponentDetails> {
-    await this.transact(userId, requirePremium, async (stores, index) => {
+  renameOpponent(userId: string, opponentId: string, name: string): Promise<OpponentDetails> {
+    return this.transact(userId, requirePremium, async (stores, index) => {
       const {opponent} = requireHistory(index, opponentId);
       const nameKey = createNameKey(name);
       if (!isValidName(name) || nameKey === null) {
@@ -68,33 +94,27 @@ export class OpponentService {
       if (otherHistories.some(history => history.opponent.nameKeys.includes(nameKey))) {
         throw new Problem(409, 'opponent_name_taken', 'name matches another opponent.');
       }
-      await stores.opponents.update(opponentId, {
+      return updateOpponent(stores, index, {
+        ...opponent,
         name: normalizeName(name),
         nameKeys: [...new Set([...opponent.nameKeys, nameKey])],
       });
-      await publishOpponentsUpdated(stores, [userId]);
     });
-    return this.getOpponent(userId, opponentId);
   }
 
-  async mergeOpponent(
-    userId: string,
-    opponentId: string,
-    duplicateId: string,
-  ): Promise<OpponentDetails> {
-    await this.transact(userId, requirePremium, async (stores, index) => {
+  mergeOpponent(userId: string, opponentId: string, duplicateId: string): Promise<OpponentDetails> {
+    return this.transact(userId, requirePremium, async (stores, index) => {
       const {opponent} = requireHistory(index, opponentId);
       const {opponent: duplicate} = requireHistory(index, duplicateId);
       if (duplicate === opponent) {
         throw new Problem(422, 'invalid_merge', 'duplicateId must differ from opponentId.');
       }
       await stores.opponents.delete([duplicateId]);
-      await stores.opponents.update(opponentId, {
+      return updateOpponent(stores, index, {
+        ...opponent,
         nameKeys: [...opponent.nameKeys, ...duplicate.nameKeys],
       });
-      await publishOpponentsUpdated(stores, [userId]);
     });
-    return this.getOpponent(userId, opponentId);
   }
 
   deleteOpponent(userId: string, opponentId: string): Promise<void> {

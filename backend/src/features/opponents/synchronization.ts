@@ -14,12 +14,23 @@ export interface OpponentHistory {
 
 export interface OpponentIndex {
   athletes: Athlete[];
+  /** Newest first. */
+  encounters: Encounter[];
   /** The most recently met first. */
   histories: OpponentHistory[];
 }
 
 export function indexByNameKey(opponents: Opponent[]): Map<string, Opponent> {
   return new Map(opponents.flatMap(opponent => opponent.nameKeys.map(key => [key, opponent])));
+}
+
+/** Omits the opponents that have no encounter. */
+export function listHistories(opponents: Opponent[], encounters: Encounter[]): OpponentHistory[] {
+  const opponentsByNameKey = indexByNameKey(opponents);
+  const encountersByOpponent = groupBy(encounters, ({nameKey}) => opponentsByNameKey.get(nameKey));
+  return [...encountersByOpponent].flatMap(([opponent, [latest, ...earlier]]): OpponentHistory[] =>
+    opponent && latest ? [{opponent, encounters: [latest, ...earlier]}] : [],
+  );
 }
 
 /** Rings from before an upgrade count, and rings created after a lapse do not. */
@@ -55,15 +66,11 @@ export async function synchronizeOpponents(
   const newOpponents = createMissingOpponents(user, savedOpponents, encounters);
   await stores.opponents.insert(newOpponents);
 
-  const opponentsByNameKey = indexByNameKey([...savedOpponents, ...newOpponents]);
-  const encountersByOpponent = groupBy(encounters, ({nameKey}) => opponentsByNameKey.get(nameKey));
+  const histories = listHistories([...savedOpponents, ...newOpponents], encounters);
   if (getPlanStatus(user.premiumUntil, now) === 'premium') {
-    const unmetOpponents = savedOpponents.filter(opponent => !encountersByOpponent.has(opponent));
+    const metOpponents = new Set(histories.map(({opponent}) => opponent));
+    const unmetOpponents = savedOpponents.filter(opponent => !metOpponents.has(opponent));
     await stores.opponents.delete(unmetOpponents.map(({id}) => id));
   }
-  const histories = [...encountersByOpponent].flatMap(
-    ([opponent, [latest, ...earlier]]): OpponentHistory[] =>
-      opponent && latest ? [{opponent, encounters: [latest, ...earlier]}] : [],
-  );
-  return {athletes, histories};
+  return {athletes, encounters, histories};
 }
