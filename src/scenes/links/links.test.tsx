@@ -1,0 +1,81 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createAthlete, createLink, serveRoster} from '../../../test/athletes';
+import {createProblem} from '../../../test/fakeHttp';
+import {createFakePhone} from '../../../test/fakeServices';
+import {advanceTime, renderApp} from '../../../test/render';
+
+async function press(name, role = 'button') {
+  fireEvent.press(screen.getByRole(role, {name}));
+  await advanceTime(100);
+}
+
+async function openLinks(athletes, links = []) {
+  const phone = createFakePhone();
+  serveRoster(phone, athletes, links);
+  await renderApp(phone, {name: 'Links'});
+  return phone;
+}
+
+test('a user without an own athlete can only ask', async () => {
+  await openLinks([]);
+
+  expect(screen.getByRole('button', {name: 'Ask to follow'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Invite someone'})).toBeNull();
+});
+
+test('an invitation carries the athlete, the relationship and the normalized address', async () => {
+  const athlete = createAthlete();
+  const phone = await openLinks([athlete]);
+  await press('Invite someone');
+  fireEvent.changeText(screen.getByLabelText('Their email'), ' Navarro@Example.com ');
+  await press('Instructor', 'radio');
+
+  await press('Send invitation');
+
+  expect(phone.server.listRequests('POST /links')[0].body).toEqual({
+    email: 'navarro@example.com',
+    relationship: 'instructor',
+    athleteId: athlete.id,
+  });
+});
+
+test('a refused request is explained beside the address', async () => {
+  const phone = await openLinks([]);
+  phone.server.on('POST /links', createProblem(422, 'own_email'));
+  await press('Ask to follow');
+  fireEvent.changeText(screen.getByLabelText('Their email'), 'dana@example.com');
+
+  await press('Send request');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/your own address/);
+});
+
+test('an incoming request shows the sender’s address', async () => {
+  await openLinks([], [createLink()]);
+
+  expect(screen.getByText('navarro@example.com')).toBeOnTheScreen();
+});
+
+test('the owner picks the athlete when accepting a request', async () => {
+  const [link, theo] = [createLink(), createAthlete({name: 'Theo'})];
+  const phone = await openLinks([createAthlete(), theo], [link]);
+
+  await press('Accept');
+  await press(/^Theo/);
+
+  expect(phone.server.listRequests(`POST /links/${link.id}/accept`)[0].body).toEqual({athleteId: theo.id});
+});
+
+test('a decline that fails is reported', async () => {
+  await openLinks([], [createLink()]);
+
+  await press('Decline');
+
+  expect(screen.getByText(/Can’t reach RingTally/)).toBeOnTheScreen();
+});
+
+test('the sender sees that a request was declined', async () => {
+  await openLinks([], [createLink({isSender: true, isOwner: false, status: 'declined'})]);
+
+  expect(screen.getByText('Declined · Instructor')).toBeOnTheScreen();
+});
