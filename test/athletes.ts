@@ -1,5 +1,11 @@
 import {v4 as generateUuid} from 'uuid';
-import {BADGE_KINDS, buildProgressSeries, countMedals, getSeason, type AthleteResult} from '@domain';
+import {
+  BADGE_KINDS,
+  buildProgressSeries,
+  countMedals,
+  getSeason,
+  type AthleteResult,
+} from '@domain';
 import type {History, RosterAthlete} from 'data/api/athletes';
 import type {Link} from 'data/api/links';
 import type {Schemas} from 'data/api/types';
@@ -26,11 +32,24 @@ export function createAthlete(fields: Partial<RosterAthlete> = {}): RosterAthlet
   };
 }
 
-export function createRosterMark({id, ids, state: {ring}}: ScriptedRing, name: string): Schemas['RosterMark'] {
-  return {ringId: id, competitorId: ids[name] ?? '', ringStatus: ring.status, date: ring.tournament.date, place: null};
+export function createRosterMark(
+  {id, ids, state: {ring}}: ScriptedRing,
+  name: string,
+): Schemas['RosterMark'] {
+  return {
+    ringId: id,
+    competitorId: ids[name] ?? '',
+    ringStatus: ring.status,
+    date: ring.tournament.date,
+    place: null,
+  };
 }
 
-export function serveRoster({server}: FakePhone, athletes: RosterAthlete[], links: Link[] = []): void {
+export function serveRoster(
+  {server}: FakePhone,
+  athletes: RosterAthlete[],
+  links: Link[] = [],
+): void {
   server.on('GET /athletes', {body: {athletes}});
   server.on('GET /links', {body: {links}});
 }
@@ -46,7 +65,12 @@ export function createResult(fields: Partial<AthleteResult> = {}): AthleteResult
     place: 2,
     fieldSize: 8,
     total: 28.5,
-    score: {judgeScores: [9.5, 9.6, 9.4], notation: 'nine_point', averageScore: 9.5, differenceFromRingAverage: 0.12},
+    score: {
+      judgeScores: [9.5, 9.6, 9.4],
+      notation: 'nine_point',
+      averageScore: 9.5,
+      differenceFromRingAverage: 0.12,
+    },
     bouts: [],
     ...fields,
   };

@@ -13,11 +13,21 @@ test('a season and its links', async ({server, openPhone, isSmallPhone}) => {
   const {owner, athleteIds} = await createSeasonOwner(server);
   const name = isSmallPhone ? LONG_NAME : 'Ava Lindqvist';
   await owner.patch(`/athletes/${athleteIds[0]}`, {name}).expect(200);
-  const instructor = await server.createUser({email: createEmail('navarro'), displayName: 'Ms. Navarro'});
+  const instructor = await server.createUser({
+    email: createEmail('navarro'),
+    displayName: 'Ms. Navarro',
+  });
   await linkUser(owner, athleteIds[0], instructor);
-  await linkUser(instructor, await createAthlete(instructor, {name: 'Leo Tran', gender: 'male'}), owner);
+  await linkUser(
+    instructor,
+    await createAthlete(instructor, {name: 'Leo Tran', gender: 'male'}),
+    owner,
+  );
   await createLink(owner, 'grandma.ingrid@example.com', athleteIds[0]);
-  await createLink(await server.createUser({email: createEmail('park'), displayName: 'Mr. Park'}), owner.email);
+  await createLink(
+    await server.createUser({email: createEmail('park'), displayName: 'Mr. Park'}),
+    owner.email,
+  );
   const phone = await openPhone(owner);
 
   await openTab(phone, 'Roster');
@@ -26,7 +36,10 @@ test('a season and its links', async ({server, openPhone, isSmallPhone}) => {
   await openAthlete(phone, name);
   await phone.getByText('Average form score').first().waitFor();
   await phone.capture('athletes-history');
-  await phone.getByText('Average form score').first().evaluate(node => node.scrollIntoView());
+  await phone
+    .getByText('Average form score')
+    .first()
+    .evaluate(node => node.scrollIntoView());
   await phone.capture('athletes-history-badges');
   await phone.getButton('Show as a list').first().click();
   await phone.capture('athletes-history-list');
@@ -79,7 +92,9 @@ test('marks and live positions', async ({server, openPhone, isSmallPhone}) => {
   test.slow();
   const user = await server.createUser({plan: 'premium'});
   const maya = isSmallPhone ? LONG_NAME : 'Maya Okafor';
-  const {ring} = await createMarkedRing(user, [maya], {names: ['Ava Lindqvist', maya, 'Priya Nair', 'Hana Kim']});
+  const {ring} = await createMarkedRing(user, [maya], {
+    names: ['Ava Lindqvist', maya, 'Priya Nair', 'Hana Kim'],
+  });
   await enterScore(user, ring, 'Ava Lindqvist', [9.6, 9.7, 9.6]).expect(200);
   await enterScore(user, ring, maya, [9.5, 9.6, 9.4]).expect(200);
   await createAthlete(user, {name: 'Theo Okafor', gender: 'male', rank: 'camo'});
@@ -103,7 +118,11 @@ test('marks and live positions', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('marks-podium');
 
   const names = ['Leo Tran', 'Imani Brooks', 'Zoe Martínez', 'Sofia Rossi'];
-  const sparring = await createMarkedRing(user, ['Leo Tran'], {label: 'Ring 6', eventType: 'point_sparring', names});
+  const sparring = await createMarkedRing(user, ['Leo Tran'], {
+    label: 'Ring 6',
+    eventType: 'point_sparring',
+    names,
+  });
   await recordBout(user, sparring.ring, 1, ['Leo Tran', 5], ['Imani Brooks', 3]).expect(200);
   await phone.pressButtons('Back', /^Ring 6/);
   await phone.capture('marks-bracket');
@@ -111,14 +130,20 @@ test('marks and live positions', async ({server, openPhone, isSmallPhone}) => {
 
 test('an instructor’s day', async ({server, openPhone}) => {
   test.slow();
-  const [instructor, owner] = [await server.createUser(), await server.createUser({plan: 'premium'})];
+  const [instructor, owner] = [
+    await server.createUser(),
+    await server.createUser({plan: 'premium'}),
+  ];
   const groups = [
     ['Maya Okafor', 'Hana Kim', 'Priya Nair', 'Zoe Martínez', 'Imani Brooks'],
     ['Leo Tran', 'Theo Berg', 'Sam Patel', 'Eli Novak', 'Noah Diaz'],
     ['Sofia Rossi', 'Grace Whitfield', 'Nora Haddad', 'Clara Moreau', 'Elise Park'],
   ];
   for (const [index, names] of groups.entries()) {
-    const {ring, athleteIds} = await createMarkedRing(owner, names, {label: `Ring ${index + 2}`, names});
+    const {ring, athleteIds} = await createMarkedRing(owner, names, {
+      label: `Ring ${index + 2}`,
+      names,
+    });
     for (const athleteId of athleteIds) {
       await linkUser(owner, athleteId, instructor);
     }
@@ -127,6 +152,6 @@ test('an instructor’s day', async ({server, openPhone}) => {
     }
   }
   const phone = await openPhone(instructor);
-  await phone.getByText(/5th so far/).waitFor();
+  await phone.getButton(/5th so far/).waitFor();
   await phone.capture('athletes-home-instructor');
 });

@@ -1,11 +1,19 @@
-import {createAthlete, linkUser, listAthletes, recordPlacement} from '../../backend/test/athletes.ts';
+import {
+  createAthlete,
+  linkUser,
+  listAthletes,
+  recordPlacement,
+} from '../../backend/test/athletes.ts';
 import {createRing, enterScore, finishRing, joinRing} from '../../backend/test/rings.ts';
 import {expect, test} from './support/fixtures.ts';
 import {createMarkedRing, openAthlete, openTab} from './support/season.ts';
 
 const NAMES = ['Ava Lindqvist', 'Maya Okafor', 'Priya Nair'];
 
-test('acceptance check 10: a first place awards the first-gold badge', async ({server, openPhone}) => {
+test('acceptance check 10: a first place awards the first-gold badge', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser({plan: 'premium'});
   const {ring} = await createMarkedRing(user, ['Maya Okafor'], {names: NAMES});
   await enterScore(user, ring, 'Ava Lindqvist', [9.4, 9.4, 9.4]).expect(200);
@@ -13,8 +21,7 @@ test('acceptance check 10: a first place awards the first-gold badge', async ({s
   await enterScore(user, ring, 'Priya Nair', [9.2, 9.2, 9.2]).expect(200);
   const phone = await openPhone(user);
 
-  await phone.pressButtons(/^Ring 14/, 'Close ring');
-  await phone.getByRole('dialog').getByRole('button', {name: 'Close ring'}).click();
+  await phone.pressButtons(/^Ring 14/, 'Close ring', 'Close and show podium');
   await phone.pressButtons(/^Maya’s first gold!/);
 
   await expect(phone.getByLabel(/^First gold, earned/)).toBeVisible();
@@ -49,7 +56,10 @@ test('a free user’s second athlete opens the paywall', async ({server, openPho
   await expect(phone.getByText(/The free plan has one athlete/)).toBeVisible();
 });
 
-test('after a lapse, a second athlete keeps their History and is read-only', async ({server, openPhone}) => {
+test('after a lapse, a second athlete keeps their History and is read-only', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser({plan: 'premium'});
   await createAthlete(user);
   await recordPlacement(user, await createAthlete(user, {name: 'Nora'}), 1);
@@ -84,7 +94,10 @@ test('an accepted request shares the History read-only', async ({server, openPho
   await expect(phone.getButton(/^Edit/)).toHaveCount(0);
 });
 
-test('a removed link clears the athlete and their rings from the other phone', async ({server, openPhone}) => {
+test('a removed link clears the athlete and their rings from the other phone', async ({
+  server,
+  openPhone,
+}) => {
   const owner = await server.createUser({plan: 'premium'});
   const instructor = await server.createUser({displayName: 'Ms. Navarro'});
   const {ring, athleteIds} = await createMarkedRing(owner, ['Maya Okafor'], {names: NAMES});
@@ -104,10 +117,16 @@ test('a removed link clears the athlete and their rings from the other phone', a
   await expect.poll(readStorage).not.toMatch(/Maya Okafor|Priya Nair|Spring Regional/);
 });
 
-test('Home follows own and linked athletes in several rings without a refresh', async ({server, openPhone}) => {
+test('Home follows own and linked athletes in several rings without a refresh', async ({
+  server,
+  openPhone,
+}) => {
   const [user, parent] = [await server.createUser({plan: 'premium'}), await server.createUser()];
   const own = await createMarkedRing(user, ['Maya Okafor'], {names: NAMES});
-  const linked = await createMarkedRing(parent, ['Leo Tran'], {label: 'Ring 2', names: ['Leo Tran', 'Sam']});
+  const linked = await createMarkedRing(parent, ['Leo Tran'], {
+    label: 'Ring 2',
+    names: ['Leo Tran', 'Sam'],
+  });
   await linkUser(parent, linked.athleteIds[0], user);
   const phone = await openPhone(user);
   await expect(phone.getButton('Maya Okafor, Up next in Ring 14, after Ava')).toBeVisible();
@@ -120,7 +139,10 @@ test('Home follows own and linked athletes in several rings without a refresh', 
   await expect(phone.getButton('Leo Tran, 1st so far in Ring 2 · 28.5')).toBeVisible();
 });
 
-test('a watcher’s offline mark survives a restart and reaches the server', async ({server, openPhone}) => {
+test('a watcher’s offline mark survives a restart and reaches the server', async ({
+  server,
+  openPhone,
+}) => {
   const [scorer, watcher] = [await server.createUser(), await server.createUser()];
   const ring = await createRing(scorer, {names: NAMES});
   await joinRing(watcher, ring, 'watcher').expect(200);
@@ -130,7 +152,9 @@ test('a watcher’s offline mark survives a restart and reaches the server', asy
   await phone.pressButtons(/^Ring 14/, /^Maya Okafor, Waiting/);
   await phone.setAirplaneMode(true);
   await phone.pressButtons('This is my athlete', /^Maya Okafor, 1st Degree/);
-  await expect.poll(() => phone.evaluate(() => localStorage['persist:rings'])).toContain('Priya Nair');
+  await expect
+    .poll(() => phone.evaluate(() => localStorage['persist:rings']))
+    .toContain('Priya Nair');
 
   await phone.reload();
   await expect(phone.getButton(/^Maya Okafor, Up next in Ring 14/)).toBeVisible();

@@ -89,8 +89,16 @@ export const athletes = {
     unbeaten: 'Still in the bracket in %{ring}',
     placed: '%{ordinal} in %{event}',
     withdrawn: 'Sitting out in %{ring}',
-    nowPill: 'Now',
-    nextPill: 'Next',
+    ahead: '%{count} ahead',
+    stages: {
+      competing: 'Now',
+      next: 'Next',
+      tiebreak: 'Tied',
+      waiting: 'Still in',
+      ranked: 'So far',
+      placed: 'Final',
+      withdrawn: 'Sitting out',
+    },
     all: 'All %{count} athletes',
   },
 };

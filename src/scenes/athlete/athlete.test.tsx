@@ -1,20 +1,23 @@
-import {fireEvent, screen} from '@testing-library/react-native';
-import {createAthlete, createHistory, createResult, PREMIUM_USER, serveRoster} from '../../../test/athletes';
+import {screen} from '@testing-library/react-native';
+import {
+  createAthlete,
+  createHistory,
+  createResult,
+  PREMIUM_USER,
+  serveRoster,
+} from '../../../test/athletes';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
+import {chooseOption, pressButtons} from '../../../test/ringScreen';
 
 const LOCKED_PREVIEW = {tournamentDayCount: 2, resultCount: 5, medalCount: 3, badgeCount: 1};
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await advanceTime(100);
-}
 
 async function openHistory(history, fields = {}) {
   const phone = createFakePhone(PREMIUM_USER);
   const athlete = createAthlete(fields);
   serveRoster(phone, [athlete]);
-  const serveHistory = body => phone.server.on(`GET /athletes/${athlete.id}/history`, body ? {body} : 'network');
+  const serveHistory = body =>
+    phone.server.on(`GET /athletes/${athlete.id}/history`, body ? {body} : 'network');
   serveHistory(history);
   const app = await renderApp(phone, {name: 'Athlete', params: {athleteId: athlete.id}});
   await advanceTime(100);
@@ -34,7 +37,9 @@ test('the medals are counted', async () => {
 });
 
 test('a badge that is not earned shows its progress', async () => {
-  await openHistory(createHistory([], {badges: [{kind: 'season_ten_events', count: 9, target: 10, award: null}]}));
+  await openHistory(
+    createHistory([], {badges: [{kind: 'season_ten_events', count: 9, target: 10, award: null}]}),
+  );
 
   expect(screen.getByLabelText('10 events, not earned yet, 9 of 10')).toBeOnTheScreen();
 });
@@ -47,7 +52,12 @@ test('a point shows the place, the field size and the difference from the ring a
 });
 
 test('9.x and 0–9 results get separate charts', async () => {
-  const score = {judgeScores: [7, 8, 6], notation: 'digit', averageScore: 7, differenceFromRingAverage: 0};
+  const score = {
+    judgeScores: [7, 8, 6],
+    notation: 'digit',
+    averageScore: 7,
+    differenceFromRingAverage: 0,
+  };
   await openHistory(createHistory([createResult(), createResult({score})]));
 
   expect(screen.getAllByText(/^Scored (9.0–9.9|0–9)$/)).toHaveLength(2);
@@ -56,7 +66,7 @@ test('9.x and 0–9 results get separate charts', async () => {
 test('the list names every point of the chart', async () => {
   await openHistory(createHistory([createResult(), createResult(), createResult()]));
 
-  await press('Show as a list');
+  await pressButtons('Show as a list');
 
   expect(screen.getAllByText('Fall Classic · Oct 3')).toHaveLength(3);
 });
@@ -64,8 +74,8 @@ test('the list names every point of the chart', async () => {
 test('the event filter limits the chart', async () => {
   await openHistory(createHistory([createResult(), createResult({eventType: 'weapons_creative'})]));
 
-  await press('Traditional Forms', 'radio');
-  await press('Show as a list');
+  await chooseOption('Traditional Forms');
+  await pressButtons('Show as a list');
 
   expect(screen.getAllByText(/2nd of 8/)).toHaveLength(1);
 });
@@ -74,16 +84,27 @@ test('another season is loaded when it is picked', async () => {
   const {serveHistory} = await openHistory(createHistory([], {seasons: [2026, 2020]}));
   serveHistory(createHistory([createResult({place: 1})], {season: 2020, seasons: [2026, 2020]}));
 
-  await press('2020–21 season', 'radio');
+  await chooseOption('2020–21 season');
 
   expect(screen.getByLabelText('Gold: 1')).toBeOnTheScreen();
 });
 
 test('a bracket result lists its bouts', async () => {
-  const bout = {roundNo: 3, isFinal: true, isThirdPlace: false, opponentName: 'Hana Kim', points: 3, opponentPoints: 5, isWin: false, decision: 'points'};
-  await openHistory(createHistory([createResult({eventType: 'point_sparring', score: null, bouts: [bout]})]));
+  const bout = {
+    roundNo: 3,
+    isFinal: true,
+    isThirdPlace: false,
+    opponentName: 'Hana Kim',
+    points: 3,
+    opponentPoints: 5,
+    isWin: false,
+    decision: 'points',
+  };
+  await openHistory(
+    createHistory([createResult({eventType: 'point_sparring', score: null, bouts: [bout]})]),
+  );
 
-  await press('Results', 'radio');
+  await chooseOption('Results');
 
   expect(screen.getByText('Final · Lost to Hana Kim')).toBeOnTheScreen();
   expect(screen.getByText('3–5')).toBeOnTheScreen();
@@ -92,9 +113,12 @@ test('a bracket result lists its bouts', async () => {
 test('the locked preview leads the owner to the paywall', async () => {
   const {navigation} = await openHistory(createHistory([], {lockedPreview: LOCKED_PREVIEW}));
 
-  await press('See the whole season');
+  await pressButtons('See the whole season');
 
-  expect(navigation.getCurrentRoute()).toMatchObject({name: 'Paywall', params: {reason: 'history'}});
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Paywall',
+    params: {reason: 'history'},
+  });
 });
 
 test('a linked person can neither edit nor unlock', async () => {
@@ -107,11 +131,11 @@ test('a linked person can neither edit nor unlock', async () => {
 test('deleting an athlete returns to the tabs', async () => {
   const {phone, athlete, navigation} = await openHistory(createHistory([]));
   phone.server.on(`DELETE /athletes/${athlete.id}`, {status: 204});
-  await press('Edit Maya Okafor');
-  await press('Delete athlete');
+  await pressButtons('Edit Maya Okafor');
+  await pressButtons('Delete athlete');
   serveRoster(phone, []);
 
-  await press('Delete for good');
+  await pressButtons('Delete for good');
 
   expect(navigation.getRootState().routes.map(({name}) => name)).toEqual(['Tabs']);
 });

@@ -9,6 +9,8 @@ import {Section} from 'components/Section';
 import {Skeleton} from 'components/Skeleton';
 import {SyncBanners} from 'components/SyncBanners';
 import {describeError, t} from 'i18n';
+import {useYourAthletesViewModel} from './athletes/useYourAthletesViewModel';
+import {YourAthletes} from './athletes/YourAthletes';
 import {HomeActions} from './HomeActions';
 import {Introduction} from './Introduction';
 import {useHomeViewModel} from './useHomeViewModel';
@@ -16,6 +18,10 @@ import {useHomeViewModel} from './useHomeViewModel';
 export function HomeScreen(): ReactElement {
   const viewModel = useHomeViewModel();
   const {scoredRings, followedRings, errorCode, openRing} = viewModel;
+  const athletes = useYourAthletesViewModel();
+  const activeAthleteCount = athletes.activeItems.length;
+  // With several athletes competing, their positions matter more than the list of rings.
+  const areAthletesFirst = activeAthleteCount > 1;
   return (
     <Screen header={<TabHeader title={viewModel.title} subtitle={viewModel.dateText} />}>
       <HomeActions />
@@ -29,7 +35,7 @@ export function HomeScreen(): ReactElement {
         />
       )}
       {viewModel.status === 'loading' && <Skeleton rowCount={3} />}
-      {viewModel.status === 'empty' && <Introduction />}
+      {viewModel.status === 'empty' && activeAthleteCount === 0 && <Introduction />}
       {scoredRings.length > 0 && (
         <Section title={t('home.scoring')}>
           {scoredRings.map(item => (
@@ -37,6 +43,7 @@ export function HomeScreen(): ReactElement {
           ))}
         </Section>
       )}
+      {areAthletesFirst && <YourAthletes viewModel={athletes} />}
       {followedRings.length > 0 && (
         <Section title={t('home.following')}>
           <ListGroup>
@@ -46,6 +53,7 @@ export function HomeScreen(): ReactElement {
           </ListGroup>
         </Section>
       )}
+      {!areAthletesFirst && <YourAthletes viewModel={athletes} />}
     </Screen>
   );
 }

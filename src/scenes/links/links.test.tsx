@@ -2,12 +2,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {createAthlete, createLink, serveRoster} from '../../../test/athletes';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
-import {advanceTime, renderApp} from '../../../test/render';
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await advanceTime(100);
-}
+import {renderApp} from '../../../test/render';
+import {chooseOption, pressButtons} from '../../../test/ringScreen';
 
 async function openLinks(athletes, links = []) {
   const phone = createFakePhone();
@@ -26,11 +22,11 @@ test('a user without an own athlete can only ask', async () => {
 test('an invitation carries the athlete, the relationship and the normalized address', async () => {
   const athlete = createAthlete();
   const phone = await openLinks([athlete]);
-  await press('Invite someone');
+  await pressButtons('Invite someone');
   fireEvent.changeText(screen.getByLabelText('Their email'), ' Navarro@Example.com ');
-  await press('Instructor', 'radio');
+  await chooseOption('Instructor');
 
-  await press('Send invitation');
+  await pressButtons('Send invitation');
 
   expect(phone.server.listRequests('POST /links')[0].body).toEqual({
     email: 'navarro@example.com',
@@ -42,10 +38,10 @@ test('an invitation carries the athlete, the relationship and the normalized add
 test('a refused request is explained beside the address', async () => {
   const phone = await openLinks([]);
   phone.server.on('POST /links', createProblem(422, 'own_email'));
-  await press('Ask to follow');
+  await pressButtons('Ask to follow');
   fireEvent.changeText(screen.getByLabelText('Their email'), 'dana@example.com');
 
-  await press('Send request');
+  await pressButtons('Send request');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/your own address/);
 });
@@ -60,16 +56,18 @@ test('the owner picks the athlete when accepting a request', async () => {
   const [link, theo] = [createLink(), createAthlete({name: 'Theo'})];
   const phone = await openLinks([createAthlete(), theo], [link]);
 
-  await press('Accept');
-  await press(/^Theo/);
+  await pressButtons('Accept');
+  await pressButtons(/^Theo/);
 
-  expect(phone.server.listRequests(`POST /links/${link.id}/accept`)[0].body).toEqual({athleteId: theo.id});
+  expect(phone.server.listRequests(`POST /links/${link.id}/accept`)[0].body).toEqual({
+    athleteId: theo.id,
+  });
 });
 
 test('a decline that fails is reported', async () => {
   await openLinks([], [createLink()]);
 
-  await press('Decline');
+  await pressButtons('Decline');
 
   expect(screen.getByText(/Can’t reach RingTally/)).toBeOnTheScreen();
 });

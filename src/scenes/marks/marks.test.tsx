@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {selectMarkedCompetitorIds} from 'data/redux/markSelectors';
 import {markAthlete, startNextEvent, submitRingAction} from 'data/redux/ringCommands';
 import {selectRingView} from 'data/redux/selectors';
@@ -6,15 +6,14 @@ import {createAthlete, createRosterMark, serveRoster} from '../../../test/athlet
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
+import {pressButtons} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
-async function press(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime(100);
-}
-
 /** The fake server answers no command unless a test says so. */
-async function openRing(ring, {athlete = createAthlete(), routeName = 'RingLive', phone = createFakePhone()} = {}) {
+async function openRing(
+  ring,
+  {athlete = createAthlete(), routeName = 'RingLive', phone = createFakePhone()} = {},
+) {
   serveRoster(phone, [athlete]);
   ring.serve(phone);
   const {store} = await renderApp(phone, {name: routeName, params: {ringId: ring.id}});
@@ -32,9 +31,9 @@ async function openRing(ring, {athlete = createAthlete(), routeName = 'RingLive'
 test('a watcher marks a competitor without an answer from the server', async () => {
   await openRing(new ScriptedRing({role: 'watcher'}));
 
-  await press(/^Maya, Waiting/);
-  await press('This is my athlete');
-  await press(/^Maya Okafor/);
+  await pressButtons(/^Maya, Waiting/);
+  await pressButtons('This is my athlete');
+  await pressButtons(/^Maya Okafor/);
 
   expect(screen.getByRole('button', {name: 'Maya, Waiting, Your athlete'})).toBeOnTheScreen();
 });
@@ -88,16 +87,20 @@ test('an unsent mark is carried into an unsent next event', async () => {
   const {athlete, store, dispatch, getMarkedIds} = await openRing(ring);
   await dispatch(markAthlete(ring.id, ring.ids.Maya, athlete.id));
 
-  const {ringId} = await dispatch(startNextEvent(ring.state.ring, {eventType: 'weapons_traditional', withdrawnIds: []}));
+  const {ringId} = await dispatch(
+    startNextEvent(ring.state.ring, {eventType: 'weapons_traditional', withdrawnIds: []}),
+  );
 
-  const maya = selectRingView(store.getState(), ringId).competitors.find(({name}) => name === 'Maya');
+  const maya = selectRingView(store.getState(), ringId).competitors.find(
+    ({name}) => name === 'Maya',
+  );
   expect(getMarkedIds(ringId)).toEqual([maya.id]);
 });
 
 test('someone who reaches a ring only through a link can neither mark nor follow it', async () => {
   await openRing(new ScriptedRing({role: null}), {athlete: createAthlete({isOwner: false})});
 
-  await press(/menu|options/i);
+  await pressButtons('Ring options');
 
   expect(screen.getByRole('button', {name: 'Competitors'})).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /Mark my athlete|Follow/})).toBeNull();
@@ -107,19 +110,25 @@ test('an athlete from the roster takes the place of an unnamed competitor', asyn
   const ring = new ScriptedRing({names: ['Competitor 1', 'Competitor 2']});
   const {store, getMarkedIds} = await openRing(ring, {routeName: 'Competitors'});
 
-  await press('Add competitors');
-  await press('Add Maya Okafor');
-  await press('Competitor 2');
+  await pressButtons('Add competitors');
+  await pressButtons('Add Maya Okafor');
+  await pressButtons('Competitor 2');
 
   expect(selectRingView(store.getState(), ring.id).competitors[1].name).toBe('Maya Okafor');
   expect(getMarkedIds()).toEqual([ring.ids['Competitor 2']]);
 });
 
 test('the Podium announces a badge that the ring awarded', async () => {
-  const [phone, athlete, ring] = [createFakePhone(), createAthlete(), new ScriptedRing({names: ['Maya']})];
+  const [phone, athlete, ring] = [
+    createFakePhone(),
+    createAthlete(),
+    new ScriptedRing({names: ['Maya']}),
+  ];
   ring.enterScore('Maya', [9.5, 9.5, 9.5]);
   ring.apply({type: 'closeRing'});
-  const marks = [{competitorId: ring.ids.Maya, athleteId: athlete.id, isOwner: true, badges: ['first_gold']}];
+  const marks = [
+    {competitorId: ring.ids.Maya, athleteId: athlete.id, isOwner: true, badges: ['first_gold']},
+  ];
   phone.server.on(`GET /rings/${ring.id}/marks`, {body: {marks}});
 
   await openRing(ring, {athlete, phone, routeName: 'Podium'});

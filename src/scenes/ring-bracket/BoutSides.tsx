@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import type {BoutResult, RingState} from '@domain';
+import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {Text} from 'components/Text';
+import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {t} from 'i18n';
 import {formatSideResult} from './bracketText';
 import {CompetitorName} from './CompetitorName';
@@ -27,9 +29,15 @@ export function BoutSide({
   isBeaten,
   isShort,
 }: BoutSideProps): ReactElement {
+  const isOwnAthlete = useMarkedCompetitorIds(view.ring.id).some(id => id === competitorId);
   const color = isBeaten ? 'textSecondary' : 'text';
   return (
-    <View style={[styles.side, side === 'blue' && styles.secondSide]}>
+    <View
+      style={[
+        styles.side,
+        side === 'blue' && styles.secondSide,
+        isOwnAthlete && ownAthleteStyles.row,
+      ]}>
       {side && <View style={[styles.stripe, styles[side]]} />}
       <View style={styles.sideName}>
         {competitorId ? (

@@ -3,10 +3,12 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {hasCompetitor, type Bracket, type RankingRow} from '@domain';
 import {getListItemStyle} from 'components/List';
+import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {SectionLabel} from 'components/Section';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatPlace, joinDetails} from 'i18n/format';
@@ -74,6 +76,7 @@ interface BracketRankingProps extends BracketProps {
 }
 
 export function BracketRanking({view, model, header}: BracketRankingProps): ReactElement {
+  const markedIds = useMarkedCompetitorIds(view.ring.id);
   const renderItem = ({item}: {item: RankingItem}): ReactElement => (
     <View style={styles.rankingItem}>
       {item.sectionTitle !== undefined && (
@@ -86,9 +89,14 @@ export function BracketRanking({view, model, header}: BracketRankingProps): Reac
           getCompetitorName(view, item.competitorId),
           item.placement && formatPlace(item.placement.place),
           formatRecord(model.bracket, item),
+          markedIds.includes(item.competitorId) && t('athletes.marks.yourAthlete'),
         )}
         onPress={() => model.openSheet({kind: 'competitor', competitorId: item.competitorId})}
-        style={[getListItemStyle(item.sectionTitle !== undefined, item.isLast), styles.rankingRow]}>
+        style={[
+          getListItemStyle(item.sectionTitle !== undefined, item.isLast),
+          styles.rankingRow,
+          markedIds.includes(item.competitorId) && ownAthleteStyles.row,
+        ]}>
         {item.placement && <PlaceBadge place={item.placement.place} />}
         <View style={styles.fill}>
           <CompetitorName view={view} competitorId={item.competitorId} />

@@ -1,6 +1,8 @@
 import type {ReactElement} from 'react';
 import type {RingState} from '@domain';
+import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {Text, type TextProps} from 'components/Text';
+import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {getCompetitorName, getShortName} from 'scenes/ring-live/ringText';
 import {styles} from './styles';
 
@@ -17,9 +19,11 @@ export function CompetitorName({
   isShort,
   ...textProps
 }: CompetitorNameProps): ReactElement {
+  const isOwnAthlete = useMarkedCompetitorIds(view.ring.id).includes(competitorId);
   return (
     <Text variant="bodyStrong" style={styles.shrink} {...textProps}>
       {isShort ? getShortName(view, competitorId) : getCompetitorName(view, competitorId)}
+      {isOwnAthlete && <OwnAthleteStar />}
     </Text>
   );
 }

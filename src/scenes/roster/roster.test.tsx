@@ -1,12 +1,14 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {createAthlete, createLink, LAPSED_USER, PREMIUM_USER, serveRoster} from '../../../test/athletes';
+import {
+  createAthlete,
+  createLink,
+  LAPSED_USER,
+  PREMIUM_USER,
+  serveRoster,
+} from '../../../test/athletes';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
-import {advanceTime, renderApp} from '../../../test/render';
-
-async function press(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await advanceTime(100);
-}
+import {renderApp} from '../../../test/render';
+import {chooseOption, pressButtons} from '../../../test/ringScreen';
 
 async function openRoster(athletes, {user = TEST_USER, links = []} = {}) {
   const phone = createFakePhone(user);
@@ -17,11 +19,11 @@ async function openRoster(athletes, {user = TEST_USER, links = []} = {}) {
 }
 
 async function fillNewAthlete({birthYear = '2014'} = {}) {
-  await press('Add athlete');
+  await pressButtons('Add athlete');
   fireEvent.changeText(screen.getByLabelText('Name'), '  Maya   Okafor ');
   fireEvent.changeText(screen.getByLabelText('Birth year'), birthYear);
-  await press('Rank, Choose a rank');
-  await press('Camo belt', 'radio');
+  await pressButtons('Rank, Choose a rank');
+  await chooseOption('Camo belt');
 }
 
 test('an empty roster explains itself', async () => {
@@ -34,9 +36,11 @@ test('a roster that cannot load offers Retry', async () => {
   const {phone} = await openRoster(null);
   serveRoster(phone, [createAthlete()]);
 
-  await press('Retry');
+  await pressButtons('Retry');
 
-  expect(screen.getByRole('button', {name: 'Maya Okafor, 1st Degree · Girls 11–12'})).toBeOnTheScreen();
+  expect(
+    screen.getByRole('button', {name: 'Maya Okafor, 1st Degree · Girls 11–12'}),
+  ).toBeOnTheScreen();
 });
 
 test('linked athletes have a section of their own', async () => {
@@ -55,16 +59,21 @@ test.each([
   ['a free user with an athlete', TEST_USER, {}, 'Paywall'],
   ['a free user with only a linked athlete', TEST_USER, {isOwner: false}, 'AthleteForm'],
   ['a premium user with an athlete', PREMIUM_USER, {}, 'AthleteForm'],
-])('Add athlete leads %s to the right screen', async (_description, user, fields, expectedRoute) => {
-  const {navigation} = await openRoster([createAthlete(fields)], {user});
+])(
+  'Add athlete leads %s to the right screen',
+  async (_description, user, fields, expectedRoute) => {
+    const {navigation} = await openRoster([createAthlete(fields)], {user});
 
-  await press('Add athlete');
+    await pressButtons('Add athlete');
 
-  expect(navigation.getCurrentRoute().name).toBe(expectedRoute);
-});
+    expect(navigation.getCurrentRoute().name).toBe(expectedRoute);
+  },
+);
 
 test('after a lapse, the roster says why an athlete is read-only', async () => {
-  await openRoster([createAthlete(), createAthlete({name: 'Theo', isEditable: false})], {user: LAPSED_USER});
+  await openRoster([createAthlete(), createAthlete({name: 'Theo', isEditable: false})], {
+    user: LAPSED_USER,
+  });
 
   expect(screen.getByRole('button', {name: 'Theo, Read-only'})).toBeOnTheScreen();
   expect(screen.getByText('Premium has ended')).toBeOnTheScreen();
@@ -74,7 +83,7 @@ test('a new athlete is sent with a normalized name', async () => {
   const {phone} = await openRoster([]);
   await fillNewAthlete();
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(phone.server.listRequests('POST /athletes')[0].body).toMatchObject({
     name: 'Maya Okafor',
@@ -88,7 +97,7 @@ test('a two-digit birth year is explained', async () => {
   await openRoster([]);
   await fillNewAthlete({birthYear: '14'});
 
-  await press('Save');
+  await pressButtons('Save');
 
   expect(screen.getByRole('alert')).toHaveTextContent(/four digits/);
 });
@@ -97,8 +106,8 @@ test('a save that is repeated after a network error keeps its id', async () => {
   const {phone} = await openRoster([]);
   await fillNewAthlete();
 
-  await press('Save');
-  await press('Save');
+  await pressButtons('Save');
+  await pressButtons('Save');
 
   const [first, second] = phone.server.listRequests('POST /athletes');
   expect(second.body.id).toBe(first.body.id);
@@ -108,7 +117,7 @@ test('leaving a changed form asks first', async () => {
   await openRoster([]);
   await fillNewAthlete();
 
-  await press('Back');
+  await pressButtons('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });

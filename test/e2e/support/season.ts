@@ -6,7 +6,9 @@ import type {TestServer, TestUser} from '../../../backend/test/testServer.ts';
 import type {Phone} from './phone.ts';
 
 /** A premium user with the dev seed's three athletes and six tournaments. Ava is the first. */
-export async function createSeasonOwner(server: TestServer): Promise<{owner: TestUser; athleteIds: string[]}> {
+export async function createSeasonOwner(
+  server: TestServer,
+): Promise<{owner: TestUser; athleteIds: string[]}> {
   const email = `karin.${randomUUID().slice(0, 4)}@example.com`;
   const login = {email, displayName: 'Karin L.', description: ''};
   const {athletes} = await seedPremiumSeason(server, login);
