@@ -1,0 +1,124 @@
+import {act, fireEvent, screen} from '@testing-library/react-native';
+import {submitRingAction} from 'data/redux/ringCommands';
+import {createProblem} from '../../../test/fakeHttp';
+import {createFakePhone} from '../../../test/fakeServices';
+import {advanceTime, renderApp} from '../../../test/render';
+import {OTHER_SCORER_ID, ScriptedRing} from '../../../test/scriptedRing';
+import {describeCloseBlocker} from './describeCloseBlocker';
+
+function createFinishedRing() {
+  const ring = new ScriptedRing({names: ['Ava', 'Maya']});
+  ring.enterScore('Ava', [9, 9, 9]);
+  ring.enterScore('Maya', [9.5, 9.5, 9.5]);
+  return ring;
+}
+
+async function openRing(ring) {
+  const phone = createFakePhone();
+  ring.serve(phone);
+  const app = await renderApp(phone, {name: 'RingLive', params: {ringId: ring.id}});
+  return {...app, server: phone.server, closeRoute: `POST /rings/${ring.id}/close`};
+}
+
+async function pressButtons(...names) {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole('button', {name}));
+    await advanceTime(100);
+  }
+}
+
+describe('describeCloseBlocker', () => {
+  test('names a single waiting competitor', () => {
+    const ring = new ScriptedRing({names: ['Ava', 'Maya']});
+    ring.enterScore('Ava', [9, 9, 9]);
+
+    expect(describeCloseBlocker(ring.state)).toBe('Maya still has no score.');
+  });
+
+  test.each([
+    [{}, '4 competitors still have no score.'],
+    [{eventType: 'point_sparring'}, 'The final isn’t decided yet.'],
+    [{names: []}, 'There’s nobody to place.'],
+  ])('describes a new ring with %j', (options, expected) => {
+    expect(describeCloseBlocker(new ScriptedRing(options).state)).toBe(expected);
+  });
+
+  test('asks for an open run-off', () => {
+    const ring = createFinishedRing();
+    ring.enterScore('Ava', [9.5, 9.5, 9.5]);
+
+    expect(describeCloseBlocker(ring.state)).toBe('Finish the run-off first.');
+  });
+});
+
+test('a conflict disables the button and is given as the reason', async () => {
+  const ring = createFinishedRing();
+  ring.enterScore('Ava', [8, 8, 8], {authorId: OTHER_SCORER_ID});
+
+  await openRing(ring);
+
+  expect(screen.getByRole('button', {name: 'Close ring'})).toBeDisabled();
+  expect(screen.getByText('Settle the entries that differ first.')).toBeOnTheScreen();
+});
+
+test('the close carries the placements that the confirmation showed', async () => {
+  const ring = createFinishedRing();
+  const {server, closeRoute} = await openRing(ring);
+
+  await pressButtons('Close ring');
+  expect(screen.getByLabelText('1st place, Maya, 28.5')).toBeOnTheScreen();
+  await pressButtons('Close and show podium');
+
+  expect(server.listRequests(closeRoute)[0].body.expectedPlacements).toEqual([
+    {competitorId: ring.ids.Maya, place: 1, total: 28.5},
+    {competitorId: ring.ids.Ava, place: 2, total: 27},
+  ]);
+});
+
+test('without a signal, Podium opens and says that the close is saved on this phone', async () => {
+  await openRing(createFinishedRing());
+
+  await pressButtons('Close ring', 'Close and show podium');
+
+  expect(screen.getByText('Final results')).toBeOnTheScreen();
+  expect(screen.getByText('Saved on this phone')).toBeOnTheScreen();
+});
+
+test('a refused close replaces the podium with the reason', async () => {
+  const {server, closeRoute} = await openRing(createFinishedRing());
+  server.on(closeRoute, createProblem(409, 'placements_changed'));
+
+  await pressButtons('Close ring', 'Close and show podium');
+
+  expect(screen.getByText(/The placements changed after you checked them/)).toBeOnTheScreen();
+  expect(screen.queryByText('Final results')).toBeNull();
+});
+
+test('closing again replaces a refused close', async () => {
+  const ring = createFinishedRing();
+  const {server, closeRoute, store} = await openRing(ring);
+  server.on(closeRoute, createProblem(409, 'placements_changed'));
+  await pressButtons('Close ring', 'Close and show podium', 'Go to the ring');
+  server.on(closeRoute, () => ({body: {events: ring.apply({type: 'closeRing'})}}));
+
+  await pressButtons('Close ring', 'Close and show podium');
+
+  expect(screen.getByText('Final results')).toBeOnTheScreen();
+  expect(store.getState().queue.commands).toEqual([]);
+});
+
+test('a close waits while the ring has a refused command', async () => {
+  const ring = createFinishedRing();
+  const {server, closeRoute, store} = await openRing(ring);
+  const competitorId = ring.ids.Ava;
+  server.on(`PUT /rings/${ring.id}/competitors/${competitorId}/name`, createProblem(409, 'not_scorer'));
+  act(() => {
+    store.dispatch(submitRingAction(ring.id, {type: 'renameCompetitor', competitorId, name: 'Eva'}));
+  });
+  await advanceTime(100);
+
+  await pressButtons('Close ring', 'Close and show podium');
+
+  expect(screen.getByText('Closing has to wait')).toBeOnTheScreen();
+  expect(server.listRequests(closeRoute)).toEqual([]);
+});

@@ -1,0 +1,53 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {createFakePhone} from '../../../test/fakeServices';
+import {advanceTime, renderApp} from '../../../test/render';
+import {ScriptedRing} from '../../../test/scriptedRing';
+
+const PRIYA_SCORE_KEYS = ['9', 'Point', '4', '9', 'Point', '5', '9', 'Point', '4'];
+
+async function pressButtons(...names) {
+  for (const name of names) {
+    fireEvent.press(screen.getByRole('button', {name}));
+    await advanceTime();
+  }
+}
+
+async function startFormsSample(phone = createFakePhone(null)) {
+  await renderApp(phone);
+  await pressButtons('Try a practice ring first', 'Traditional Forms, Start');
+}
+
+test('the ring screen suggests the scores of whoever is up', async () => {
+  await startFormsSample();
+
+  expect(screen.getByText('Try 9.4 · 9.5 · 9.4')).toBeOnTheScreen();
+});
+
+test('a real ring suggests no scores', async () => {
+  const phone = createFakePhone();
+  const ring = new ScriptedRing({names: ['Priya Nair']}).serve(phone);
+
+  await renderApp(phone, {name: 'RingLive', params: {ringId: ring.id}});
+
+  expect(screen.getByRole('button', {name: 'Enter score for Priya'})).toBeOnTheScreen();
+  expect(screen.queryByText(/^Try /)).toBeNull();
+});
+
+test('scoring before sign-in sends no request', async () => {
+  const phone = createFakePhone(null);
+  await startFormsSample(phone);
+
+  await pressButtons('Enter score for Priya', ...PRIYA_SCORE_KEYS, 'Save', 'Back');
+
+  expect(screen.getByText('1 of 8 scored')).toBeOnTheScreen();
+  expect(phone.server.requests).toEqual([]);
+});
+
+test('Reset clears the samples after a confirmation', async () => {
+  await startFormsSample();
+  await pressButtons('Back');
+
+  await pressButtons('Reset', 'Reset practice');
+
+  expect(screen.getByRole('button', {name: 'Traditional Forms, Start'})).toBeOnTheScreen();
+});

@@ -1,0 +1,49 @@
+import {expect, test} from './support/fixtures.ts';
+import {closeRing, getPlacement, scorePracticeRing, startNextEvent} from './support/results.ts';
+
+function recordApiTraffic(phone) {
+  const traffic = [];
+  phone.on('request', request => {
+    if (request.url().includes('/api/')) {
+      traffic.push(`${request.method()} ${request.url()}`);
+    }
+  });
+  return traffic;
+}
+
+test('acceptance check 9: a finished practice ring leaves no tournament or badge', async ({
+  server,
+  openPhone,
+}) => {
+  const user = await server.createUser({plan: 'premium'});
+  const phone = await openPhone(user);
+  await phone.getByText('Ready for tournament day').waitFor();
+  await phone.pressButtons('Practice');
+  await phone.waitForLoadState('networkidle');
+  const traffic = recordApiTraffic(phone);
+
+  await phone.pressButtons('Traditional Forms, Start');
+  await scorePracticeRing(phone);
+  await closeRing(phone);
+
+  await expect(getPlacement(phone, '1st place, Maya Okafor, 28.9, run-off')).toBeVisible();
+  expect(traffic).toEqual([]);
+  await phone.pressButtons('Back', 'Back', 'Back');
+  await phone.getByRole('tab', {name: /Today/}).click();
+  await expect(phone.getByText('No rings today')).toBeVisible();
+});
+
+test('practice works before sign-in, through to the next event, without a request', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  const traffic = recordApiTraffic(phone);
+
+  await phone.pressButtons('Try a practice ring first', 'Traditional Forms, Start');
+  await scorePracticeRing(phone);
+  await closeRing(phone);
+  await startNextEvent(phone, 'Traditional Weapons');
+
+  await expect(phone.getButton('Enter score for Priya')).toBeVisible();
+  expect(traffic).toEqual([]);
+});
