@@ -2,7 +2,6 @@ import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Sheet} from 'components/Sheet';
-import {Text} from 'components/Text';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {getPlacementRows} from 'scenes/podium/placements';
@@ -31,7 +30,11 @@ export function CloseRingSheet({view, onClose}: CloseRingSheetProps): ReactEleme
   );
 
   return (
-    <Sheet title={t('closing.title', {label: view.ring.label})} onClose={onClose} footer={footer}>
+    <Sheet
+      title={t('closing.title', {label: view.ring.label})}
+      subtitle={t('closing.message')}
+      onClose={onClose}
+      footer={footer}>
       {refusedCount > 0 && (
         <Banner
           tone="warning"
@@ -42,12 +45,7 @@ export function CloseRingSheet({view, onClose}: CloseRingSheetProps): ReactEleme
         />
       )}
       {blockerText === null ? (
-        <>
-          <PodiumStand rows={getPlacementRows(view)} isCompact />
-          <Text variant="caption" color="textSecondary" align="center">
-            {t('closing.message')}
-          </Text>
-        </>
+        <PodiumStand rows={getPlacementRows(view)} isCompact />
       ) : (
         <Banner tone="warning" icon="alert-outline" title={blockerText} />
       )}

@@ -111,9 +111,14 @@ test('a close waits while the ring has a refused command', async () => {
   const ring = createFinishedRing();
   const {server, closeRoute, store} = await openRing(ring);
   const competitorId = ring.ids.Ava;
-  server.on(`PUT /rings/${ring.id}/competitors/${competitorId}/name`, createProblem(409, 'not_scorer'));
+  server.on(
+    `PUT /rings/${ring.id}/competitors/${competitorId}/name`,
+    createProblem(409, 'not_scorer'),
+  );
   act(() => {
-    store.dispatch(submitRingAction(ring.id, {type: 'renameCompetitor', competitorId, name: 'Eva'}));
+    store.dispatch(
+      submitRingAction(ring.id, {type: 'renameCompetitor', competitorId, name: 'Eva'}),
+    );
   });
   await advanceTime(100);
 

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
-import {Chip} from 'components/Chip';
 import {ListGroup} from 'components/List';
 import {Section} from 'components/Section';
 import {SegmentedControl} from 'components/SegmentedControl';
@@ -12,6 +11,7 @@ import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatEventType} from 'i18n/format';
 import {CompetitorCheckbox} from './CompetitorCheckbox';
+import {EventOption} from './EventOption';
 import {styles} from './styles';
 import {useNextEventViewModel} from './useNextEventViewModel';
 
@@ -52,20 +52,14 @@ export function NextEventSheet({view, onClose}: NextEventSheetProps): ReactEleme
       onClose={onClose}
       footer={footer}>
       <View role="radiogroup" aria-label={t('nextEvent.event')} style={styles.events}>
-        {viewModel.eventOptions.map(option => {
-          const text = formatEventType(option.eventType);
-          return (
-            <Chip
-              key={option.eventType}
-              text={text}
-              label={option.isStarted ? t('nextEvent.alreadyStartedLabel', {event: text}) : text}
-              icon={option.isStarted ? 'check' : undefined}
-              iconColor="success"
-              isSelected={option.eventType === viewModel.eventType}
-              onPress={() => viewModel.setEventType(option.eventType)}
-            />
-          );
-        })}
+        {viewModel.eventOptions.map(option => (
+          <EventOption
+            key={option.eventType}
+            {...option}
+            isSelected={option.eventType === viewModel.eventType}
+            onPress={() => viewModel.setEventType(option.eventType)}
+          />
+        ))}
       </View>
       {isStarted && <Text color="textSecondary">{t('nextEvent.alreadyStarted', {event})}</Text>}
       {!isStarted && viewModel.eventType === 'one_steps' && (

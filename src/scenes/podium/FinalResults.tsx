@@ -20,7 +20,7 @@ import {BadgeBanners, CompetitorPickerSheet} from 'scenes/marks';
 import {NextEventOffer, NextEventSheet} from 'scenes/next-event';
 import {MissingNamesSheet} from './MissingNamesSheet';
 import {PlacementListItem} from './PlacementListItem';
-import {isMedalist} from './placements';
+import {getListedRows} from './placements';
 import {PodiumStand} from './PodiumStand';
 import {styles} from './styles';
 import {SummaryCapture} from './SummaryCapture';
@@ -39,7 +39,7 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
     ...row,
     isOwnAthlete: markedIds.includes(row.competitorId),
   }));
-  const otherRows = markedRows.filter(row => !isMedalist(row));
+  const listedRows = getListedRows(markedRows);
   const [isSharing, setIsSharing] = useState(false);
   const [sheet, setSheet] = useState<'nextEvent' | 'mark' | 'missingNames' | null>(null);
   const closeSheet = useCallback(() => setSheet(null), []);
@@ -76,7 +76,7 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
   );
 
   const listFooter = (
-    <View style={[styles.listFooter, otherRows.length > 0 && styles.listFooterAfterRows]}>
+    <View style={[styles.listFooter, listedRows.length > 0 && styles.listFooterAfterRows]}>
       <TiebreakSection state={view} />
       <ListGroup>
         <ListRow
@@ -131,13 +131,13 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
       )}
       <Screen header={header} footer={footer} isScrollable={false}>
         <FlashList
-          data={otherRows}
+          data={listedRows}
           keyExtractor={row => row.competitorId}
           renderItem={({item, index}) => (
             <PlacementListItem
               row={item}
               isFirst={index === 0}
-              isLast={index === otherRows.length - 1}
+              isLast={index === listedRows.length - 1}
             />
           )}
           ListHeaderComponent={listHeader}

@@ -6,6 +6,8 @@ import {t} from 'i18n';
 import {formatScore, joinDetails} from 'i18n/format';
 import {formatTiebreakTitle, getCompetitorName, getShortName} from 'scenes/ring-live/ringText';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 function describeOutcome(state: RingState, {pickedId, totals}: Tiebreak): string {
   if (pickedId !== null) {
     return t('ringLive.tiebreak.picked', {name: getCompetitorName(state, pickedId)});
@@ -13,7 +15,10 @@ function describeOutcome(state: RingState, {pickedId, totals}: Tiebreak): string
   return joinDetails(
     ...[...totals]
       .sort((first, second) => second.total - first.total)
-      .map(({competitorId, total}) => `${getShortName(state, competitorId)} ${formatScore(total)}`),
+      .map(
+        ({competitorId, total}) =>
+          `${getShortName(state, competitorId)}${NO_BREAK_SPACE}${formatScore(total)}`,
+      ),
   );
 }
 

@@ -1,7 +1,11 @@
 import {LAST_MEDAL_PLACE, type Placement, type RingState} from '@domain';
 import {t} from 'i18n';
-import {formatPlace, formatScore, joinDetails} from 'i18n/format';
+import {formatPlace, formatScore} from 'i18n/format';
 import {getCompetitorName} from 'scenes/ring-live/ringText';
+
+/** What a step holds on a 320 pt screen without breaking inside a word. */
+const MAX_STEP_NAME_LENGTH = 24;
+const MAX_STEP_WORD_LENGTH = 10;
 
 export interface PlacementRow {
   competitorId: string;
@@ -45,8 +49,18 @@ export function isMedalist({place}: PlacementRow): boolean {
   return place <= LAST_MEDAL_PLACE;
 }
 
-export function formatPlacementDetails({totalText, tiebreakText}: PlacementRow): string {
-  return joinDetails(totalText, tiebreakText);
+export function fitsPodiumStep({name}: PlacementRow): boolean {
+  return (
+    name.length <= MAX_STEP_NAME_LENGTH &&
+    name.split(/[ -]/).every(word => word.length <= MAX_STEP_WORD_LENGTH)
+  );
+}
+
+/** The rows below the podium. When a step abbreviates a name, the medalists are listed too. */
+export function getListedRows(rows: PlacementRow[]): PlacementRow[] {
+  return rows.filter(isMedalist).every(fitsPodiumStep)
+    ? rows.filter(row => !isMedalist(row))
+    : rows;
 }
 
 /** The accessibility label of a row. */

@@ -53,6 +53,13 @@ test('a single competitor stands alone', async () => {
   expect(listPlacements()).toEqual(['1st place, Ava, 27.5']);
 });
 
+test('a name too long for its step is abbreviated there and listed in full', async () => {
+  await openClosedPodium(createScoredRing({'Alexandria Featherstonehaugh': 9.5}));
+
+  expect(screen.getByText('Alexandria F.')).toBeOnTheScreen();
+  expect(screen.getByText('Alexandria Featherstonehaugh')).toBeOnTheScreen();
+});
+
 test('a run-off is shown with its totals, and the main total stays', async () => {
   const ring = createScoredRing({Ava: 9.5, Maya: 9.5});
   ring.enterScore('Ava', [9, 9, 9], {round: 1});

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions} from 'react-native';
 import {Illustration} from 'assets/illustrations';
 import {Card} from 'components/Card';
 import {Icon} from 'components/Icon';
@@ -11,31 +11,30 @@ import {styles} from './styles';
 import type {Sample} from './usePracticeViewModel';
 
 const ILLUSTRATIONS = {forms_traditional: 'kick', point_sparring: 'guard'} as const;
+const ILLUSTRATION_HEIGHT_RATIO = 0.13;
 
 export function SampleCard({sample}: {sample: Sample}): ReactElement {
   const {eventType, progressText, actionText} = sample;
+  const {height} = useWindowDimensions();
   const title = formatEventType(eventType);
   return (
     <Card
       label={[title, progressText, actionText].filter(Boolean).join(', ')}
       isHighlighted={progressText !== undefined}
-      onPress={sample.open}>
-      <Row>
-        <Illustration name={ILLUSTRATIONS[eventType]} size={88} />
-        <View style={styles.cardTexts}>
-          <Text variant="title" maxScale={1.15}>
-            {title}
-          </Text>
-          <Text variant="caption" color="textSecondary">
-            {progressText ?? t(`practice.samples.${eventType}`)}
-          </Text>
-          <Row gap="xs">
-            <Text variant="bodyStrong" color="accentText">
-              {actionText}
-            </Text>
-            <Icon name="arrow-right" color="accentText" size={18} />
-          </Row>
-        </View>
+      onPress={sample.open}
+      style={styles.card}>
+      <Illustration name={ILLUSTRATIONS[eventType]} size={height * ILLUSTRATION_HEIGHT_RATIO} />
+      <Text variant="title" align="center">
+        {title}
+      </Text>
+      <Text variant="caption" color="textSecondary" align="center">
+        {progressText ?? t(`practice.samples.${eventType}`)}
+      </Text>
+      <Row gap="xs" style={styles.action}>
+        <Text variant="bodyStrong" color="accentText">
+          {actionText}
+        </Text>
+        <Icon name="arrow-right" color="accentText" size={18} />
       </Row>
     </Card>
   );

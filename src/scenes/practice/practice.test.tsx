@@ -1,16 +1,10 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {createFakePhone} from '../../../test/fakeServices';
-import {advanceTime, renderApp} from '../../../test/render';
+import {renderApp} from '../../../test/render';
+import {pressButtons} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 const PRIYA_SCORE_KEYS = ['9', 'Point', '4', '9', 'Point', '5', '9', 'Point', '4'];
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', {name}));
-    await advanceTime();
-  }
-}
 
 async function startFormsSample(phone = createFakePhone(null)) {
   await renderApp(phone);

@@ -3,5 +3,6 @@ import {spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   introduction: {gap: spacing.xs},
-  cardTexts: {flex: 1, gap: spacing.xs},
+  card: {flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs},
+  action: {marginTop: spacing.xs},
 });

@@ -8,12 +8,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
-import {Avatar} from 'components/Avatar';
 import {Icon} from 'components/Icon';
-import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {Text} from 'components/Text';
 import {colors, getMedalColor} from 'theme';
-import {describePlacement, formatPlacementDetails, type PlacementRow} from '../placements';
+import type {PlacementRow} from '../placements';
+import {Medalists} from './Medalists';
 import {styles} from './styles';
 
 /** From left to right. */
@@ -70,28 +69,12 @@ function PodiumColumn({step, rows, isCompact, maxTextScale}: PodiumColumnProps):
   return (
     <Animated.View style={[styles.column, riseStyle]}>
       {place === 1 && <Icon name="crown" color="gold" size={28} />}
-      {rows.map(row => (
-        <View
-          key={row.competitorId}
-          accessible
-          aria-label={describePlacement(row)}
-          style={styles.medalist}>
-          <Avatar
-            name={row.name}
-            size={isCompact || rows.length > 1 ? 44 : 56}
-            borderColor={medalColor}
-          />
-          <Text variant="captionStrong" align="center" maxScale={maxTextScale} style={styles.name}>
-            {row.name}
-            {row.isOwnAthlete && <OwnAthleteStar />}
-          </Text>
-          {row.totalText !== undefined && (
-            <Text variant="caption" color="textSecondary" align="center" maxScale={maxTextScale}>
-              {formatPlacementDetails(row)}
-            </Text>
-          )}
-        </View>
-      ))}
+      <Medalists
+        rows={rows}
+        medalColor={medalColor}
+        avatarSize={isCompact || rows.length > 1 ? 44 : 56}
+        maxTextScale={maxTextScale}
+      />
       <View aria-hidden style={[styles.step, {height}]}>
         <StepGradient />
         <View style={[styles.stepEdge, {borderTopColor: colors[medalColor]}]} />

@@ -10,8 +10,14 @@ export const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   column: {flex: 1, maxWidth: '44%', alignItems: 'center'},
-  medalist: {alignSelf: 'stretch', alignItems: 'center', paddingBottom: spacing.sm},
-  name: {alignSelf: 'stretch', marginTop: spacing.xs},
+  medalists: {alignSelf: 'stretch', gap: spacing.xs, paddingBottom: spacing.sm},
+  avatars: {flexDirection: 'row', justifyContent: 'center', gap: 2},
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.xs,
+  },
   step: {
     alignSelf: 'stretch',
     alignItems: 'center',
