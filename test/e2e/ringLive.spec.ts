@@ -95,11 +95,7 @@ test('acceptance check 6: the winner of the run-off is 1st on the podium', async
   await typeScores(phone, '9.5 9.5 9.5');
   await phone.pressButtons('Save and next');
   await typeScores(phone, '9.6 9.6 9.6');
-  await phone.pressButtons('Save', 'Close ring');
-  await phone
-    .getByRole('dialog')
-    .getByRole('button', {name: /^Close ring/})
-    .click();
+  await phone.pressButtons('Save', 'Close ring', 'Close and show podium');
 
   await phone.getByRole('heading', {name: 'Final results'}).waitFor();
   await expect(phone.getByLabel(/^1st place, Maya/).last()).toBeVisible();

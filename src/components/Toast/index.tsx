@@ -42,7 +42,14 @@ export function ToastHost({children}: {children: ReactNode}): ReactElement {
           visible
           duration={toast.action ? DURATION_WITH_ACTION_MS : DURATION_MS}
           onDismiss={() => setState(state => (state.key === key ? {...state, toast: null} : state))}
-          action={toast.action && {...toast.action, labelStyle, contentStyle: styles.action}}
+          action={
+            toast.action && {
+              ...toast.action,
+              accessibilityLabel: toast.action.label,
+              labelStyle,
+              contentStyle: styles.action,
+            }
+          }
           wrapperStyle={{paddingBottom: bottom + FOOTER_CLEARANCE}}
           style={styles.snackbar}>
           <Text variant="captionStrong">{toast.message}</Text>
