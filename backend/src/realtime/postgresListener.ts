@@ -6,8 +6,10 @@ import type {StopFunction} from '../database/database.ts';
 import {SIGNAL_CHANNEL, type Signal, type SignalListener} from './signals.ts';
 
 const RECONNECT_DELAY_MS = 500;
-const CHECK_INTERVAL_MS = 5000;
-const RESPONSE_TIMEOUT_MS = 4000;
+const CONNECTION_TIMEOUT_MS = 20_000;
+const CHECK_INTERVAL_MS = 10_000;
+/** Long enough that a merely overloaded database does not trigger a recheck of every socket. */
+const RESPONSE_TIMEOUT_MS = 9000;
 
 /** Rejects when the first connection fails. After that it reconnects until it is stopped. */
 export async function listenToPostgres(
@@ -22,7 +24,7 @@ export async function listenToPostgres(
     const client = new pg.Client({
       connectionString: databaseUrl,
       application_name: 'ringtally-listener',
-      connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
     });
     client.on('error', error => logger.warn({error}, 'Signal connection failed'));
