@@ -2,6 +2,7 @@ import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import type {KeyValueStorage, Unsubscribe} from 'services/types';
 import {FakeBilling} from '../test/fakeBilling';
+import {clipServices} from './clipServices';
 import {createFakePushGateway} from './fakePushGateway';
 import {createMockNotificationCenter} from './mockNotificationCenter';
 import {PreviewDatePicker} from './datePicker';
@@ -32,6 +33,7 @@ export function createPreviewServices(): AppServices {
   Object.assign(window, {fakes: {billing, pushGateway}});
   return {
     ...serverServices,
+    ...clipServices,
     // A hidden tab stays in the foreground, so that two phones can be previewed side by side.
     appState: {onChange: () => doNothing},
     billing,
@@ -47,6 +49,7 @@ export function createPreviewServices(): AppServices {
     qrScanner,
     notificationCenter: createMockNotificationCenter(),
     pushGateway,
+    openSettings: doNothing,
     storage,
     textSharing,
     tokenStorage: {

@@ -2,6 +2,7 @@ import type {User} from 'data/api/types';
 import type {AppServices} from 'services';
 import {createFakePushGateway, FAKE_PUSH_TOKEN, type FakePushGateway} from '../dev/fakePushGateway';
 import {FakeBilling} from './fakeBilling';
+import {FakeClipDevice} from './fakeClipDevice';
 import {FakeHttpServer} from './fakeHttp';
 import {createFakeInvitationServices} from './fakeInvitations';
 import {FakeNotificationCenter} from './fakeNotificationCenter';
@@ -22,6 +23,7 @@ export const TEST_USER: User = {
 export interface FakePhone {
   services: AppServices;
   billing: FakeBilling;
+  clipDevice: FakeClipDevice;
   notificationCenter: FakeNotificationCenter;
   pushGateway: FakePushGateway;
   server: FakeHttpServer;
@@ -34,6 +36,7 @@ export interface FakePhone {
 /** Signed in as `user`, or signed out with null. */
 export function createFakePhone(user: User | null = TEST_USER): FakePhone {
   const billing = new FakeBilling();
+  const clipDevice = new FakeClipDevice();
   const notificationCenter = new FakeNotificationCenter();
   const pushGateway = createFakePushGateway(() => undefined);
   const server = new FakeHttpServer();
@@ -44,6 +47,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
   let token = user && 'test-token';
   const phone: FakePhone = {
     billing,
+    clipDevice,
     notificationCenter,
     pushGateway,
     server,
@@ -52,6 +56,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
     reportNetworkChange: () => undefined,
     setForeground: () => undefined,
     services: {
+      ...clipDevice.services,
       ...createFakeInvitationServices(),
       appState: {
         onChange(listener) {
@@ -72,6 +77,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
         },
       },
       notificationCenter,
+      openSettings: jest.fn(),
       openSocket: socketServer.openSocket,
       pushGateway,
       storage: {

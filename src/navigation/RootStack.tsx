@@ -4,6 +4,10 @@ import {useAppSelector} from 'data/redux/hooks';
 import {AthleteScreen} from 'scenes/athlete';
 import {AthleteFormScreen} from 'scenes/athlete-form';
 import {BoutScreen} from 'scenes/bout';
+import {ClipPlayerScreen} from 'scenes/clip-player';
+import {ClipRecorderScreen} from 'scenes/clip-recorder';
+import {ClipReviewScreen} from 'scenes/clip-review';
+import {ClipUploadsScreen} from 'scenes/clip-uploads';
 import {CompetitorsScreen} from 'scenes/competitors';
 import {CreateRingScreen} from 'scenes/create-ring';
 import {DisplayNameScreen} from 'scenes/display-name';
@@ -50,6 +54,10 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Athlete" component={AthleteScreen} />
           <Stack.Screen name="AthleteForm" component={AthleteFormScreen} />
           <Stack.Screen name="Links" component={LinksScreen} />
+          <Stack.Screen name="ClipRecorder" component={ClipRecorderScreen} />
+          <Stack.Screen name="ClipReview" component={ClipReviewScreen} />
+          <Stack.Screen name="ClipUploads" component={ClipUploadsScreen} />
+          <Stack.Screen name="ClipPlayer" component={ClipPlayerScreen} />
           <Stack.Screen
             name="Paywall"
             component={PaywallScreen}

@@ -37,6 +37,12 @@ export type StackParams = {
     {athleteId?: string; competitor?: {ringId: string; id: string; name: string}} | undefined;
   Links: undefined;
 
+  ClipRecorder: {athleteId: string; ringId: string};
+  /** A clip that is only on this phone. */
+  ClipReview: {clipId: string};
+  ClipUploads: undefined;
+  ClipPlayer: {athleteId: string; clipId: string};
+
   Paywall: {reason: PaywallReason};
 };
 

@@ -1,6 +1,7 @@
 import type {AxiosInstance} from 'axios';
 import {createContext, use} from 'react';
 import type {Billing} from './billing';
+import type {ClipServices} from './clips';
 import type {CrashReporter} from './crashReporter';
 import type {NotificationCenter, PushGateway} from './notifications';
 import type {DatePicker} from './datePicker';
@@ -17,7 +18,7 @@ import type {
 } from './types';
 
 /** Everything outside JavaScript that the app uses. An entry point passes it to `App`. */
-export interface AppServices {
+export interface AppServices extends ClipServices {
   appState: AppStateMonitor;
   /** Null in a build that has no store adapter. */
   billing: Billing | null;
@@ -30,6 +31,8 @@ export interface AppServices {
   keepAwake: KeepAwake;
   network: NetworkMonitor;
   notificationCenter: NotificationCenter;
+  /** Opens this app's page in the system settings. */
+  openSettings: () => void;
   openSocket: OpenSocket;
   pushGateway: PushGateway;
   qrScanner: QrScanner;

@@ -5,6 +5,7 @@ import type {Schemas} from 'data/api/types';
 import type {KeyValueStorage} from 'services/types';
 import {API_CACHE_OPTIONS, persistSlice, retryFailedReads, RING_CACHE_OPTIONS} from './persistence';
 import {boutDraftsSlice, type BoutDraftsState} from './slices/boutDrafts';
+import {clipUploadsSlice, type ClipUploadsState} from './slices/clipUploads';
 import {connectionSlice, type ConnectionState} from './slices/connection';
 import {failuresSlice, type FailuresState} from './slices/failures';
 import {marksSlice, type MarksState} from './slices/marks';
@@ -19,6 +20,7 @@ import {sessionSlice, type SessionState} from './slices/session';
 export interface RootState {
   api: CombinedState<Record<never, never>, Schemas['UserTopic'], 'api'>;
   boutDrafts: BoutDraftsState;
+  clipUploads: ClipUploadsState;
   connection: ConnectionState;
   failures: FailuresState;
   marks: MarksState;
@@ -35,6 +37,9 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
   return combineReducers({
     api: persistSlice('api', api.reducer, storage, API_CACHE_OPTIONS),
     boutDrafts: persistSlice('boutDrafts', boutDraftsSlice.reducer, storage),
+    clipUploads: persistSlice('clipUploads', clipUploadsSlice.reducer, retryFailedReads(storage), {
+      whitelist: ['uploads'],
+    }),
     connection: connectionSlice.reducer,
     failures: failuresSlice.reducer,
     marks: persistSlice('marks', marksSlice.reducer, storage),

@@ -22,6 +22,24 @@ export const errors = {
   link_not_pending: 'That request has already been answered.',
   athlete_required: 'Choose an athlete.',
 
+  premium_required: 'Clips are part of Premium.',
+  athlete_not_marked: 'Your athlete is no longer marked in this ring. Mark them, then retry.',
+  clip_file_missing: 'The video is no longer on this phone.',
+  clip_not_found: 'This clip was deleted, or is no longer shared with you.',
+  clip_quota_exceeded: 'Your clip storage is full. Delete a clip, then retry.',
+  clip_too_large: 'This video is over 200 MB. Trim it in your photo library, then choose it again.',
+  clip_too_long:
+    'This video is over 3 minutes. Trim it in your photo library, then choose it again.',
+  library_unavailable: 'That video couldn’t be opened. If it’s in the cloud, check your signal.',
+  phone_storage_full: 'The video couldn’t be saved. Free some space on this phone and try again.',
+  playback_failed: 'This clip couldn’t be played.',
+  recording_failed: 'The recording didn’t work. Check that this phone has free space.',
+  recording_only_in_library: 'The recording is in your photo library. Choose it from there.',
+  storage_full: 'RingTally can’t take clips right now. It will try again.',
+  thumbnail_invalid: 'The clip’s picture couldn’t be read. Choose the video again.',
+  video_truncated: 'This video is incomplete, so it can’t be uploaded.',
+  video_unsupported: 'This video’s format isn’t supported. Use an MP4 or MOV in H.264 or HEVC.',
+
   invalid_receipt: 'The store didn’t confirm that purchase. If you paid, try Restore purchases.',
   purchase_already_claimed:
     'That subscription belongs to another RingTally account. Sign in with its email address.',

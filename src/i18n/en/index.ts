@@ -1,6 +1,7 @@
 import {athletes} from './athletes';
 import {auth} from './auth';
 import {bracket} from './bracket';
+import {clips} from './clips';
 import {closing} from './closing';
 import {common} from './common';
 import {competitors} from './competitors';
@@ -28,6 +29,7 @@ export const en = {
   athletes,
   auth,
   bracket,
+  clips,
   closing,
   common,
   competitors,

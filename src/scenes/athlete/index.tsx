@@ -20,6 +20,8 @@ import {t} from 'i18n';
 import {formatAthleteSubtitle, formatSeason} from 'i18n/formatAthletes';
 import type {ScreenProps} from 'navigation/types';
 import {useAppNavigation} from 'navigation/useAppNavigation';
+import {ClipList} from 'scenes/clip-list';
+import {AddClipButton} from 'scenes/clip-list/AddClipButton';
 import {LapseBanner} from 'scenes/roster/LapseBanner';
 import {Badges} from './Badges';
 import {LockedPreview} from './LockedPreview';
@@ -58,7 +60,7 @@ function Profile({athlete, viewModel}: ContentProps): ReactElement {
         value={segment}
         onChange={viewModel.selectSegment}
       />
-      {segment !== 'people' && seasons.length > 1 && (
+      {(segment === 'season' || segment === 'results') && seasons.length > 1 && (
         <ChipGroup
           label={t('history.season')}
           options={seasons.map(value => ({
@@ -122,6 +124,17 @@ function AthleteHistory({athlete}: {athlete: RosterAthlete}): ReactElement {
       )}
     </Header>
   );
+  const profile = <Profile athlete={athlete} viewModel={viewModel} />;
+  if (viewModel.segment === 'clips') {
+    return (
+      <Screen
+        header={header}
+        footer={athlete.isOwner && <AddClipButton athlete={athlete} />}
+        isScrollable={false}>
+        <ClipList athlete={athlete} header={profile} />
+      </Screen>
+    );
+  }
   return (
     <Screen header={header} isScrollable={false}>
       <FlashList
@@ -130,7 +143,7 @@ function AthleteHistory({athlete}: {athlete: RosterAthlete}): ReactElement {
         renderItem={({item}) => <TournamentResults results={item} />}
         maintainVisibleContentPosition={{disabled: true}}
         contentContainerStyle={styles.list}
-        ListHeaderComponent={<Profile athlete={athlete} viewModel={viewModel} />}
+        ListHeaderComponent={profile}
         ListFooterComponent={
           <View style={styles.segmentContent}>
             <SegmentContent athlete={athlete} viewModel={viewModel} />

@@ -6,7 +6,7 @@ import {t} from 'i18n';
 import {toCalendarDate} from 'i18n/format';
 import {formatSeason} from 'i18n/formatAthletes';
 
-export type AthleteSegment = 'season' | 'results' | 'people';
+export type AthleteSegment = 'season' | 'results' | 'clips' | 'people';
 
 export interface AthleteViewModel {
   segments: {value: AthleteSegment; text: string}[];
@@ -33,6 +33,7 @@ export function useAthleteViewModel(athleteId: string): AthleteViewModel {
     segments: [
       {value: 'season', text: data?.lockedPreview ? t('history.today') : formatSeason(season)},
       {value: 'results', text: t('history.results')},
+      {value: 'clips', text: t('clips.title')},
       {value: 'people', text: t('history.people')},
     ],
     segment,

@@ -9,6 +9,7 @@ import {useSubmitRingAction} from 'data/hooks/useRing';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {joinDetails} from 'i18n/format';
+import {RecordClipRow} from 'scenes/clip-recorder/entryPoints';
 import {AthletePickerSheet, MarkRow} from 'scenes/marks';
 import {canScore} from 'scenes/ring-live/RingFrame';
 import {formatPosition} from 'scenes/ring-live/ringText';
@@ -85,6 +86,7 @@ export function CompetitorSheet({
       )}
       onClose={onClose}>
       {children}
+      {canMark && <RecordClipRow ringId={view.ring.id} competitorId={competitorId} />}
       {canMark && (
         <MarkRow
           ringId={view.ring.id}

@@ -11,6 +11,7 @@ import {SyncBanners} from 'components/SyncBanners';
 import {describeError, t} from 'i18n';
 import {useYourAthletesViewModel} from './athletes/useYourAthletesViewModel';
 import {YourAthletes} from './athletes/YourAthletes';
+import {ClipUploadsBanner} from 'scenes/clip-uploads/ClipUploadsBanner';
 import {HomeActions} from './HomeActions';
 import {Introduction} from './Introduction';
 import {useHomeViewModel} from './useHomeViewModel';
@@ -26,6 +27,7 @@ export function HomeScreen(): ReactElement {
     <Screen header={<TabHeader title={viewModel.title} subtitle={viewModel.dateText} />}>
       <HomeActions />
       <SyncBanners />
+      <ClipUploadsBanner />
       {errorCode !== undefined && (
         <Banner
           icon="alert-circle-outline"

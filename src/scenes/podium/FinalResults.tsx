@@ -16,6 +16,7 @@ import {
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatRingSubtitle} from 'i18n/format';
+import {AttachClipBanners} from 'scenes/clip-recorder/entryPoints';
 import {BadgeBanners, CompetitorPickerSheet} from 'scenes/marks';
 import {NextEventOffer, NextEventSheet} from 'scenes/next-event';
 import {MissingNamesSheet} from './MissingNamesSheet';
@@ -56,6 +57,7 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
     <View style={styles.listHeader}>
       <PodiumStand rows={markedRows} />
       {serverMarks && <BadgeBanners marks={serverMarks} />}
+      {!ring.isPractice && <AttachClipBanners ringId={ring.id} />}
       {viewModel.isClosePending && (
         <Banner
           icon="cloud-off-outline"

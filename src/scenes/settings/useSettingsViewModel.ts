@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import type {User} from 'data/api/types';
+import {selectOwnClipUploads} from 'data/redux/clipSelectors';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectPendingReceipts} from 'data/redux/receipts';
 import {selectOwnCommands} from 'data/redux/selectors';
@@ -30,7 +31,15 @@ interface SettingsViewModel {
 
 function useSignOutWarning(): SignOutWarning | undefined {
   const unsentCount = useAppSelector(state => selectOwnCommands(state).length);
+  const clipCount = useAppSelector(state => selectOwnClipUploads(state).length);
   const hasPendingReceipt = useAppSelector(state => selectPendingReceipts(state).length > 0);
+  if (clipCount > 0) {
+    return {
+      title: t('clips.unsent.waitingCount', {count: clipCount}),
+      message: t('clips.unsent.signOutMessage'),
+      confirmLabel: t('settings.signOutAnyway'),
+    };
+  }
   if (unsentCount > 0) {
     return {
       title: t('settings.unsentTitle', {count: unsentCount}),

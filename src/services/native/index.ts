@@ -1,9 +1,11 @@
 import {createAsyncStorage} from '@react-native-async-storage/async-storage';
 import {activateKeepAwake, deactivateKeepAwake} from '@sayem314/react-native-keep-awake';
+import {Linking} from 'react-native';
 import {uses24HourClock} from 'react-native-localize';
 import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import {appState} from './appState';
+import {clipServices} from './clips';
 import {NativeDatePicker} from './datePicker';
 import {deepLinks} from './deepLinks';
 import {createCrashReporter} from './crashReporter';
@@ -21,6 +23,7 @@ export function createNativeServices(): AppServices {
   const serverUrl = getServerUrl();
   return {
     ...createServerServices(serverUrl),
+    ...clipServices,
     appState,
     billing: null,
     DatePicker: NativeDatePicker,
@@ -30,6 +33,7 @@ export function createNativeServices(): AppServices {
     imageSharing,
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     network: createNetworkMonitor(serverUrl),
+    openSettings: () => void Linking.openSettings(),
     qrScanner,
     notificationCenter: createNotificationCenter(),
     storage: createAsyncStorage('ringtally'),

@@ -20,6 +20,8 @@ import {
 } from '../slices/connection';
 import {isSessionEnd, signedIn} from '../slices/session';
 import type {AppDispatch, RootState} from '../store';
+import {runClipFileCleanup} from './clipFileCleanup';
+import {runClipUploads} from './clipUploads';
 import {runCommandQueue} from './commandQueue';
 import {runNotifications} from './notifications';
 import {runReceiptDelivery} from './receiptDelivery';
@@ -38,6 +40,7 @@ function* runSession(services: AppServices, dispatch: AppDispatch): SagaGenerato
     () => runCommandQueue(dispatch),
     () => dispatch(markCommandQueueFailed()),
   );
+  yield* fork(restartOnError, crashReporter, () => runClipUploads(dispatch));
   yield* fork(restartOnError, crashReporter, () => runNotifications(services, dispatch));
   yield* fork(restartOnError, crashReporter, () => runReceiptDelivery(dispatch));
   yield* fork(restartOnError, crashReporter, () => runSocket(services, dispatch));
@@ -62,6 +65,7 @@ export function* runApp(services: AppServices, dispatch: AppDispatch): SagaGener
     dispatch(isForeground ? appForegrounded() : appBackgrounded()),
   );
   try {
+    yield* fork(runClipFileCleanup, services.clipFiles);
     yield* call(() => dispatch(restoreSession()));
     while (true) {
       if ((yield* select((state: RootState) => state.session.status)) !== 'signedIn') {

@@ -1,0 +1,64 @@
+import {useCallback, useEffect, useImperativeHandle, useRef, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  Camera,
+  useCameraPermission,
+  useMicrophonePermission,
+  useVideoOutput,
+  type Recorder,
+} from 'react-native-vision-camera';
+import type {Recording, VideoCamera, ViewfinderProps} from 'services/clips';
+import {appState} from '../appState';
+
+function runRecorder(recorder: Recorder): Promise<Recording> {
+  return new Promise((resolve, reject) => {
+    const uri = `file://${recorder.filePath}`;
+    recorder
+      .startRecording(
+        () => resolve({uri, isInterrupted: false}),
+        // iOS reports a phone call or a full disk as an error, and usually still finalizes the file.
+        () => resolve({uri, isInterrupted: true}),
+      )
+      .catch(reject);
+  });
+}
+
+function Viewfinder({ref, isActive, hasAudio, onReady, onError}: ViewfinderProps): ReactElement {
+  const videoOutput = useVideoOutput({enableAudio: hasAudio});
+  const recorderRef = useRef<Recorder>(null);
+
+  const stopRecording = useCallback(() => {
+    // It rejects when the recording has already ended, which recordVideo reports.
+    recorderRef.current?.stopRecording().catch(() => undefined);
+  }, []);
+
+  useEffect(() => stopRecording, [stopRecording]);
+  // Finalizes the file before the system suspends the app.
+  useEffect(
+    () => appState.onChange(isForeground => (isForeground ? undefined : stopRecording())),
+    [stopRecording],
+  );
+
+  useImperativeHandle(ref, () => ({
+    async recordVideo(maxDurationSec) {
+      recorderRef.current = await videoOutput.createRecorder({maxDuration: maxDurationSec});
+      return runRecorder(recorderRef.current);
+    },
+    stopRecording,
+  }));
+
+  return (
+    <Camera
+      style={StyleSheet.absoluteFill}
+      device="back"
+      outputs={[videoOutput]}
+      isActive={isActive}
+      enableNativeZoomGesture
+      enableNativeTapToFocusGesture
+      onStarted={onReady}
+      onError={onError}
+    />
+  );
+}
+
+export const videoCamera: VideoCamera = {useCameraPermission, useMicrophonePermission, Viewfinder};
