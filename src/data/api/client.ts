@@ -35,7 +35,8 @@ export function sendRequest<Data>(request: AxiosRequestConfig): AppThunk<Promise
     try {
       const headers = {...(token && {Authorization: `Bearer ${token}`}), ...request.headers};
       const {data} = await http.request<Data>({...request, headers});
-      return {data};
+      // The server sends JSON or nothing. Text is the page of a venue's captive portal.
+      return typeof data === 'string' && data !== '' ? {error: {code: 'network'}} : {data};
     } catch (thrown) {
       const error = toApiError(thrown);
       if (error.code === 'unauthorized' && token !== null && token === getState().session.token) {

@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import {getPlanStatus, type PlanStatus} from '@domain';
 import {getCreatedRingId, projectRings} from './projection';
 import type {RootState} from './reducer';
@@ -38,11 +39,19 @@ export const selectRefusedCommands = createSelector([selectOwnCommands], command
   commands.filter(({refusalCode}) => refusalCode !== null),
 );
 
+/** The rings that the server lets this user score. */
+const selectScoredRingIds = createSelector(
+  [(state: RootState) => state.rings.confirmed],
+  confirmed => Object.keys(confirmed).filter(id => confirmed[id]?.role === 'scorer'),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
 /**
  * The commands to send, in order. A refusal holds back only what depends on it: the close of its
- * ring, and everything in a ring that it would have created. No placement depends on a mark.
+ * ring, and everything in a ring that it would have created, unless the user has joined that
+ * ring since. No placement depends on a mark.
  */
-export const selectPendingCommands = createSelector([selectOwnCommands], commands => {
+export const selectPendingCommands = createSelector([selectOwnCommands, selectScoredRingIds], (commands, scoredRingIds) => {
   const refusedRingIds = new Set(
     commands
       .filter(({refusalCode, action}) => refusalCode !== null && action.type !== 'markAthlete')
@@ -52,7 +61,7 @@ export const selectPendingCommands = createSelector([selectOwnCommands], command
   return commands.filter(command => {
     const isHeld =
       command.refusalCode !== null ||
-      missingRingIds.has(command.ringId) ||
+      (missingRingIds.has(command.ringId) && !scoredRingIds.includes(command.ringId)) ||
       (command.action.type === 'closeRing' && refusedRingIds.has(command.ringId));
     if (isHeld) {
       missingRingIds.add(getCreatedRingId(command));
@@ -82,15 +91,22 @@ export function selectRingView(state: RootState, ringId: string): RingView | und
   return state.practice.rings[ringId] ?? selectRingViews(state)[ringId];
 }
 
+/** The rings that only a queued command has created so far. */
+const selectUnsentRingIds = createSelector(
+  [selectOwnCommands, (state: RootState) => state.rings.confirmed],
+  (commands, confirmed) =>
+    commands.flatMap(command => getCreatedRingId(command) ?? []).filter(id => !(id in confirmed)),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
 /** The rings that screens show and the server knows. */
 export const selectSocketRingIds = createSelector(
   [
     (state: RootState) => state.connection.subscriberCounts,
     (state: RootState) => state.practice.rings,
-    selectOwnCommands,
+    selectUnsentRingIds,
   ],
-  (subscriberCounts, practiceRings, commands) => {
-    const unsentRingIds = commands.map(getCreatedRingId);
+  (subscriberCounts, practiceRings, unsentRingIds) => {
     return Object.keys(subscriberCounts).filter(
       id => subscriberCounts[id] !== 0 && !(id in practiceRings) && !unsentRingIds.includes(id),
     );

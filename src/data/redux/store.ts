@@ -7,11 +7,13 @@ import {
 } from '@reduxjs/toolkit';
 import {persistStore, type Persistor} from 'redux-persist';
 import createSagaMiddleware, {type Task} from 'redux-saga';
+import {takeEvery} from 'typed-redux-saga';
 import {api} from 'data/api';
 import type {AppServices} from 'services';
 import {createRootReducer, type RootState} from './reducer';
 import {retryFailedWrites} from './retryFailedWrites';
 import {runApp} from './sagas';
+import {appBackgrounded} from './slices/connection';
 import {writeFailed, writeRecovered} from './slices/failures';
 
 export type {RootState};
@@ -52,7 +54,11 @@ export function createAppStore(services: AppServices): RunningStore {
   });
   let appTask: Task | undefined;
   const persistor = persistStore(store, null, () => {
-    appTask = sagaMiddleware.run(runApp, services, store.dispatch);
+    appTask = sagaMiddleware.run(function* () {
+      // Timers stop in the background, and a delayed write would be lost if the app were then killed.
+      yield* takeEvery(appBackgrounded, () => persistor.flush());
+      yield* runApp(services, store.dispatch);
+    });
   });
   return {store, persistor, stop: () => appTask?.cancel()};
 }

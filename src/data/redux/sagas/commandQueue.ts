@@ -6,7 +6,7 @@ import {createCommandRequest} from 'data/api/commandRequests';
 import type {RingSnapshot} from 'data/api/types';
 import {receiveRingEvents} from '../ringEvents';
 import {selectPendingCommands} from '../selectors';
-import {queueStallChanged, retryRequested, socketOpened} from '../slices/connection';
+import {appForegrounded, queueStallChanged, retryRequested, socketOpened} from '../slices/connection';
 import {markConfirmed} from '../slices/marks';
 import {commandAccepted, commandRefused, type QueuedCommand} from '../slices/queue';
 import {snapshotReceived} from '../slices/rings';
@@ -15,11 +15,26 @@ import {waitForRetry} from './backoff';
 
 type CommandResponse = RingSnapshot | {events: RingEvent[]};
 
-/** A venue's captive portal answers 200 with a page of its own. */
-function requireJson<Data>(result: ApiResult<Data>): ApiResult<Data> {
-  return result.error || (typeof result.data === 'object' && result.data !== null)
+const WAKE_UP_TYPES = [retryRequested.type, socketOpened.type, appForegrounded.type];
+
+/** A venue's captive portal can answer 200 too. A body with none of `fieldNames` counts as no answer. */
+function requireField<Data>(result: ApiResult<Data>, ...fieldNames: string[]): ApiResult<Data> {
+  return result.error || fieldNames.some(name => name in Object(result.data))
     ? result
     : {error: {code: 'network'}};
+}
+
+/** For an accepted command, which a refusal of this request must not mark as refused. */
+function* fetchSnapshot(dispatch: AppDispatch, ringId: string): SagaGenerator<ApiError | undefined> {
+  const {data, error} = requireField(
+    yield* call(() => dispatch(sendRequest<RingSnapshot>({url: `/rings/${ringId}`}))),
+    'ring',
+  );
+  if (error) {
+    return isTransientError(error) ? error : undefined;
+  }
+  yield* put(snapshotReceived(data));
+  return undefined;
 }
 
 /** Sends `command` and brings the confirmed state up to it. */
@@ -37,7 +52,7 @@ function* sendCommand(
     yield* put(api.util.invalidateTags(['athletes']));
     return undefined;
   }
-  const {data, error} = requireJson(result as ApiResult<CommandResponse>);
+  const {data, error} = requireField(result as ApiResult<CommandResponse>, 'ring', 'events');
   if (error) {
     return error;
   }
@@ -45,13 +60,7 @@ function* sendCommand(
     yield* put(snapshotReceived(data));
     yield* put(api.util.invalidateTags(['rings']));
   } else if (!dispatch(receiveRingEvents(ringId, data.events))) {
-    const snapshot = requireJson(
-      yield* call(() => dispatch(sendRequest<RingSnapshot>({url: `/rings/${ringId}`}))),
-    );
-    if (snapshot.error) {
-      return snapshot.error;
-    }
-    yield* put(snapshotReceived(snapshot.data));
+    return yield* fetchSnapshot(dispatch, ringId);
   }
   return undefined;
 }
@@ -75,7 +84,7 @@ export function* runCommandQueue(dispatch: AppDispatch): SagaGenerator<void> {
     if (error && isTransientError(error)) {
       failureCount += 1;
       yield* put(queueStallChanged(true));
-      yield* waitForRetry(failureCount, [retryRequested.type, socketOpened.type]);
+      yield* waitForRetry(failureCount, WAKE_UP_TYPES);
       continue;
     }
     failureCount = 0;

@@ -10,6 +10,7 @@ import {
   takeMaybe,
   type SagaGenerator,
 } from 'typed-redux-saga';
+import type {Action} from '@reduxjs/toolkit';
 import {END} from 'redux-saga';
 import {api} from 'data/api';
 import type {Schemas} from 'data/api/types';
@@ -21,7 +22,7 @@ import {
   socketOpened,
   userDataChanged,
 } from '../slices/connection';
-import {ringRemoved, ringResynchronized} from '../slices/rings';
+import {ringRemoved, ringResynchronized, snapshotReceived} from '../slices/rings';
 import type {AppDispatch, RootState} from '../store';
 import type {SocketConnection} from './socketTransport';
 
@@ -30,6 +31,13 @@ function* joinRing({send}: SocketConnection, ringId: string): SagaGenerator<void
     (state: RootState) => state.rings.confirmed[ringId]?.sequenceNumber,
   );
   send({type: 'ring.join', ringId, lastSequenceNumber});
+}
+
+/** A late frame can ask for this after the ring was left, and nothing would leave it again. */
+function* rejoinRing(connection: SocketConnection, ringId: string): SagaGenerator<void> {
+  if ((yield* select(selectSocketRingIds)).includes(ringId)) {
+    yield* joinRing(connection, ringId);
+  }
 }
 
 /** Keeps the joined rings equal to those that screens show. */
@@ -59,6 +67,13 @@ function* sendWhileOpen(connection: SocketConnection): SagaGenerator<void> {
   yield* takeEvery(boutPointsChanged, ({payload}) =>
     connection.send({type: 'bout.points', ...payload}),
   );
+  // The server has ended this subscription. A later snapshot, as after a join by code, shows that access is back.
+  yield* takeEvery(ringRemoved, function* ({payload: ringId}) {
+    yield* take(
+      (action: Action) => snapshotReceived.match(action) && action.payload.ring.id === ringId,
+    );
+    yield* rejoinRing(connection, ringId);
+  });
   yield* call(synchronizeSubscriptions, connection);
 }
 
@@ -70,7 +85,7 @@ function* handleMessage(
   switch (message.type) {
     case 'ring.events':
       if (!dispatch(receiveRingEvents(message.ringId, message.events))) {
-        yield* joinRing(connection, message.ringId);
+        yield* rejoinRing(connection, message.ringId);
       }
       break;
     case 'ring.snapshot':

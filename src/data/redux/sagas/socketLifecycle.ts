@@ -7,10 +7,14 @@ import {waitForRetry} from './backoff';
 import {exchangeMessages} from './ringSocket';
 import {connectSocket} from './socketTransport';
 
+/** Only a connection that lasted this long resets the backoff: a failing server may close each one at its join. */
+const STABLE_CONNECTION_MS = 10_000;
+
 function* stayConnected({openSocket}: AppServices, dispatch: AppDispatch): SagaGenerator<void> {
   const token = (yield* select((state: RootState) => state.session.token)) ?? '';
   let failureCount = 0;
   while (true) {
+    const startTimeMs = Date.now();
     // A socket rarely survives a change of network, and replacing it is quicker than testing it.
     const {hadOpened} = yield* race({
       hadOpened: call(exchangeMessages, connectSocket(openSocket, token), dispatch),
@@ -20,7 +24,8 @@ function* stayConnected({openSocket}: AppServices, dispatch: AppDispatch): SagaG
     if (hadOpened === undefined) {
       continue;
     }
-    failureCount = hadOpened ? 1 : failureCount + 1;
+    const wasStable = hadOpened && Date.now() - startTimeMs >= STABLE_CONNECTION_MS;
+    failureCount = wasStable ? 1 : failureCount + 1;
     if (!hadOpened) {
       // A refused handshake has no readable status. This request ends the session if it is revoked.
       void dispatch(sendRequest({url: '/users/me'}));

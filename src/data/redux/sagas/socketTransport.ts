@@ -12,6 +12,15 @@ export interface SocketConnection {
   send(message: Schemas['ClientMessage']): void;
 }
 
+/** A frame that is not JSON ends the connection. Throwing in a native event handler would crash the app. */
+function parseFrame(text: string): Schemas['ServerMessage'] | END {
+  try {
+    return JSON.parse(text) as Schemas['ServerMessage'];
+  } catch {
+    return END;
+  }
+}
+
 export function connectSocket(openSocket: OpenSocket, token: string): SocketConnection {
   let socket: Socket;
   const send: SocketConnection['send'] = message => socket.send(JSON.stringify(message));
@@ -29,7 +38,7 @@ export function connectSocket(openSocket: OpenSocket, token: string): SocketConn
       }, PING_INTERVAL_MS);
     }
 
-    function receive(message: Schemas['ServerMessage'] | {type: 'open'}): void {
+    function receive(message: Schemas['ServerMessage'] | {type: 'open'} | END): void {
       if (!isClosed) {
         restartSilenceTimer();
         emit(message);
@@ -38,7 +47,7 @@ export function connectSocket(openSocket: OpenSocket, token: string): SocketConn
 
     socket = openSocket(token, {
       onOpen: () => receive({type: 'open'}),
-      onMessage: text => receive(JSON.parse(text) as Schemas['ServerMessage']),
+      onMessage: text => receive(parseFrame(text)),
       onClose: () => emit(END),
     });
     return () => {
