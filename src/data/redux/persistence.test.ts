@@ -113,7 +113,10 @@ describe('the ring cache, after many large rings are watched', () => {
   test('drops the least recently updated first', () => {
     const {confirmed} = app.getState().rings;
 
-    expect([watchedRings[0].id in confirmed, watchedRings[49].id in confirmed]).toEqual([false, true]);
+    expect([watchedRings[0].id in confirmed, watchedRings[49].id in confirmed]).toEqual([
+      false,
+      true,
+    ]);
   });
 
   test('keeps the open ring that the user scores', async () => {

@@ -68,9 +68,7 @@ function selectStoredRings(rings: Record<string, RingView>): Record<string, Ring
 export const RING_CACHE_OPTIONS = {
   whitelist: ['confirmed'],
   throttle: CACHE_WRITE_DELAY_MS,
-  transforms: [
-    createTransform(selectStoredRings, null, {whitelist: ['confirmed']}),
-  ],
+  transforms: [createTransform(selectStoredRings, null, {whitelist: ['confirmed']})],
 };
 
 interface CachedQuery {

@@ -51,24 +51,27 @@ const selectScoredRingIds = createSelector(
  * ring, and everything in a ring that it would have created, unless the user has joined that
  * ring since. No placement depends on a mark.
  */
-export const selectPendingCommands = createSelector([selectOwnCommands, selectScoredRingIds], (commands, scoredRingIds) => {
-  const refusedRingIds = new Set(
-    commands
-      .filter(({refusalCode, action}) => refusalCode !== null && action.type !== 'markAthlete')
-      .map(({ringId}) => ringId),
-  );
-  const missingRingIds = new Set<string | undefined>();
-  return commands.filter(command => {
-    const isHeld =
-      command.refusalCode !== null ||
-      (missingRingIds.has(command.ringId) && !scoredRingIds.includes(command.ringId)) ||
-      (command.action.type === 'closeRing' && refusedRingIds.has(command.ringId));
-    if (isHeld) {
-      missingRingIds.add(getCreatedRingId(command));
-    }
-    return !isHeld;
-  });
-});
+export const selectPendingCommands = createSelector(
+  [selectOwnCommands, selectScoredRingIds],
+  (commands, scoredRingIds) => {
+    const refusedRingIds = new Set(
+      commands
+        .filter(({refusalCode, action}) => refusalCode !== null && action.type !== 'markAthlete')
+        .map(({ringId}) => ringId),
+    );
+    const missingRingIds = new Set<string | undefined>();
+    return commands.filter(command => {
+      const isHeld =
+        command.refusalCode !== null ||
+        (missingRingIds.has(command.ringId) && !scoredRingIds.includes(command.ringId)) ||
+        (command.action.type === 'closeRing' && refusedRingIds.has(command.ringId));
+      if (isHeld) {
+        missingRingIds.add(getCreatedRingId(command));
+      }
+      return !isHeld;
+    });
+  },
+);
 
 export const selectPendingRingCommands = createSelector(
   [selectPendingCommands, (_state: RootState, ringId: string) => ringId],

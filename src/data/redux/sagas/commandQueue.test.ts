@@ -1,6 +1,12 @@
 import {createProblem} from '../../../../test/fakeHttp';
 import {createFakePhone} from '../../../../test/fakeServices';
-import {acceptEntries, commitEntry, getEntriesRoute, runTimers, startApp} from '../../../../test/runningApp';
+import {
+  acceptEntries,
+  commitEntry,
+  getEntriesRoute,
+  runTimers,
+  startApp,
+} from '../../../../test/runningApp';
 import {OTHER_SCORER_ID, ScriptedRing} from '../../../../test/scriptedRing';
 import {selectIsOffline} from '../selectors';
 

@@ -6,7 +6,12 @@ import {createCommandRequest} from 'data/api/commandRequests';
 import type {RingSnapshot} from 'data/api/types';
 import {receiveRingEvents} from '../ringEvents';
 import {selectPendingCommands} from '../selectors';
-import {appForegrounded, queueStallChanged, retryRequested, socketOpened} from '../slices/connection';
+import {
+  appForegrounded,
+  queueStallChanged,
+  retryRequested,
+  socketOpened,
+} from '../slices/connection';
 import {markConfirmed} from '../slices/marks';
 import {commandAccepted, commandRefused, type QueuedCommand} from '../slices/queue';
 import {snapshotReceived} from '../slices/rings';
@@ -25,7 +30,10 @@ function requireField<Data>(result: ApiResult<Data>, ...fieldNames: string[]): A
 }
 
 /** For an accepted command, which a refusal of this request must not mark as refused. */
-function* fetchSnapshot(dispatch: AppDispatch, ringId: string): SagaGenerator<ApiError | undefined> {
+function* fetchSnapshot(
+  dispatch: AppDispatch,
+  ringId: string,
+): SagaGenerator<ApiError | undefined> {
   const {data, error} = requireField(
     yield* call(() => dispatch(sendRequest<RingSnapshot>({url: `/rings/${ringId}`}))),
     'ring',

@@ -35,7 +35,11 @@ describe('sequence numbers', () => {
     await reconnect();
     await reconnect();
 
-    expect(listMessages('ring.join').map(join => join.lastSequenceNumber)).toEqual([undefined, 0, ring.events.length]);
+    expect(listMessages('ring.join').map(join => join.lastSequenceNumber)).toEqual([
+      undefined,
+      0,
+      ring.events.length,
+    ]);
     expect(app.listShownScores(ring)).toEqual([9.1, 9.2, 9.3]);
   });
 

@@ -1,0 +1,91 @@
+import {randomUUID} from 'node:crypto';
+import axios from 'axios';
+import {startSmtpInbox} from '../../backend/dev/smtpInbox.ts';
+import {signIn, type Deployment} from './deployment';
+import type {Random} from './random';
+import {waitUntil} from './waitUntil';
+
+/** Injects a fault, awaits `continueWriting`, then removes what is left of the fault. */
+export type Fault = (
+  deployment: Deployment,
+  random: Random,
+  continueWriting: () => Promise<void>,
+) => Promise<void>;
+
+const TERMINATE_LISTENERS_SQL = `
+  select pg_terminate_backend(pid) from pg_stat_activity
+  where application_name = 'ringtally-listener'`;
+
+const killServer: Fault = async ({servers}, random, continueWriting) => {
+  const server = random.selectItem(servers);
+  await server.kill();
+  await continueWriting();
+  await server.start();
+};
+
+const restartPostgres: Fault = async ({postgres}, _random, continueWriting) => {
+  await postgres.restart();
+  await continueWriting();
+};
+
+const cutListenConnections: Fault = async ({postgres, scorers}, _random, continueWriting) => {
+  const terminateListeners = async (): Promise<boolean> =>
+    (await postgres.queryRows(TERMINATE_LISTENERS_SQL)).length > 0;
+  await waitUntil('a LISTEN connection is terminated', terminateListeners, 100);
+  await continueWriting();
+  // The last signals are lost too, so that no later event makes a server catch up.
+  await waitUntil(
+    'the queues are empty',
+    async () => {
+      await terminateListeners();
+      return scorers.every(scorer => scorer.listQueuedCommands().length === 0);
+    },
+    100,
+  );
+};
+
+const dropResponses: Fault = async ({scorers}, _random, continueWriting) => {
+  const loadBalancers = scorers.map(scorer => scorer.loadBalancer);
+  loadBalancers.forEach(loadBalancer => loadBalancer.setDroppingResponses(true));
+  await continueWriting();
+  loadBalancers.forEach(loadBalancer => loadBalancer.setDroppingResponses(false));
+};
+
+const stallReader: Fault = async ({clients}, random, continueWriting) => {
+  const resumeSockets = random.selectItem(clients).loadBalancer.stallSockets();
+  await continueWriting();
+  resumeSockets();
+};
+
+const restartClient: Fault = async ({scorers}, random, continueWriting) => {
+  await random.selectItem(scorers).restart();
+  await continueWriting();
+};
+
+const stopSmtp: Fault = async (deployment, _random, continueWriting) => {
+  const {inbox, servers} = deployment;
+  const serverUrl = servers.find(server => server.isRunning)?.url ?? '';
+  await inbox.stop();
+  const response = await axios.post(
+    `${serverUrl}/auth/request`,
+    {email: `${randomUUID()}@example.com`},
+    {validateStatus: null},
+  );
+  await continueWriting();
+  deployment.inbox = await startSmtpInbox(undefined, Number(new URL(inbox.url).port));
+
+  expect(response.data).toMatchObject({status: 503, code: 'mail_unavailable'});
+  await signIn(serverUrl, deployment.inbox);
+};
+
+export const FAULTS = {
+  killServer,
+  restartPostgres,
+  cutListenConnections,
+  dropResponses,
+  stallReader,
+  restartClient,
+  stopSmtp,
+};
+
+export type FaultName = keyof typeof FAULTS;
