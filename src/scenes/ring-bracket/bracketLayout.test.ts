@@ -1,0 +1,121 @@
+import {getBracket, suggestPair, suggestRoundNo} from '@domain';
+import {createBracketRing, scriptBout} from '../../../test/bracketRing';
+import {findCurrentColumnIndex, findThirdPlacePairing, layOutColumns} from './bracketLayout';
+import {formatBoutRound, formatColumn} from './bracketText';
+import {buildBracketTree, getAdvancingId} from './bracketTree';
+
+function createRing(count) {
+  return createBracketRing({names: Array.from({length: count}, (_, index) => `${index + 1}`)});
+}
+
+function getColumns(ring, runningBout?) {
+  return layOutColumns(buildBracketTree(getBracket(ring.state), runningBout));
+}
+
+function getName(ring, competitorId) {
+  return ring.state.competitors.find(({id}) => id === competitorId)?.name ?? '?';
+}
+
+function describeColumns(ring) {
+  return getColumns(ring).map(column =>
+    column.map(node => node.sources.map(source => getName(ring, getAdvancingId(source))).join('-')),
+  );
+}
+
+const COUNTS = [...Array.from({length: 31}, (_, index) => index + 2), 127, 128];
+
+test.each(COUNTS)('%i competitors get one bout fewer, with byes only in the first round', count => {
+  const [firstColumn, ...laterColumns] = getColumns(createRing(count));
+  const slotCount = 2 ** Math.ceil(Math.log2(count));
+
+  expect(firstColumn).toHaveLength(count - slotCount / 2);
+  expect(laterColumns.flat()).toHaveLength(slotCount / 2 - 1);
+});
+
+test.each([0, 1])('%i competitors have no bracket', count => {
+  expect(getColumns(createRing(count))).toEqual([]);
+});
+
+test.each([3, 6, 11, 16])(
+  'the drawing of %i competitors shows each pair that is suggested',
+  count => {
+    const ring = createRing(count);
+    for (let boutIndex = 1; boutIndex < count; boutIndex++) {
+      const bracket = getBracket(ring.state);
+      const {redId, blueId} = suggestPair(bracket);
+      const roundNo = suggestRoundNo(bracket, [redId, blueId]);
+      const [red, blue] = [getName(ring, redId), getName(ring, blueId)];
+
+      expect(describeColumns(ring)[roundNo - 1]).toContain(`${red}-${blue}`);
+      scriptBout(ring, roundNo, [red, 5], [blue, 0]);
+    }
+  },
+);
+
+test('the byes go to those who were not called in the first round', () => {
+  const ring = createRing(6);
+  scriptBout(ring, 1, ['6', 5], ['2', 0]);
+  scriptBout(ring, 1, ['3', 0], ['5', 5]);
+
+  expect(describeColumns(ring)).toEqual([['3-5', '6-2'], ['1-4', '5-6'], ['?-?']]);
+});
+
+test('a semifinal that is fought before the first round stays a semifinal', () => {
+  const ring = createRing(6);
+  scriptBout(ring, 2, ['1', 5], ['2', 0]);
+
+  expect(describeColumns(ring)).toEqual([['3-4', '5-6'], ['1-2', '?-?'], ['1-?']]);
+});
+
+test('a late arrival adds a round', () => {
+  const ring = createRing(2);
+  scriptBout(ring, 1, ['1', 5], ['2', 0]);
+  ring.apply({type: 'addCompetitors', competitors: [{id: 'late', name: 'Late'}]});
+
+  expect(describeColumns(ring)).toEqual([['1-2'], ['1-Late']]);
+});
+
+test('wrong round numbers leave no empty column', () => {
+  const ring = createRing(4);
+  scriptBout(ring, 1, ['1', 5], ['2', 0]);
+  scriptBout(ring, 4, ['3', 5], ['4', 0]);
+  scriptBout(ring, 128, ['1', 5], ['3', 0]);
+
+  expect(describeColumns(ring)).toEqual([['1-2', '3-4'], ['1-3']]);
+  expect(formatBoutRound(ring.state, ring.state.bouts[0])).toBe('Semifinal');
+});
+
+test('a winner who stays on gets one column per bout', () => {
+  const ring = createRing(4);
+  ['2', '3', '4'].forEach((name, index) => scriptBout(ring, index + 1, ['1', 5], [name, 0]));
+
+  expect(describeColumns(ring)).toEqual([['1-2'], ['1-3'], ['1-4']]);
+});
+
+test('the current column is that of the running bout', () => {
+  const ring = createRing(6);
+  const pair = {redId: ring.ids['5'], blueId: ring.ids['6']};
+  const runningBout = {...pair, roundNo: 2, isThirdPlace: false, redPoints: 0, bluePoints: 0};
+
+  expect(findCurrentColumnIndex(getColumns(ring, runningBout))).toBe(1);
+});
+
+test('the third-place pair is known once both semifinals are finished', () => {
+  const ring = createRing(4);
+  const findPairing = () => findThirdPlacePairing(buildBracketTree(getBracket(ring.state)));
+  scriptBout(ring, 1, ['1', 5], ['2', 0]);
+  expect(findPairing()).toBeUndefined();
+
+  scriptBout(ring, 1, ['3', 0], ['4', 5]);
+  expect(findPairing()).toMatchObject({redId: ring.ids['2'], blueId: ring.ids['3']});
+});
+
+test('columns are named backwards from the final', () => {
+  expect([0, 1, 2, 3, 4].map(index => formatColumn(index, 5))).toEqual([
+    'First round',
+    'Round 2',
+    'Quarterfinals',
+    'Semifinals',
+    'Final',
+  ]);
+});

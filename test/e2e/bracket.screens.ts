@@ -1,0 +1,91 @@
+import {createRing, joinRing, recordBout} from '../../backend/test/rings.ts';
+import {test} from './support/fixtures.ts';
+import {openRingFromHome} from './support/scoring.ts';
+
+const LONG_NAME = 'Maya Alexandrina Okafor-Featherstonehaugh';
+const OTHER_NAMES = ['Priya Nair', 'Grace Whitfield', 'Zoe Martínez', 'Hana Kim', 'Ava Lindqvist'];
+
+async function openBracket({server, openPhone}, names) {
+  const scorer = await server.createUser();
+  const other = await server.createUser({displayName: 'Sam T.'});
+  const ring = await createRing(scorer, {eventType: 'point_sparring', names});
+  await joinRing(other, ring, 'scorer').expect(200);
+  const phone = await openPhone(scorer);
+  await openRingFromHome(phone);
+  return {scorer, other, ring, phone};
+}
+
+test('bracket of six', async ({server, openPhone, isSmallPhone}) => {
+  const maya = isSmallPhone ? LONG_NAME : 'Maya Okafor';
+  const {scorer, other, ring, phone} = await openBracket({server, openPhone}, [
+    maya,
+    ...OTHER_NAMES,
+  ]);
+  await recordBout(scorer, ring, 1, ['Priya Nair', 5], ['Grace Whitfield', 3]).expect(200);
+  await recordBout(scorer, ring, 1, ['Zoe Martínez', 1], ['Hana Kim', 5]).expect(200);
+  await phone.getByText('4 still in').waitFor();
+  await phone.pressButtons('Pick the next pair');
+  await phone.capture('bracket-pair');
+
+  await phone.pressButtons('Start bout', '+3 for Maya', '+1 for Maya', '+2 for Priya', 'Back');
+  await phone.capture('bracket-running');
+  await phone.pressButtons('Score this bout', '+1 for Maya');
+  await phone.capture('bout-counter');
+
+  const watcher = await openPhone(other);
+  await openRingFromHome(watcher);
+  await joinRing(other, ring, 'watcher').expect(200);
+  await watcher.getButton('Score this bout').waitFor({state: 'hidden'});
+  await watcher.pressButtons(/Now · Maya vs Priya/);
+  await watcher.capture('bout-watcher');
+
+  await phone.pressButtons('Other endings and options');
+  await phone.capture('bout-options');
+  await phone.pressButtons('Disqualification');
+  await phone.capture('bout-ending');
+  await phone.setAirplaneMode(true);
+  await phone.pressButtons('Blue: Priya Nair');
+  await phone.capture('bracket-pending');
+  await phone.setAirplaneMode(false);
+  await watcher.getByText('No bout right now').waitFor();
+  await watcher.capture('bout-idle');
+
+  await recordBout(scorer, ring, 2, ['Hana Kim', 5], ['Ava Lindqvist', 4]).expect(200);
+  await recordBout(scorer, ring, 3, [maya, 5], ['Hana Kim', 2]).expect(200);
+  await phone.reload();
+  await openRingFromHome(phone);
+  await phone.getButton('Close ring').waitFor();
+  await phone.capture('bracket-decided');
+  await phone.choose('Ranking');
+  await phone.capture('bracket-ranking');
+
+  await phone.choose('Bracket');
+  await phone.pressButtons('Hana beat Ava 5–4');
+  await phone.capture('bracket-result');
+  await phone.pressButtons('Correct this result', 'Add a point for Ava', 'Add a point for Ava');
+  await phone.capture('bracket-correction');
+  await phone.pressButtons('Save');
+  await phone.capture('bracket-correction-confirm');
+  await phone.pressButtons('Cancel');
+  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+
+  await joinRing(other, ring, 'scorer').expect(200);
+  await recordBout(other, ring, 3, [maya, 2], ['Hana Kim', 5]).expect(200);
+  await phone.getButton(/^Results differ/).waitFor();
+  await phone.capture('bracket-conflict-banner');
+  await phone.pressButtons(/^Results differ/);
+  await phone.getByText('Sam T.').waitFor();
+  await phone.capture('bracket-conflict');
+});
+
+for (const count of [1, 2, 29, 128]) {
+  test(`bracket of ${count} placeholders`, async ({server, openPhone}) => {
+    const names = Array.from({length: count}, (_, index) => `Competitor ${index + 1}`);
+    const {scorer, ring, phone} = await openBracket({server, openPhone}, names);
+    if (count > 2) {
+      await recordBout(scorer, ring, 1, ['Competitor 1', 10], ['Competitor 22', 12]).expect(200);
+    }
+    await phone.getByRole('radio', {name: 'Bracket'}).waitFor();
+    await phone.capture(`bracket-size-${count}`);
+  });
+}
