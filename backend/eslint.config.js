@@ -7,7 +7,7 @@ const restrictImports = (regex, message) => ({
 });
 
 export default defineConfig(
-  {ignores: ['dist', '**/*.generated.ts']},
+  {ignores: ['.cache', 'dist', '**/*.generated.ts']},
   js.configs.recommended,
   typescript.configs.recommended,
   {
