@@ -1,0 +1,47 @@
+import {createRing} from '../../backend/test/rings.ts';
+import {test} from './support/fixtures.ts';
+import {fillRingForm, joinByCode, restartApp} from './support/joining.ts';
+
+test('create and invite', async ({server, openPhone, isSmallPhone}) => {
+  const phone = await openPhone(await server.createUser());
+  await phone.pressButtons('Create ring', 'Create ring');
+  await phone.capture('create-errors');
+  await fillRingForm(phone, {
+    tournamentName: isSmallPhone ? 'Pacific Northwest Spring Regional Finals' : 'Spring Regional',
+  });
+  await phone.capture('create');
+  await phone.choose('One-Steps');
+  await phone.pressButtons(/^Age group/);
+  await phone.capture('create-age-group');
+  await phone.choose('11–12');
+  await phone.choose('Forms');
+  await phone.pressButtons('Back');
+  await phone.capture('create-discard');
+
+  await phone.setAirplaneMode(true);
+  await phone.pressButtons('Keep editing', 'Create ring');
+  await phone.getByText('The code comes with a signal').waitFor();
+  await phone.capture('invite-offline');
+  await phone.setAirplaneMode(false);
+  await phone.getButton('Copy').waitFor();
+  await phone.capture('invite');
+});
+
+test('join', async ({server, openPhone}) => {
+  const user = await server.createUser();
+  await createRing(user);
+  const otherRing = await createRing(await server.createUser(), {label: 'Ring 6'});
+  const phone = await openPhone(user);
+  await phone.pressButtons('Join ring');
+  await phone.getByTestId('camera').waitFor();
+  await phone.capture('join');
+  await phone.pressButtons('Back');
+  await joinByCode(phone, otherRing.joinCode, 'Scorer');
+  await phone.getButton('Switch').waitFor();
+  await phone.capture('join-scoring-limit');
+
+  await restartApp(phone, {camera: 'denied'});
+  await joinByCode(phone, 'K7M4QX', 'Watcher');
+  await phone.getByText('Ring not found or closed').waitFor();
+  await phone.capture('join-camera-denied');
+});

@@ -1,0 +1,26 @@
+import {fireEvent, screen} from '@testing-library/react-native';
+import {summarizeRing} from '@domain';
+import type {FakePhone} from './fakeServices';
+import {advanceTime} from './render';
+import type {ScriptedRing} from './scriptedRing';
+
+/** Noon, in the phone's time zone, on the date of a ScriptedRing's tournament. */
+export const TOURNAMENT_NOON = new Date(2027, 2, 13, 12);
+
+/** Makes the server list `rings` and serve them on the socket. */
+export function serveRingList(phone: FakePhone, ...rings: ScriptedRing[]): void {
+  rings.forEach(ring => ring.serve(phone));
+  phone.server.on('GET /rings', () => ({
+    body: {rings: rings.map(({snapshot}) => summarizeRing(snapshot, snapshot.role))},
+  }));
+}
+
+export async function pressButton(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('button', {name}));
+  await advanceTime();
+}
+
+export async function chooseOption(name: string | RegExp): Promise<void> {
+  fireEvent.press(screen.getByRole('radio', {name}));
+  await advanceTime();
+}
