@@ -19,8 +19,3 @@ export async function pressButton(name: string | RegExp): Promise<void> {
   fireEvent.press(screen.getByRole('button', {name}));
   await advanceTime();
 }
-
-export async function chooseOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('radio', {name}));
-  await advanceTime();
-}

@@ -70,6 +70,7 @@ test('unsent changes', async ({server, openPhone, isSmallPhone}) => {
   const ring = await createRing(user, {names: [name, 'Ava Chen']});
   const phone = await openPhone(user);
   await phone.getButton(/^Ring 14, /).waitFor();
+  await phone.waitForFunction(() => localStorage.getItem('persist:rings')?.includes('Ring 14'));
   await phone.setAirplaneMode(true);
 
   const createCommand = (competitorName, refusalCode) => ({
@@ -89,7 +90,6 @@ test('unsent changes', async ({server, openPhone, isSmallPhone}) => {
     refusalCode,
   });
   const commands = [createCommand(name, 'competitor_withdrawn'), createCommand('Ava Chen', null)];
-  await phone.waitForFunction(() => localStorage.getItem('persist:api')?.includes('Ring 14'));
   await phone.addInitScript(
     queue => localStorage.setItem('persist:queue', queue),
     JSON.stringify({commands: JSON.stringify(commands)}),

@@ -20,7 +20,7 @@ test('create and invite', async ({server, openPhone, isSmallPhone}) => {
 
   await phone.setAirplaneMode(true);
   await phone.pressButtons('Keep editing', 'Create ring');
-  await phone.getByText('The code comes with a signal').waitFor();
+  await phone.getByText('No signal, so no code yet').waitFor();
   await phone.capture('invite-offline');
   await phone.setAirplaneMode(false);
   await phone.getButton('Copy').waitFor();

@@ -52,7 +52,7 @@ test('a ring created offline gets its code on reconnecting, and another phone sc
   await creator.setAirplaneMode(true);
   await fillRingForm(creator);
   await creator.pressButtons('Create ring');
-  await expect(creator.getByText('The code comes with a signal')).toBeVisible();
+  await expect(creator.getByText('No signal, so no code yet')).toBeVisible();
 
   await creator.setAirplaneMode(false);
   const joinCode = await creator.getByRole('img', {name: /^Join code/}).textContent();

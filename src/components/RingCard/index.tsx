@@ -63,7 +63,7 @@ export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void
         <Row key={competitorId}>
           <PlaceBadge place={place} />
           <Row gap="xs" style={styles.fill}>
-            <Text variant="bodyStrong" style={styles.name}>
+            <Text variant="bodyStrong" numberOfLines={2} maxScale={1.3} style={styles.name}>
               {name}
             </Text>
             {markedIds.includes(competitorId) && (

@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {useWindowDimensions} from 'react-native';
 import {ConnectionPill} from 'components/ConnectionPill';
 import type {IconName} from 'components/Icon';
 import {ListRow} from 'components/List';
@@ -7,6 +8,9 @@ import {isOpenRing, type ListedRing} from 'data/ringList';
 import {t} from 'i18n';
 import {formatDivision, formatEventType, joinDetails} from 'i18n/format';
 import {getRingProgress} from './progress';
+
+/** On a narrower phone the text needs the icon's room. */
+const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
 function getIcon({ring}: ListedRing): IconName {
   if (ring.status === 'closed') {
@@ -41,9 +45,10 @@ export function RingStatusPill({item}: {item: ListedRing}): ReactElement {
 /** One ring of a list, with its progress or its winner. */
 export function RingRow({item, onPress}: {item: ListedRing; onPress: () => void}): ReactElement {
   const {ring} = item;
+  const {width} = useWindowDimensions();
   return (
     <ListRow
-      icon={getIcon(item)}
+      icon={width >= MIN_WINDOW_WIDTH_FOR_ICON ? getIcon(item) : undefined}
       title={joinDetails(ring.label, formatEventType(ring.eventType))}
       subtitle={joinDetails(formatDivision(ring.division), describeStatus(item))}
       label={getRingLabel(item)}

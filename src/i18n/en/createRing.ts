@@ -9,7 +9,7 @@ export const createRing = {
   ring: 'Ring',
   ringLabel: 'Ring number or name',
   ringPlaceholder: 'Number',
-  ringRequired: 'Enter the ring’s number or name.',
+  ringRequired: 'Enter a number or name.',
   numberedRing: 'Ring %{number}',
   judges: 'Judges',
   event: 'Event',

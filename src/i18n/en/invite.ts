@@ -11,7 +11,7 @@ export const invite = {
     'Follow %{ring} (%{details}) live on RingTally. Join with code %{code} or open %{link}',
   goToRing: 'Go to ring',
   sendingTitle: 'Getting your code',
-  offlineTitle: 'The code comes with a signal',
+  offlineTitle: 'No signal, so no code yet',
   pendingMessage:
     'This ring is saved on your phone, so you can start scoring now. Its code appears here once it syncs.',
   unknownTitle: 'Ask a scorer for the code',

@@ -18,6 +18,8 @@ export const unsent = {
   },
   emptyTitle: 'Everything’s sent',
   emptyMessage: 'Nothing is waiting on this phone.',
+  ringNotSavedTitle: 'This ring wasn’t saved',
+  ringNotSavedMessage: 'Everything you entered in it is still on this phone.',
   someone: 'a competitor',
   actions: {
     createRing: 'New ring',

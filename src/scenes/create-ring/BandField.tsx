@@ -75,7 +75,7 @@ export function BandField({control, name, bands}: BandFieldProps): ReactElement 
         label={field.value ? `${title}, ${field.value}` : title}
         onPress={openSheet}
         style={[styles.select, fieldState.invalid && styles.invalidSelect]}>
-        <Text color={field.value ? 'text' : 'textSecondary'} maxScale={1.3} style={styles.fill}>
+        <Text color={field.value ? 'text' : 'textSecondary'} maxScale={1.15} style={styles.fill}>
           {field.value || title}
         </Text>
         <Icon name="chevron-down" size={22} />

@@ -2,7 +2,8 @@ import {fireEvent, screen} from '@testing-library/react-native';
 import {selectRingViews} from 'data/redux/selectors';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {chooseOption, pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
+import {pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
+import {chooseOption} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 const PREMIUM_USER = {...TEST_USER, premiumUntil: '2028-01-01T00:00:00Z'};
@@ -43,7 +44,7 @@ test('names each missing field', async () => {
   await submitForm();
   expect(screen.getAllByRole('alert').map(alert => alert.props.children)).toEqual([
     'Enter the tournament’s name.',
-    'Enter the ring’s number or name.',
+    'Enter a number or name.',
     'Choose an age group.',
     'Choose a rank.',
     'Check the 4 fields marked in red.',
@@ -53,7 +54,7 @@ test('names each missing field', async () => {
 test('leads to Invite while the server has not answered', async () => {
   await openFormAfter(new ScriptedRing());
   await submitForm();
-  expect(screen.getByText('The code comes with a signal')).toBeOnTheScreen();
+  expect(screen.getByText('No signal, so no code yet')).toBeOnTheScreen();
 });
 
 test('defaults to the tournament, division and judge count of the last ring', async () => {

@@ -10,6 +10,7 @@ import {t} from 'i18n';
 import {formatRingSubtitle} from 'i18n/format';
 import type {ScreenProps} from 'navigation/types';
 import {JoinCode} from './JoinCode';
+import {styles} from './styles';
 import {useInviteViewModel, type MissingCodeReason} from './useInviteViewModel';
 
 const MISSING_CODE_STATES = {
@@ -35,6 +36,7 @@ function Invite({ring}: {ring: Ring}): ReactElement {
       header={
         <Header title={t('invite.title', {ring: ring.label})} subtitle={formatRingSubtitle(ring)} />
       }
+      contentStyle={styles.content}
       footer={<Button label={t('invite.goToRing')} onPress={goToRing} />}>
       {'joinCode' in invitation ? (
         <>

@@ -1,4 +1,6 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
+import {createRing} from 'data/redux/ringCommands';
+import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
 import {pressButton} from '../../../test/ringLists';
@@ -42,4 +44,18 @@ test.each([
   await openInvite({...snapshot, ring: {...snapshot.ring, ...fields}});
   expect(screen.getByText(expectedTitle)).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: 'Share'})).toBeNull();
+});
+
+test('leads to Unsent when the server refuses to create the ring', async () => {
+  const phone = createFakePhone();
+  phone.server.on('POST /rings', createProblem(403, 'not_tournament_member'));
+  const {ring, competitors} = new ScriptedRing().state;
+  const {store, navigation} = await renderApp(phone);
+  act(() => {
+    store.dispatch(createRing({...ring, competitors}));
+    navigation.navigate('Invite', {ringId: ring.id});
+  });
+  await advanceTime();
+  await pressButton('Review');
+  expect(navigation.getCurrentRoute().name).toBe('Unsent');
 });

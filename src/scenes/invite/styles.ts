@@ -2,6 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, radii, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
+  content: {justifyContent: 'center'},
   joinCode: {alignItems: 'center', gap: spacing.md},
   hint: {maxWidth: 260},
   qrFrame: {padding: spacing.lg, borderRadius: radii.sheet, backgroundColor: colors.text},

@@ -4,7 +4,8 @@ import {signedIn, userReceived} from 'data/redux/slices/session';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {chooseOption, pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
+import {pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
+import {chooseOption} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 const JOIN_LINK = 'ringtally://join/K7M4QX';

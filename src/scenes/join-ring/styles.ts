@@ -6,6 +6,8 @@ export const styles = StyleSheet.create({
     flex: 1,
     minHeight: 140,
     borderRadius: radii.sheet,
+    borderWidth: 1,
+    borderColor: colors.divider,
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
