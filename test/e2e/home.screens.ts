@@ -1,5 +1,11 @@
 import {randomUUID} from 'node:crypto';
-import {createRing, enterScore, finishRing, joinRing, recordBout} from '../../backend/test/rings.ts';
+import {
+  createRing,
+  enterScore,
+  finishRing,
+  joinRing,
+  recordBout,
+} from '../../backend/test/rings.ts';
 import {test} from './support/fixtures.ts';
 
 const LONG_NAME = 'Maximiliana Okafor-Featherstonehaugh III';
@@ -18,7 +24,10 @@ test('home and today on a tournament day', async ({server, openPhone, isSmallPho
   const user = await server.createUser({plan: 'premium'});
   const otherScorer = await server.createUser({plan: 'premium'});
   const earlierTournament = {id: randomUUID(), name: 'Winter Open', date: '2026-01-10'};
-  const earlierRing = await createRing(otherScorer, {tournament: earlierTournament, label: 'Ring 3'});
+  const earlierRing = await createRing(otherScorer, {
+    tournament: earlierTournament,
+    label: 'Ring 3',
+  });
   await joinRing(user, earlierRing, 'watcher');
   await finishRing(otherScorer, earlierRing);
 

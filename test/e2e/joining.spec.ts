@@ -10,7 +10,10 @@ async function listRoles(user) {
   return Object.fromEntries(body.rings.map(({ring, role}) => [ring.label, role]));
 }
 
-test('acceptance check 1: a watcher joins by code and sees entries arrive', async ({server, openPhone}) => {
+test('acceptance check 1: a watcher joins by code and sees entries arrive', async ({
+  server,
+  openPhone,
+}) => {
   const scorer = await server.createUser();
   const ring = await createRing(scorer);
   const phone = await openPhone(await server.createUser());
@@ -21,7 +24,10 @@ test('acceptance check 1: a watcher joins by code and sees entries arrive', asyn
   await expect(phone.getButton(/1st.*Maya.*28\.5/)).toBeVisible();
 });
 
-test('acceptance check 7: a free scorer who joins another ring is asked to switch', async ({server, openPhone}) => {
+test('acceptance check 7: a free scorer who joins another ring is asked to switch', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser();
   await createRing(user);
   const otherRing = await createRing(await server.createUser(), {label: 'Ring 6'});
@@ -35,7 +41,10 @@ test('acceptance check 7: a free scorer who joins another ring is asked to switc
   expect(await listRoles(user)).toEqual({'Ring 14': 'watcher', 'Ring 6': 'scorer'});
 });
 
-test('a free scorer creates a ring to watch and keeps scoring the first', async ({server, openPhone}) => {
+test('a free scorer creates a ring to watch and keeps scoring the first', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser();
   await createRing(user);
   const phone = await openPhone(user);
@@ -46,7 +55,10 @@ test('a free scorer creates a ring to watch and keeps scoring the first', async 
   await expect.poll(() => listRoles(user)).toEqual({'Ring 14': 'scorer', 'Ring 6': 'watcher'});
 });
 
-test('a ring created offline gets its code on reconnecting, and another phone scans it', async ({server, openPhone}) => {
+test('a ring created offline gets its code on reconnecting, and another phone scans it', async ({
+  server,
+  openPhone,
+}) => {
   const creator = await openPhone(await server.createUser());
   await creator.pressButtons('Create ring');
   await creator.setAirplaneMode(true);
@@ -65,7 +77,10 @@ test('a ring created offline gets its code on reconnecting, and another phone sc
   await expect(getRingHeading(watcher)).toBeVisible();
 });
 
-test('a deep link before sign-in leads to the ring, and Back to Home', async ({server, openPhone}) => {
+test('a deep link before sign-in leads to the ring, and Back to Home', async ({
+  server,
+  openPhone,
+}) => {
   const ring = await createRing(await server.createUser());
   const phone = await openPhone();
   await restartApp(phone, {link: `ringtally://join/${ring.joinCode}`});
@@ -81,7 +96,10 @@ test('a deep link before sign-in leads to the ring, and Back to Home', async ({s
   await expect(phone.getButton(/^Ring 14, /)).toBeVisible();
 });
 
-test('regression case 15: a date picked in Los Angeles is the same on the server', async ({server, openPhone}) => {
+test('regression case 15: a date picked in Los Angeles is the same on the server', async ({
+  server,
+  openPhone,
+}) => {
   const user = await server.createUser({plan: 'premium'});
   const phone = await openPhone(user, {timezoneId: 'America/Los_Angeles'});
   await phone.pressButtons('Create ring', /^Date, /);

@@ -1,14 +1,17 @@
 import type {ReactElement} from 'react';
+import {Button} from 'components/Button';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {Screen} from 'components/Screen';
 import {Skeleton} from 'components/Skeleton';
 import {useRing} from 'data/hooks/useRing';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
-import {selectIsOffline} from 'data/redux/selectors';
+import {getCreatedRingId} from 'data/redux/projection';
+import {selectIsOffline, selectOwnCommands} from 'data/redux/selectors';
 import {retryRequested} from 'data/redux/slices/connection';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
+import {useAppNavigation} from 'navigation/useAppNavigation';
 
 interface RingLoaderProps {
   ringId: string;
@@ -25,8 +28,22 @@ function MissingRing({ringId}: {ringId: string}): ReactElement {
   const dispatch = useAppDispatch();
   const isUnavailable = useAppSelector(state => state.rings.unavailableIds.includes(ringId));
   const isOffline = useAppSelector(selectIsOffline);
+  const navigation = useAppNavigation();
+  // A pending creation would have given the ring a view, so this one is refused or held.
+  const isCreationRefused = useAppSelector(state =>
+    selectOwnCommands(state).some(command => getCreatedRingId(command) === ringId),
+  );
   let content = <Skeleton rowCount={6} />;
-  if (isUnavailable) {
+  if (isCreationRefused) {
+    content = (
+      <EmptyState
+        illustration="bow"
+        title={t('unsent.ringNotSavedTitle')}
+        message={t('unsent.ringNotSavedMessage')}>
+        <Button label={t('home.review')} onPress={() => navigation.navigate('Unsent')} />
+      </EmptyState>
+    );
+  } else if (isUnavailable) {
     content = (
       <EmptyState
         illustration="bow"

@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {colors, radii, spacing} from 'theme';
+import {colors, radii} from 'theme';
 
 export const styles = StyleSheet.create({
   control: {
@@ -12,7 +12,6 @@ export const styles = StyleSheet.create({
   thumb: {
     flex: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.field - 3,
     borderWidth: 1,
     borderColor: 'transparent',

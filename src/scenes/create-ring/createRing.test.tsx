@@ -36,7 +36,9 @@ function listRoles() {
 
 async function submitForm() {
   await pressButton('Create ring');
-  return Object.values(selectRingViews(app.store.getState())).find(({ring}) => ring.label === 'Ring 7');
+  return Object.values(selectRingViews(app.store.getState())).find(
+    ({ring}) => ring.label === 'Ring 7',
+  );
 }
 
 test('names each missing field', async () => {

@@ -48,7 +48,9 @@ test('updates a ring when a score arrives', async () => {
   const events = ring.enterScore('Maya', [9.5, 9.6, 9.4]);
   act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events}));
   await advanceTime();
-  expect(screen.getByRole('button', {name: /^Ring 14, .*1 of 4 scored$/})).toHaveTextContent(/28\.5/);
+  expect(screen.getByRole('button', {name: /^Ring 14, .*1 of 4 scored$/})).toHaveTextContent(
+    /28\.5/,
+  );
 });
 
 test('opens the podium of a closed ring', async () => {

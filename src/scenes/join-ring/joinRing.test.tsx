@@ -40,7 +40,10 @@ test.each([' k7m-4qx ', JOIN_LINK, `Join with code K7M4QX or open ${JOIN_LINK}`]
     const {navigation} = await openJoinRing();
     await submitCode(text);
     expect(listJoinBodies()).toEqual([{joinCode: 'K7M4QX', role: 'watcher'}]);
-    expect(navigation.getCurrentRoute()).toMatchObject({name: 'RingLive', params: {ringId: ring.id}});
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'RingLive',
+      params: {ringId: ring.id},
+    });
   },
 );
 
@@ -98,7 +101,9 @@ describe('a deep link', () => {
     phone = createFakePhone(null);
     phone.services.deepLinks.getInitialUrl = async () => JOIN_LINK;
     const {store, navigation} = await renderApp(phone);
-    act(() => void store.dispatch(signedIn({token: 'token', user: {...TEST_USER, displayName: ''}})));
+    act(
+      () => void store.dispatch(signedIn({token: 'token', user: {...TEST_USER, displayName: ''}})),
+    );
     await advanceTime();
     act(() => void store.dispatch(userReceived(TEST_USER)));
     await advanceTime();
@@ -145,7 +150,10 @@ describe('at the free scoring limit', () => {
 
   test('Upgrade opens the paywall', async () => {
     await pressButton('Upgrade');
-    expect(app.navigation.getCurrentRoute()).toMatchObject({name: 'Paywall', params: {reason: 'scoring'}});
+    expect(app.navigation.getCurrentRoute()).toMatchObject({
+      name: 'Paywall',
+      params: {reason: 'scoring'},
+    });
   });
 
   test('Switch waits for the pending scores of the old ring', async () => {

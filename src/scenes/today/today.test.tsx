@@ -73,7 +73,10 @@ test('offers Retry when nothing is cached and the server does not answer', async
 test('shows a free user the paywall for earlier days', async () => {
   const {navigation} = await openToday([createEarlierRing()]);
   await pressButton('Earlier days');
-  expect(navigation.getCurrentRoute()).toMatchObject({name: 'Paywall', params: {reason: 'history'}});
+  expect(navigation.getCurrentRoute()).toMatchObject({
+    name: 'Paywall',
+    params: {reason: 'history'},
+  });
 });
 
 test.each([

@@ -24,7 +24,13 @@ async function dispatchCommand(thunk) {
 }
 
 function createScoreAction({ids}) {
-  return {type: 'addEntry', id: 'entry', competitorId: ids.Maya, round: 0, judgeScores: [9.5, 9.6, 9]};
+  return {
+    type: 'addEntry',
+    id: 'entry',
+    competitorId: ids.Maya,
+    round: 0,
+    judgeScores: [9.5, 9.6, 9],
+  };
 }
 
 async function queueRefusedScore() {
