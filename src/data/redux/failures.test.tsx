@@ -5,7 +5,7 @@ import {ScriptedRing} from '../../../test/scriptedRing';
 import {createRing} from './ringCommands';
 import {preferencesChanged} from './slices/preferences';
 
-const STORAGE_NOTICE = 'Can’t save on this phone';
+const STORAGE_NOTICE = 'This phone can’t save';
 const QUEUE_NOTICE = 'Scores aren’t being sent';
 const injectedError = new Error('Injected failure');
 

@@ -4,7 +4,7 @@ import {commandQueueFailed} from './slices/failures';
 import type {AppThunk, RootState} from './store';
 
 /** A cache can be fetched again. These cannot. */
-const IRREPLACEABLE_KEYS = ['queue', 'receipts'].map(slice => KEY_PREFIX + slice);
+const IRREPLACEABLE_KEYS = ['clipUploads', 'queue', 'receipts'].map(slice => KEY_PREFIX + slice);
 
 export type Failure = 'storage' | 'queue';
 

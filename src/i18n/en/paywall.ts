@@ -2,7 +2,7 @@ export const paywall = {
   product: 'RingTally Premium',
   title: 'Keep the\nwhole season',
   reasons: {
-    general: 'Following a ring is always free. Premium remembers every tournament after it.',
+    general: 'Following a ring is always free. Premium keeps every tournament.',
     scoring: 'The free plan scores one ring at a time. Premium scores as many as you need.',
     athletes: 'The free plan has one athlete. Premium fits the whole family or school.',
     history: 'The free plan shows today. Every earlier result is saved, and Premium opens it.',
@@ -11,7 +11,7 @@ export const paywall = {
     clips: 'Premium keeps a video with each result, for family and instructors.',
   },
   lapsedTitle: 'Premium ended on %{date}',
-  lapsedMessage: 'Nothing was deleted. Renew to add to it again.',
+  lapsedMessage: 'Your whole history is still here.',
   features: {
     history: 'Season history, medals and badges',
     athletes: 'Every athlete, in several rings at once',

@@ -25,6 +25,7 @@ export function PaywallFooter({viewModel, onClose}: PaywallFooterProps): ReactEl
             title={t('paywall.pendingTitle')}
             message={viewModel.pendingMessage}
           />
+          <FieldError message={viewModel.errorMessage} />
           <Button
             label={t('paywall.confirmNow')}
             isLoading={runningOperation === 'confirm'}

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useWindowDimensions, View} from 'react-native';
+import {Illustration} from 'assets/illustrations';
 import {Banner} from 'components/Banner';
 import {Card} from 'components/Card';
 import {IconButton} from 'components/IconButton';
@@ -55,6 +56,9 @@ function PlanSummary({viewModel, reason}: PlanSummaryProps): ReactElement {
 export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): ReactElement {
   const viewModel = usePaywallViewModel();
   const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_FEATURES_FIRST;
+  const {stage} = viewModel;
+  const title = t(stage === 'premium' ? 'paywall.activeTitle' : 'paywall.title');
+  const showsPlans = stage === 'loading' || stage === 'ready';
   const close = (): void => navigation.goBack();
   return (
     <Screen
@@ -67,13 +71,18 @@ export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): Reac
         </View>
       }
       footer={<PaywallFooter viewModel={viewModel} onClose={close} />}>
-      <Text role="heading" variant={isShortScreen ? 'total' : 'score'} maxScale={1}>
-        {t(viewModel.stage === 'premium' ? 'paywall.activeTitle' : 'paywall.title')}
+      <Text role="heading" variant={isShortScreen ? 'title' : 'score'} maxScale={1.2}>
+        {isShortScreen ? title.replace('\n', ' ') : title}
       </Text>
       <PlanSummary viewModel={viewModel} reason={route.params.reason} />
       {!isShortScreen && <FeatureList />}
-      {viewModel.stage === 'loading' && <PlanChoiceSkeleton />}
-      {viewModel.stage === 'ready' && <PlanChoice viewModel={viewModel} />}
+      {stage === 'loading' && <PlanChoiceSkeleton />}
+      {stage === 'ready' && <PlanChoice viewModel={viewModel} />}
+      {!isShortScreen && !showsPlans && (
+        <View style={styles.illustration}>
+          <Illustration name={stage === 'premium' ? 'podium' : 'kick'} size={148} />
+        </View>
+      )}
       {isShortScreen && <FeatureList />}
     </Screen>
   );

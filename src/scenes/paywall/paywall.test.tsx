@@ -96,6 +96,14 @@ test.each([
   expect(screen.queryByRole('button', {name: /^Continue with/})).toBeNull();
 });
 
+test('a confirmation that fails again says why', async () => {
+  await purchaseYearlyPlan('network');
+
+  await pressButton('Confirm now');
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/Can’t reach RingTally/);
+});
+
 test('an unsent receipt is sent after a restart', async () => {
   const {phone, app} = await purchaseYearlyPlan('network');
   app.stop();

@@ -1,7 +1,12 @@
-import {selectPendingReceipts, selectReceiptRefusalCode, submitReceipts} from 'data/redux/receipts';
+import {
+  selectPendingReceipts,
+  selectReceiptRefusalCode,
+  sendPendingReceipts,
+  submitReceipts,
+} from 'data/redux/receipts';
 import {selectPlanStatus, selectUserId} from 'data/redux/selectors';
 import type {AppThunk} from 'data/redux/store';
-import {t} from 'i18n';
+import {describeError, t} from 'i18n';
 import type {PlanId} from 'services/billing';
 
 /** Resolves to a message for the user, unless the stored receipts or the new plan show the result. */
@@ -46,5 +51,13 @@ export function restorePurchases(): PurchaseAction {
       selectPendingReceipts(state).length > 0 ||
       selectReceiptRefusalCode(state) !== undefined;
     return hasResult ? undefined : t('paywall.nothingToRestore');
+  };
+}
+
+export function confirmPendingReceipts(): PurchaseAction {
+  return async (dispatch, getState) => {
+    await dispatch(sendPendingReceipts());
+    const errorCode = selectPendingReceipts(getState())[0]?.errorCode;
+    return errorCode ? describeError(errorCode) : undefined;
   };
 }

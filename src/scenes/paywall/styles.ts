@@ -13,6 +13,7 @@ export const styles = StyleSheet.create({
   reason: {paddingVertical: spacing.md},
   features: {gap: spacing.md, paddingBottom: spacing.sm},
   featureText: {flex: 1},
+  illustration: {flexGrow: 1, alignItems: 'center', justifyContent: 'center'},
   plans: {marginTop: 'auto'},
   plan: {
     flex: 1,

@@ -1,17 +1,18 @@
 import {useState} from 'react';
 import type {PlanStatus} from '@domain';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
-import {
-  selectPendingReceipts,
-  selectReceiptRefusalCode,
-  sendPendingReceipts,
-} from 'data/redux/receipts';
+import {selectPendingReceipts, selectReceiptRefusalCode} from 'data/redux/receipts';
 import {selectPlanStatus} from 'data/redux/selectors';
 import {describeError, t} from 'i18n';
 import {useServices} from 'services';
 import type {PlanId} from 'services/billing';
 import type {PlanOffer} from './planOffers';
-import {purchasePlan, restorePurchases} from './purchaseActions';
+import {
+  confirmPendingReceipts,
+  purchasePlan,
+  restorePurchases,
+  type PurchaseAction,
+} from './purchaseActions';
 import {usePlanOffers, type OfferStatus} from './usePlanOffers';
 import {usePremiumExpiryDate} from './usePremiumExpiryDate';
 
@@ -42,18 +43,15 @@ export function usePaywallViewModel(): PaywallViewModel {
   const refusalCode = useAppSelector(selectReceiptRefusalCode);
   const [selectedPlanId, selectPlan] = useState<PlanId>('yearly');
   const [runningOperation, setRunningOperation] = useState<Operation>();
-  const [storeMessage, setStoreMessage] = useState<string>();
+  const [resultMessage, setResultMessage] = useState<string>();
 
-  async function runOperation(
-    operation: Operation,
-    execute: () => Promise<string | void>,
-  ): Promise<void> {
+  async function runOperation(operation: Operation, action: PurchaseAction): Promise<void> {
     if (runningOperation) {
       return;
     }
     setRunningOperation(operation);
-    setStoreMessage(undefined);
-    setStoreMessage((await execute()) ?? undefined);
+    setResultMessage(undefined);
+    setResultMessage(await dispatch(action));
     setRunningOperation(undefined);
   }
 
@@ -72,7 +70,7 @@ export function usePaywallViewModel(): PaywallViewModel {
     offers,
     selectedOffer: offers.find(({id}) => id === selectedPlanId) ?? offers[0],
     runningOperation,
-    errorMessage: storeMessage ?? (refusalCode && describeError(refusalCode)),
+    errorMessage: resultMessage ?? (refusalCode && describeError(refusalCode)),
     pendingMessage: t(
       pendingReceipt?.errorCode === 'purchase_pending'
         ? 'paywall.pendingPaymentMessage'
@@ -80,8 +78,8 @@ export function usePaywallViewModel(): PaywallViewModel {
     ),
     selectPlan,
     reloadOffers: reload,
-    purchase: planId => void runOperation('purchase', () => dispatch(purchasePlan(planId))),
-    restore: () => void runOperation('restore', () => dispatch(restorePurchases())),
-    confirmReceipts: () => void runOperation('confirm', () => dispatch(sendPendingReceipts())),
+    purchase: planId => void runOperation('purchase', purchasePlan(planId)),
+    restore: () => void runOperation('restore', restorePurchases()),
+    confirmReceipts: () => void runOperation('confirm', confirmPendingReceipts()),
   };
 }

@@ -25,7 +25,7 @@ export function PlanRow(): ReactElement {
       }
       title={t(`settings.plans.${planStatus}`)}
       subtitle={t(`settings.planDetails.${detail}`, {date})}
-      style={styles.tallRow}
+      style={styles.plan}
       onPress={() => navigation.navigate('Paywall', {reason: 'general'})}
     />
   );

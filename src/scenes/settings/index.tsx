@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {Avatar} from 'components/Avatar';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {TabHeader} from 'components/Header';
-import {Icon} from 'components/Icon';
 import {ListGroup, ListRow} from 'components/List';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
@@ -14,7 +12,7 @@ import {DeleteAccountSheet} from './DeleteAccountSheet';
 import {NameSheet} from './NameSheet';
 import {NotificationSection} from './NotificationSection';
 import {PlanRow} from './PlanRow';
-import {styles} from './styles';
+import {ProfileRow} from './ProfileRow';
 import {SwitchRow} from './SwitchRow';
 import {useSettingsViewModel} from './useSettingsViewModel';
 
@@ -26,15 +24,7 @@ export function SettingsScreen(): ReactElement | null {
   return (
     <Screen header={<TabHeader title={t('common.tabs.settings')} />}>
       <ListGroup>
-        <ListRow
-          leading={<Avatar name={user.displayName} />}
-          title={user.displayName}
-          subtitle={user.email}
-          label={[user.displayName, user.email, t('settings.editName')].join(', ')}
-          trailing={<Icon name="pencil" color="textSecondary" size={20} />}
-          style={styles.tallRow}
-          onPress={() => viewModel.openSheet('name')}
-        />
+        <ProfileRow user={user} onPress={() => viewModel.openSheet('name')} />
         <PlanRow />
       </ListGroup>
       <NotificationSection user={user} />

@@ -4,7 +4,15 @@ import {colors, radii, spacing} from 'theme';
 const PLAN_ICON_SIZE = 44;
 
 export const styles = StyleSheet.create({
-  tallRow: {paddingVertical: spacing.md},
+  profile: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  profileTexts: {flex: 1},
+  plan: {paddingVertical: spacing.md},
   planIcon: {
     width: PLAN_ICON_SIZE,
     height: PLAN_ICON_SIZE,

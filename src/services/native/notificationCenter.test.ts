@@ -1,5 +1,5 @@
 import notifee, {AuthorizationStatus, EventType} from '@notifee/react-native';
-import validateNotification from '@notifee/react-native/dist/validators/validateNotification';
+import validateAndroidNotification from '@notifee/react-native/dist/validators/validateAndroidNotification';
 import {Linking, Platform} from 'react-native';
 import {createNotificationCenter} from './notificationCenter';
 
@@ -36,17 +36,23 @@ function emitEvent(registrationMethod, type) {
 
 beforeEach(() => jest.clearAllMocks());
 
-test('a notification passes Notifee’s validation, with the channel, icon and press action', async () => {
-  await createCenterOn('android').display(notification);
+test('a notification carries its id and subject', async () => {
+  await createCenterOn('ios').display(notification);
 
-  expect(validateNotification(notifee.displayNotification.mock.lastCall[0])).toMatchObject({
+  expect(notifee.displayNotification.mock.lastCall[0]).toMatchObject({
     id: 'notification-1',
     data: subject,
-    android: {
-      channelId: notifee.createChannel.mock.lastCall[0].id,
-      smallIcon: 'ic_notification',
-      pressAction: {launchActivity: 'default'},
-    },
+  });
+});
+
+test('the Android options pass Notifee’s validation, with channel, icon and press action', async () => {
+  await createCenterOn('android').display(notification);
+
+  const [{android}] = notifee.displayNotification.mock.lastCall;
+  expect(validateAndroidNotification(android)).toMatchObject({
+    channelId: notifee.createChannel.mock.lastCall[0].id,
+    smallIcon: 'ic_notification',
+    pressAction: {launchActivity: 'default'},
   });
 });
 

@@ -1,0 +1,55 @@
+import {randomUUID} from 'node:crypto';
+import {test} from './support/fixtures.ts';
+import {openPaywall, openSettings} from './support/settings.ts';
+
+test('settings', async ({server, openPhone, isSmallPhone}) => {
+  const user = await server.createUser({
+    plan: 'premium',
+    email: `dana.${randomUUID().slice(0, 4)}@example.com`,
+    displayName: isSmallPhone ? 'Alexandria Montgomery-Fitzgerald Okonkwo' : 'Dana R.',
+  });
+  const phone = await openPhone(user, {permissions: ['notifications']});
+  await openSettings(phone);
+  await phone.capture('settings');
+
+  await phone.pressButtons(/Edit your name$/);
+  await phone.capture('settings-name');
+
+  await phone.pressButtons('Save', 'Delete account');
+  await phone.capture('settings-deletion');
+
+  await phone.pressButtons('Keep my account');
+  await phone.evaluate(() => window.fakes.pushGateway.trigger('athlete_placed'));
+  await phone.capture('settings-notification');
+});
+
+test('failures', async ({server, openPhone}) => {
+  const phone = await openPhone(
+    await server.createUser({email: `dana.${randomUUID().slice(0, 4)}@example.com`}),
+  );
+  await openSettings(phone);
+  await phone.getByText('Notifications are off').scrollIntoViewIfNeeded();
+  await phone.capture('settings-permission-denied');
+
+  await openPaywall(phone);
+  await phone.setAirplaneMode(true);
+  await phone.evaluate(() => {
+    Storage.prototype.setItem = () => {
+      throw new Error('Injected write failure');
+    };
+  });
+  await phone.pressButtons('Continue with yearly', 'Close');
+  await phone.getByText('This phone can’t save').waitFor();
+  await phone.capture('failure-storage');
+
+  await phone.evaluate(() => {
+    window.fakes.billing.getPlans = () => {
+      throw new Error('Injected render failure');
+    };
+  });
+  await openPaywall(phone);
+  await phone.getButton('Restart RingTally').waitFor();
+  await phone.capture('failure-crash');
+
+  phone.consoleErrors = phone.consoleErrors.filter(text => !/Injected \w+ failure/.test(text));
+});
