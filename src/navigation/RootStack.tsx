@@ -14,6 +14,8 @@ import {DisplayNameScreen} from 'scenes/display-name';
 import {InviteScreen} from 'scenes/invite';
 import {JoinRingScreen} from 'scenes/join-ring';
 import {LinksScreen} from 'scenes/links';
+import {OpponentScreen} from 'scenes/opponent';
+import {OpponentsScreen} from 'scenes/opponents';
 import {PaywallScreen} from 'scenes/paywall';
 import {PodiumScreen} from 'scenes/podium';
 import {PracticeScreen} from 'scenes/practice';
@@ -53,6 +55,8 @@ export function RootStack(): ReactElement {
           <Stack.Screen name="Unsent" component={UnsentScreen} />
           <Stack.Screen name="Athlete" component={AthleteScreen} />
           <Stack.Screen name="AthleteForm" component={AthleteFormScreen} />
+          <Stack.Screen name="Opponents" component={OpponentsScreen} />
+          <Stack.Screen name="Opponent" component={OpponentScreen} />
           <Stack.Screen name="Links" component={LinksScreen} />
           <Stack.Screen name="ClipRecorder" component={ClipRecorderScreen} />
           <Stack.Screen name="ClipReview" component={ClipReviewScreen} />

@@ -36,6 +36,8 @@ export type StackParams = {
   AthleteForm:
     {athleteId?: string; competitor?: {ringId: string; id: string; name: string}} | undefined;
   Links: undefined;
+  Opponents: undefined;
+  Opponent: {opponentId: string};
 
   ClipRecorder: {athleteId: string; ringId: string};
   /** A clip that is only on this phone. */

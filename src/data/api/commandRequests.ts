@@ -19,6 +19,14 @@ function getRoute(ringId: string, action: QueuedAction): Route {
       const {athleteId} = action;
       return athleteId === null ? ['delete', markPath] : ['put', markPath, {athleteId}];
     }
+    case 'saveNote':
+      return [
+        'put',
+        `/notes/${action.noteId}`,
+        {ringId, competitorId: action.competitorId, text: action.text},
+      ];
+    case 'deleteNote':
+      return ['delete', `/notes/${action.noteId}`];
     case 'addCompetitors':
       return ['post', `${ringPath}/competitors`, fields];
     case 'renameCompetitor':

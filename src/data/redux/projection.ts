@@ -9,7 +9,7 @@ import {
   type RingAction,
   type RingDraft,
 } from '@domain';
-import type {QueuedCommand} from './slices/queue';
+import {isPrivateAction, type QueuedCommand} from './slices/queue';
 import type {RingView} from './slices/rings';
 
 export type RingViews = Record<string, RingView>;
@@ -41,8 +41,7 @@ function computeChanges(
     outcomes = [refuse('ring_closed')];
   } else if (action.type === 'setRole') {
     outcomes = [{...view, role: action.role}];
-  } else if (action.type === 'markAthlete') {
-    // Marks are not part of a ring's state: selectMarks applies them.
+  } else if (isPrivateAction(action)) {
     outcomes = [];
   } else if (action.type === 'startNextEvent') {
     const {nextRingId, choice} = action;

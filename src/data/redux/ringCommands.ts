@@ -1,5 +1,6 @@
 import {v4 as generateUuid, v5 as deriveUuid} from 'uuid';
 import {isRefusal, type NextEventChoice, type Refusal, type RingDraft, type Role} from '@domain';
+import type {NoteAction} from 'data/api/opponents';
 import {selectRingMarks} from './markSelectors';
 import {projectCommand} from './projection';
 import {selectAuthorId, selectIsPracticeRing, selectRingView, selectRingViews} from './selectors';
@@ -67,6 +68,10 @@ export function markAthlete(
   athleteId: string | null,
 ): AppThunk<Submission> {
   return submitCommand(ringId, {type: 'markAthlete', competitorId, athleteId});
+}
+
+export function submitNoteAction(ringId: string, action: NoteAction): AppThunk<Submission> {
+  return submitCommand(ringId, action);
 }
 
 /** The server copies marks only if it creates the next ring, and another scorer may get there first. */

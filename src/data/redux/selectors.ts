@@ -3,7 +3,7 @@ import {shallowEqual} from 'react-redux';
 import {getPlanStatus, type PlanStatus} from '@domain';
 import {getCreatedRingId, projectRings} from './projection';
 import type {RootState} from './reducer';
-import type {QueuedCommand} from './slices/queue';
+import {isPrivateAction, type QueuedCommand} from './slices/queue';
 import type {RingView} from './slices/rings';
 
 const PRACTICE_AUTHOR_ID = 'practice';
@@ -49,14 +49,14 @@ const selectScoredRingIds = createSelector(
 /**
  * The commands to send, in order. A refusal holds back only what depends on it: the close of its
  * ring, and everything in a ring that it would have created, unless the user has joined that
- * ring since. No placement depends on a mark.
+ * ring since. No placement depends on a mark or a note.
  */
 export const selectPendingCommands = createSelector(
   [selectOwnCommands, selectScoredRingIds],
   (commands, scoredRingIds) => {
     const refusedRingIds = new Set(
       commands
-        .filter(({refusalCode, action}) => refusalCode !== null && action.type !== 'markAthlete')
+        .filter(({refusalCode, action}) => refusalCode !== null && !isPrivateAction(action))
         .map(({ringId}) => ringId),
     );
     const missingRingIds = new Set<string | undefined>();

@@ -22,7 +22,11 @@ export const errors = {
   link_not_pending: 'That request has already been answered.',
   athlete_required: 'Choose an athlete.',
 
-  premium_required: 'Clips are part of Premium.',
+  premium_required: 'That’s part of Premium.',
+  opponent_not_found: 'This opponent is no longer saved.',
+  opponent_name_taken: 'Another opponent has that name. Merge the two instead.',
+  invalid_note: 'A note has 1 to 500 characters.',
+  too_many_notes: 'You have 5,000 notes. Delete some to add more.',
   athlete_not_marked: 'Your athlete is no longer marked in this ring. Mark them, then retry.',
   clip_file_missing: 'The video is no longer on this phone.',
   clip_not_found: 'This clip was deleted, or is no longer shared with you.',

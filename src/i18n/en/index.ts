@@ -15,6 +15,7 @@ import {joinRing} from './joinRing';
 import {links} from './links';
 import {nextEvent} from './nextEvent';
 import {notifications} from './notifications';
+import {opponents} from './opponents';
 import {paywall} from './paywall';
 import {podium} from './podium';
 import {practice} from './practice';
@@ -42,6 +43,7 @@ export const en = {
   joinRing,
   links,
   nextEvent,
+  opponents,
   notifications,
   paywall,
   podium,

@@ -6,6 +6,7 @@ import {Screen} from 'components/Screen';
 import type {PointAward} from 'data/redux/slices/boutDrafts';
 import type {RingView} from 'data/redux/slices/rings';
 import {formatEventType, joinDetails} from 'i18n/format';
+import {OpponentInsights} from 'scenes/notes/OpponentInsights';
 import {formatBoutRound} from 'scenes/ring-bracket/bracketText';
 import type {LiveBout} from 'scenes/ring-bracket/bracketTree';
 import {SIDES} from 'scenes/ring-bracket/runningBout';
@@ -45,6 +46,7 @@ export function BoutFrame({view, bout, onAward, footer, children}: BoutFrameProp
           />
         ))}
       </Row>
+      <OpponentInsights view={view} competitorIds={[bout.redId, bout.blueId]} />
       {children}
     </Screen>
   );

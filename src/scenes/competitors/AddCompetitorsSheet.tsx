@@ -1,15 +1,15 @@
-import {useRef, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {ScrollView} from 'react-native';
 import {Button} from 'components/Button';
-import {ConfirmSheet} from 'components/ConfirmSheet';
+import {FormSheet} from 'components/FormSheet';
 import {ListGroup, ListRow} from 'components/List';
 import {Section} from 'components/Section';
-import {Sheet} from 'components/Sheet';
 import {SwitchRow} from 'components/SwitchRow';
 import {TextField} from 'components/TextField';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {RosterSection} from 'scenes/marks';
+import {OpponentSuggestions} from 'scenes/opponents/OpponentSuggestions';
 import {styles} from './styles';
 import {useAddCompetitorsViewModel} from './useAddCompetitorsViewModel';
 
@@ -24,7 +24,8 @@ function NameListForm({
   onClose,
 }: AddCompetitorsSheetProps & {onDirtyChange: (isDirty: boolean) => void}): ReactElement {
   const viewModel = useAddCompetitorsViewModel(view, onDirtyChange, onClose);
-  const {plannedNames, errorMessage} = viewModel;
+  const {text, plannedNames, errorMessage} = viewModel;
+  const lastLineStart = text.lastIndexOf('\n') + 1;
   return (
     <>
       <ScrollView
@@ -41,6 +42,13 @@ function NameListForm({
           autoCapitalize="words"
           autoCorrect={false}
         />
+        {!view.ring.isPractice && (
+          <OpponentSuggestions
+            query={text.slice(lastLineStart)}
+            usedNames={[...view.competitors, ...plannedNames].map(({name}) => name)}
+            onSelect={name => viewModel.changeText(`${text.slice(0, lastLineStart)}${name}\n`)}
+          />
+        )}
         {plannedNames.length === 0 && !view.ring.isPractice && (
           <RosterSection view={view} onAdded={onClose} />
         )}
@@ -84,29 +92,15 @@ function NameListForm({
 }
 
 export function AddCompetitorsSheet({view, onClose}: AddCompetitorsSheetProps): ReactElement {
-  const isDirty = useRef(false);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   return (
-    <>
-      <Sheet
-        title={t('competitors.add')}
-        isScrollable={false}
-        onClose={() => (isDirty.current ? setIsConfirmingDiscard(true) : onClose())}>
-        <NameListForm
-          view={view}
-          onDirtyChange={value => (isDirty.current = value)}
-          onClose={onClose}
-        />
-      </Sheet>
-      {isConfirmingDiscard && (
-        <ConfirmSheet
-          title={t('competitors.discardTitle')}
-          confirmLabel={t('competitors.discard')}
-          cancelLabel={t('competitors.keepEditing')}
-          onConfirm={onClose}
-          onClose={() => setIsConfirmingDiscard(false)}
-        />
+    <FormSheet
+      title={t('competitors.add')}
+      discardTitle={t('competitors.discardTitle')}
+      isScrollable={false}
+      onClose={onClose}>
+      {onDirtyChange => (
+        <NameListForm view={view} onDirtyChange={onDirtyChange} onClose={onClose} />
       )}
-    </>
+    </FormSheet>
   );
 }

@@ -11,6 +11,9 @@ import {t} from 'i18n';
 import {joinDetails} from 'i18n/format';
 import {RecordClipRow} from 'scenes/clip-recorder/entryPoints';
 import {AthletePickerSheet, MarkRow} from 'scenes/marks';
+import {CompetitorNotes} from 'scenes/notes/CompetitorNotes';
+import {NoteSheet} from 'scenes/notes/NoteSheet';
+import type {RingNote} from 'scenes/notes/useRingOpponents';
 import {canScore} from 'scenes/ring-live/RingFrame';
 import {formatPosition} from 'scenes/ring-live/ringText';
 import {RenameSheet} from './RenameSheet';
@@ -35,7 +38,18 @@ export function CompetitorSheet({
   const showToast = useToast();
   const canMark = useIsTournamentMember(view);
   const [step, setStep] = useState<'menu' | 'mark' | 'rename' | 'remove'>('menu');
+  const [noteEditing, setNoteEditing] = useState<{note?: RingNote}>();
 
+  if (noteEditing) {
+    return (
+      <NoteSheet
+        ringId={view.ring.id}
+        competitor={competitor}
+        note={noteEditing.note}
+        onClose={onClose}
+      />
+    );
+  }
   if (step === 'mark') {
     return <AthletePickerSheet view={view} competitor={competitor} onClose={onClose} />;
   }
@@ -92,6 +106,13 @@ export function CompetitorSheet({
           ringId={view.ring.id}
           competitorId={competitorId}
           onPress={() => setStep('mark')}
+        />
+      )}
+      {!view.ring.isPractice && (
+        <CompetitorNotes
+          view={view}
+          competitor={competitor}
+          onEditNote={note => setNoteEditing({note})}
         />
       )}
       {canRename && (

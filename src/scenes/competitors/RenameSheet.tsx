@@ -1,6 +1,6 @@
 import {yupResolver} from '@hookform/resolvers/yup';
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
+import {useForm, useWatch} from 'react-hook-form';
 import {object} from 'yup';
 import {isPlaceholderName, normalizeName, type Competitor} from '@domain';
 import {Button} from 'components/Button';
@@ -11,20 +11,23 @@ import {useSubmitRingAction} from 'data/hooks/useRing';
 import type {RingView} from 'data/redux/slices/rings';
 import {nameSchema} from 'data/validation';
 import {t} from 'i18n';
+import {OpponentSuggestions} from 'scenes/opponents/OpponentSuggestions';
 
 const schema = object({name: nameSchema});
 
 interface NameFormProps {
+  view: RingView;
   initialName: string;
   onSave: (name: string) => void;
   onSaveAndNext?: (name: string) => void;
 }
 
-function NameForm({initialName, onSave, onSaveAndNext}: NameFormProps): ReactElement {
-  const {control, handleSubmit, reset} = useForm({
+function NameForm({view, initialName, onSave, onSaveAndNext}: NameFormProps): ReactElement {
+  const {control, handleSubmit, reset, setValue} = useForm({
     defaultValues: {name: initialName},
     resolver: yupResolver(schema),
   });
+  const typedName = useWatch({control, name: 'name'});
   const saveName = handleSubmit(({name}) => onSave(normalizeName(name)));
   // The field stays mounted, so that the keyboard stays open for the next name.
   const saveAndContinue = handleSubmit(({name}) => {
@@ -44,6 +47,13 @@ function NameForm({initialName, onSave, onSaveAndNext}: NameFormProps): ReactEle
         submitBehavior="submit"
         onSubmitEditing={() => void (onSaveAndNext ? saveAndContinue() : saveName())}
       />
+      {!view.ring.isPractice && (
+        <OpponentSuggestions
+          query={typedName}
+          usedNames={view.competitors.map(({name}) => name)}
+          onSelect={name => setValue('name', name)}
+        />
+      )}
       <Row gap="sm" align="stretch">
         <Button isFlexible label={t('common.save')} onPress={() => void saveName()} />
         {onSaveAndNext && (
@@ -81,6 +91,7 @@ export function RenameSheet({
   return (
     <Sheet title={t('competitors.renameTitle', {name: competitor.name})} onClose={onClose}>
       <NameForm
+        view={view}
         initialName={isUnnamed ? '' : competitor.name}
         onSave={name => renameCompetitor(name) && onClose()}
         onSaveAndNext={

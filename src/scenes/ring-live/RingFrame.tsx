@@ -10,6 +10,7 @@ import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatRingSubtitle} from 'i18n/format';
 import {useAppNavigation} from 'navigation/useAppNavigation';
+import {useRingOpponentRefresh} from 'scenes/notes/useRingOpponents';
 import {RingBanners} from './RingBanners';
 import {RingMenu} from './RingMenu';
 import {WatcherFooter} from './WatcherFooter';
@@ -38,6 +39,7 @@ export function RingFrame({
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   useKeepAwake(canScore(view));
+  useRingOpponentRefresh(ring.id);
   useServerRingMarks(ring.id);
 
   const header = (

@@ -13,6 +13,7 @@ import {Screen} from 'components/Screen';
 import {SectionLabel} from 'components/Section';
 import {Skeleton} from 'components/Skeleton';
 import {t} from 'i18n';
+import {useAppNavigation} from 'navigation/useAppNavigation';
 import {LapseBanner} from './LapseBanner';
 import {styles} from './styles';
 import {useRosterViewModel, type RosterItem, type RosterViewModel} from './useRosterViewModel';
@@ -76,6 +77,7 @@ function Placeholder({viewModel}: {viewModel: RosterViewModel}): ReactElement {
 }
 
 export function RosterScreen(): ReactElement {
+  const navigation = useAppNavigation();
   const viewModel = useRosterViewModel();
   const {items} = viewModel;
   const header = <TabHeader title={t('common.tabs.roster')} />;
@@ -109,6 +111,13 @@ export function RosterScreen(): ReactElement {
                 title={t('links.title')}
                 subtitle={t('links.summary')}
                 onPress={viewModel.openLinks}
+                style={styles.row}
+              />
+              <ListRow
+                icon="sword-cross"
+                title={t('opponents.title')}
+                subtitle={t('opponents.summary')}
+                onPress={() => navigation.navigate('Opponents')}
                 style={styles.row}
               />
             </ListGroup>

@@ -75,6 +75,10 @@ export function describeCommand(
           name,
         }),
       };
+    case 'saveNote':
+      return {title: t('opponents.notes.unsentSave', {name}), values: action.text};
+    case 'deleteNote':
+      return {title: t('opponents.notes.unsentDelete', {name})};
     case 'addEntry':
       return {
         title: t(`unsent.actions.${action.round === 0 ? 'score' : 'tiebreakScore'}`, {name}),

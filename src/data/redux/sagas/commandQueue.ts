@@ -3,6 +3,7 @@ import type {RingEvent} from '@domain';
 import {api} from 'data/api';
 import {isTransientError, sendRequest, type ApiError, type ApiResult} from 'data/api/client';
 import {createCommandRequest} from 'data/api/commandRequests';
+import {confirmNote, type Note, type NoteAction} from 'data/api/opponents';
 import type {RingSnapshot} from 'data/api/types';
 import {receiveRingEvents} from '../ringEvents';
 import {selectPendingCommands} from '../selectors';
@@ -45,12 +46,29 @@ function* fetchSnapshot(
   return undefined;
 }
 
+function* sendNoteCommand(
+  dispatch: AppDispatch,
+  command: QueuedCommand,
+  action: NoteAction,
+): SagaGenerator<ApiError | undefined> {
+  const result = yield* call(() => dispatch(sendRequest<Note | ''>(createCommandRequest(command))));
+  const {data, error} =
+    result.data === '' && action.type === 'deleteNote' ? result : requireField(result, 'text');
+  if (!error) {
+    dispatch(confirmNote(command.ringId, action, data || undefined));
+  }
+  return error;
+}
+
 /** Sends `command` and brings the confirmed state up to it. */
 function* sendCommand(
   dispatch: AppDispatch,
   command: QueuedCommand,
 ): SagaGenerator<ApiError | undefined> {
   const {ringId, action} = command;
+  if ('noteId' in action) {
+    return yield* sendNoteCommand(dispatch, command, action);
+  }
   const result = yield* call(() =>
     dispatch(sendRequest<CommandResponse | ''>(createCommandRequest(command))),
   );

@@ -1,5 +1,6 @@
 import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import type {NextEventChoice, RingAction, RingDraft, Role} from '@domain';
+import type {NoteAction} from 'data/api/opponents';
 import type {MarkAction} from './marks';
 import {eventsApplied, ringResynchronized, snapshotReceived} from './rings';
 import {signedOut} from './session';
@@ -10,9 +11,15 @@ export type ScorerAction = Exclude<RingAction, {type: 'linkNextRing'}>;
 export type QueuedAction =
   | ScorerAction
   | MarkAction
+  | NoteAction
   | {type: 'createRing'; draft: RingDraft}
   | {type: 'startNextEvent'; choice: NextEventChoice; nextRingId: string}
   | {type: 'setRole'; role: Role};
+
+/** Marks and notes belong to the user. They change nothing in the ring's state. */
+export function isPrivateAction(action: QueuedAction): action is MarkAction | NoteAction {
+  return action.type === 'markAthlete' || 'noteId' in action;
+}
 
 export interface QueuedCommand {
   /** Sent as the idempotency key. */

@@ -7,6 +7,7 @@ import {Row} from 'components/Row';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {CloseRingButton} from 'scenes/close-ring';
+import {OpponentInsights} from 'scenes/notes/OpponentInsights';
 import {PracticeScoreHint} from 'scenes/practice/PracticeHint';
 import {canScore, RingFrame} from '../RingFrame';
 import {formatTiebreakTitle, getShortName} from '../ringText';
@@ -94,6 +95,7 @@ export function ScoredRing({view}: {view: RingView}): ReactElement {
           onPress={() => openCompetitor(focusedCompetitor.id)}
         />
       )}
+      {focusedCompetitor && <OpponentInsights view={view} competitorIds={[focusedCompetitor.id]} />}
       {focusedCompetitor && <PracticeScoreHint state={view} competitor={focusedCompetitor} />}
     </>
   );

@@ -1,0 +1,89 @@
+import {useState, type ReactElement} from 'react';
+import {ConfirmSheet} from 'components/ConfirmSheet';
+import {ListGroup} from 'components/List';
+import {Sheet} from 'components/Sheet';
+import {Text} from 'components/Text';
+import {FieldError, TextField} from 'components/TextField';
+import {getErrorCode} from 'data/api/client';
+import {useMergeOpponentMutation, type Opponent} from 'data/api/opponents';
+import {describeError, t} from 'i18n';
+import {formatShortName} from 'i18n/format';
+import {OpponentRow} from 'scenes/opponents/OpponentRow';
+import {useOpponentSearch} from 'scenes/opponents/useOpponentSearch';
+
+const CANDIDATE_COUNT = 6;
+
+function DuplicatePicker({
+  opponent,
+  onSelect,
+}: {
+  opponent: Opponent;
+  onSelect: (duplicate: Opponent) => void;
+}): ReactElement {
+  const [query, setQuery] = useState(formatShortName(opponent.name));
+  const {matches = []} = useOpponentSearch(query);
+  const candidates = matches.filter(({id}) => id !== opponent.id).slice(0, CANDIDATE_COUNT);
+  return (
+    <>
+      <TextField
+        label={t('opponents.search')}
+        icon="magnify"
+        value={query}
+        onChangeText={setQuery}
+        autoCorrect={false}
+      />
+      {candidates.length === 0 ? (
+        <Text color="textSecondary">{t('opponents.noMatchMessage')}</Text>
+      ) : (
+        <ListGroup>
+          {candidates.map(candidate => (
+            <OpponentRow
+              key={candidate.id}
+              opponent={candidate}
+              onPress={() => onSelect(candidate)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
+  );
+}
+
+export function MergeSheet({
+  opponent,
+  onClose,
+}: {
+  opponent: Opponent;
+  onClose: () => void;
+}): ReactElement {
+  const [duplicate, setDuplicate] = useState<Opponent>();
+  const [mergeOpponent, {isLoading, error}] = useMergeOpponentMutation();
+  if (!duplicate) {
+    return (
+      <Sheet
+        title={t('opponents.merge')}
+        subtitle={t('opponents.mergeHint', {name: opponent.name})}
+        onClose={onClose}>
+        <DuplicatePicker opponent={opponent} onSelect={setDuplicate} />
+      </Sheet>
+    );
+  }
+
+  async function confirmMerge(duplicateId: string): Promise<void> {
+    const result = await mergeOpponent({id: opponent.id, duplicateId});
+    if (!result.error) {
+      onClose();
+    }
+  }
+  return (
+    <ConfirmSheet
+      title={t('opponents.mergeTitle', {name: opponent.name, duplicate: duplicate.name})}
+      message={t('opponents.mergeMessage')}
+      confirmLabel={t('opponents.mergeConfirm')}
+      isLoading={isLoading}
+      onConfirm={() => void confirmMerge(duplicate.id)}
+      onClose={onClose}>
+      <FieldError message={error && describeError(getErrorCode(error))} />
+    </ConfirmSheet>
+  );
+}
