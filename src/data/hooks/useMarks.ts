@@ -14,7 +14,8 @@ export function useMarkedCompetitorIds(ringId: string): string[] {
 /** Keeps the marks of a ring of any date current. Skips a ring that the server does not have. */
 export function useServerRingMarks(ringId: string): Schemas['RingMark'][] | undefined {
   const isOnServer = useAppSelector(state => ringId in state.rings.confirmed);
-  return useListRingMarksQuery(isOnServer ? ringId : skipToken).currentData;
+  // The ring may have closed, and awarded badges, while the socket that announces it was closed.
+  return useListRingMarksQuery(isOnServer ? ringId : skipToken, {refetchOnMountOrArgChange: true}).currentData;
 }
 
 /** False in practice, and for a user who reaches the ring only through a linked athlete. */

@@ -27,6 +27,12 @@ function selectUnreferencedRingIds(state: RootState): string[] {
 export function evictRemovedAthletes(previousRoster: Roster, roster: Roster): AppThunk {
   return (dispatch, getState) => {
     const removedAthletes = previousRoster.filter(({id}) => !roster.some(kept => kept.id === id));
+    if (removedAthletes.length === 0) {
+      return;
+    }
+    // The cached links name the athlete.
+    dispatch(api.util.invalidateTags(['links']));
+
     const removedRingIds = removedAthletes.some(({isOwner}) => !isOwner)
       ? selectUnreferencedRingIds(getState())
       : [];

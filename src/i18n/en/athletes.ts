@@ -95,7 +95,7 @@ export const athletes = {
       next: 'Next',
       tiebreak: 'Tied',
       waiting: 'Still in',
-      ranked: 'So far',
+      ranked: 'Live',
       placed: 'Final',
       withdrawn: 'Sitting out',
     },

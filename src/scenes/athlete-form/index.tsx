@@ -52,7 +52,7 @@ function ProfileFields({control}: {control: Control<AthleteFormValues>}): ReactE
                 value,
                 text: t(`athletes.genders.${value}.label`),
               }))}
-              value={field.value}
+              value={field.value ?? undefined}
               onChange={field.onChange}
             />
           )}

@@ -32,7 +32,7 @@ const schema = object({
     .test('birthYear', t('errors.invalid_birth_year'), text =>
       isValidBirthYear(Number(text), new Date()),
     ),
-  gender: string().oneOf(ATHLETE_GENDERS).required(),
+  gender: string().oneOf(ATHLETE_GENDERS).defined().nullable(),
   rank: string().oneOf(ATHLETE_RANKS).required(t('athletes.form.rankRequired')),
 });
 
@@ -70,7 +70,7 @@ export function useAthleteFormViewModel({
     defaultValues: {
       name: athlete?.name ?? suggestedName,
       birthYear: athlete?.birthYear.toString() ?? '',
-      gender: athlete?.gender ?? 'unspecified',
+      gender: athlete?.gender ?? null,
       rank: athlete?.rank,
     },
     resolver: yupResolver(schema),
@@ -92,7 +92,8 @@ export function useAthleteFormViewModel({
 
   const saveAthlete = handleSubmit(async values => {
     const profile = {
-      ...values,
+      rank: values.rank,
+      gender: values.gender ?? 'unspecified',
       name: normalizeName(values.name),
       birthYear: Number(values.birthYear),
     };

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import type {BadgeKind} from '@domain';
+import {BADGE_KINDS, type BadgeKind} from '@domain';
 import {Icon, type IconName} from 'components/Icon';
 import {Row} from 'components/Row';
 import {Section} from 'components/Section';
@@ -19,23 +19,24 @@ const BADGE_ICONS: Record<BadgeKind, IconName> = {
 };
 
 interface BadgeProps {
-  badge: Schemas['BadgeStatus'];
-  /** A free plan counts only today, so the count would understate the progress. */
-  isProgressHidden: boolean;
+  kind: BadgeKind;
+  /** Undefined on a free plan, which reveals only the badges that were awarded today. */
+  status: Schemas['BadgeStatus'] | undefined;
 }
 
-function Badge({badge: {kind, count, target, award}, isProgressHidden}: BadgeProps): ReactElement {
+function Badge({kind, status}: BadgeProps): ReactElement {
+  const award = status?.award;
   const name = t(`history.badges.names.${kind}`);
-  const progress = t('history.badges.progress', {current: count, target});
+  const progress = status ? t('history.badges.progress', {current: status.count, target: status.target}) : '';
   const label = award
     ? t('history.badges.earned', {name, date: formatCalendarDate(award.date, 'MMMM d, yyyy')})
-    : t(isProgressHidden ? 'history.badges.locked' : 'history.badges.notEarned', {name, progress});
+    : t(status ? 'history.badges.notEarned' : 'history.badges.locked', {name, progress});
   const color = award ? 'text' : 'textSecondary';
   return (
     <View accessible role="img" aria-label={label} style={styles.badge}>
       <View style={[styles.badgeDisc, !award && styles.unearnedDisc]}>
         <Icon
-          name={!award && isProgressHidden ? 'lock-outline' : BADGE_ICONS[kind]}
+          name={status ? BADGE_ICONS[kind] : 'lock-outline'}
           color={award ? 'gold' : 'textSecondary'}
           size={28}
         />
@@ -47,7 +48,7 @@ function Badge({badge: {kind, count, target, award}, isProgressHidden}: BadgePro
         maxScale={1.15}>
         {name}
       </Text>
-      {!award && !isProgressHidden && (
+      {status && !award && (
         <Text variant="caption" color={color} maxScale={1.15}>
           {progress}
         </Text>
@@ -59,9 +60,9 @@ function Badge({badge: {kind, count, target, award}, isProgressHidden}: BadgePro
 export function Badges({history}: {history: History}): ReactElement {
   return (
     <Section title={t('history.badges.title')}>
-      <Row gap="xs" align="flex-start">
-        {history.badges.map(badge => (
-          <Badge key={badge.kind} badge={badge} isProgressHidden={history.lockedPreview !== null} />
+      <Row gap="sm" align="flex-start">
+        {BADGE_KINDS.map(kind => (
+          <Badge key={kind} kind={kind} status={history.badges.find(badge => badge.kind === kind)} />
         ))}
       </Row>
     </Section>

@@ -33,7 +33,7 @@ export function People({athlete}: {athlete: RosterAthlete}): ReactElement {
       ) : (
         <ListGroup>
           {links.map(link => (
-            <LinkRow key={link.id} link={link} />
+            <LinkRow key={link.id} link={link} isAthleteHidden />
           ))}
         </ListGroup>
       )}

@@ -110,6 +110,12 @@ test('a bracket result lists its bouts', async () => {
   expect(screen.getByText('3–5')).toBeOnTheScreen();
 });
 
+test('a free plan shows the badges that it hides as locked', async () => {
+  await openHistory(createHistory([], {badges: [], lockedPreview: LOCKED_PREVIEW}));
+
+  expect(screen.getAllByLabelText(/shown with Premium$/)).toHaveLength(4);
+});
+
 test('the locked preview leads the owner to the paywall', async () => {
   const {navigation} = await openHistory(createHistory([], {lockedPreview: LOCKED_PREVIEW}));
 

@@ -32,6 +32,8 @@ import {styles} from './styles';
 import {TournamentResults} from './TournamentResults';
 import {useAthleteViewModel, type AthleteViewModel} from './useAthleteViewModel';
 
+const LONG_NAME_LENGTH = 20;
+
 interface ContentProps {
   athlete: RosterAthlete;
   viewModel: AthleteViewModel;
@@ -44,10 +46,10 @@ function Profile({athlete, viewModel}: ContentProps): ReactElement {
       <Row>
         <Avatar name={athlete.name} size={64} />
         <View style={styles.fill}>
-          <Text role="heading" variant="total">
+          <Text role="heading" variant={athlete.name.length > LONG_NAME_LENGTH ? 'title' : 'total'} maxScale={1.1}>
             {athlete.name}
           </Text>
-          <Text color="textSecondary" maxScale={1.3}>
+          <Text color="textSecondary" maxScale={1.15}>
             {formatAthleteSubtitle(athlete)}
           </Text>
         </View>

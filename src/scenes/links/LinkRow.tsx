@@ -18,8 +18,14 @@ function getRemovalMessageKey({status, isOwner}: Link): TranslationKey {
   return isOwner ? 'links.removeShared' : 'links.removeFollowed';
 }
 
+interface LinkRowProps {
+  link: Link;
+  /** Omits the name of a shared athlete, on that athlete's own screen. */
+  isAthleteHidden?: boolean;
+}
+
 /** An accepted link, or one that the user sent. */
-export function LinkRow({link}: {link: Link}): ReactElement {
+export function LinkRow({link, isAthleteHidden}: LinkRowProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const [removeLink, {isLoading, isSuccess, error}] = useRemoveLinkMutation();
   const person = formatOtherParty(link);
@@ -29,19 +35,14 @@ export function LinkRow({link}: {link: Link}): ReactElement {
   const subtitle = joinDetails(
     link.status !== 'accepted' && t(`links.${link.status}`),
     formatRelationship(link),
-    isFollowed ? t('links.sharedBy', {name: person}) : athlete,
+    isFollowed ? t('links.sharedBy', {name: person}) : !isAthleteHidden && athlete,
   );
   return (
     <>
       <ListRow
         title={title}
         subtitle={subtitle}
-        leading={
-          <Avatar
-            name={title}
-            borderColor={link.status === 'accepted' ? 'success' : 'inputBorder'}
-          />
-        }
+        leading={link.status === 'accepted' ? <Avatar name={title} borderColor="success" /> : undefined}
         trailing={
           <IconButton
             icon="link-variant-off"

@@ -1,6 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {selectMarkedCompetitorIds} from 'data/redux/markSelectors';
-import {markAthlete, startNextEvent, submitRingAction} from 'data/redux/ringCommands';
+import {createRing, markAthlete, startNextEvent, submitRingAction} from 'data/redux/ringCommands';
 import {selectRingView} from 'data/redux/selectors';
 import {createAthlete, createRosterMark, serveRoster} from '../../../test/athletes';
 import {createProblem} from '../../../test/fakeHttp';
@@ -95,6 +95,37 @@ test('an unsent mark is carried into an unsent next event', async () => {
     ({name}) => name === 'Maya',
   );
   expect(getMarkedIds(ringId)).toEqual([maya.id]);
+});
+
+test('a mark in a ring that was created offline is sent after the ring', async () => {
+  const ring = new ScriptedRing();
+  const {phone, athlete, dispatch} = await openRing(new ScriptedRing());
+  const markRoute = `PUT /rings/${ring.id}/competitors/${ring.ids.Maya}/athlete`;
+  await dispatch(createRing({...ring.state.ring, competitors: ring.state.competitors}));
+  await dispatch(markAthlete(ring.id, ring.ids.Maya, athlete.id));
+  expect(phone.server.listRequests(markRoute)).toEqual([]);
+
+  phone.server.on('POST /rings', {body: ring.snapshot});
+  phone.server.on(markRoute, {status: 204});
+  await advanceTime(5000);
+
+  expect(phone.server.listRequests(markRoute)).toMatchObject([{body: {athleteId: athlete.id}}]);
+});
+
+test('a practice ring offers no mark', async () => {
+  const ring = new ScriptedRing({isPractice: true});
+  const phone = createFakePhone();
+  const {store, navigation} = await renderApp(phone);
+  await act(async () => {
+    store.dispatch(createRing({...ring.state.ring, competitors: ring.state.competitors}));
+    navigation.navigate('RingLive', {ringId: ring.id});
+  });
+  await advanceTime(100);
+
+  await pressButtons(/^Maya, Waiting/);
+
+  expect(screen.getByRole('button', {name: 'Rename'})).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'This is my athlete'})).toBeNull();
 });
 
 test('someone who reaches a ring only through a link can neither mark nor follow it', async () => {
