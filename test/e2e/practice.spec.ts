@@ -1,5 +1,7 @@
+import {createAthlete} from '../../backend/test/athletes.ts';
 import {expect, test} from './support/fixtures.ts';
 import {closeRing, getPlacement, scorePracticeRing, startNextEvent} from './support/results.ts';
+import {openAthlete} from './support/season.ts';
 
 function recordApiTraffic(phone) {
   const traffic = [];
@@ -16,6 +18,7 @@ test('acceptance check 9: a finished practice ring leaves no tournament or badge
   openPhone,
 }) => {
   const user = await server.createUser({plan: 'premium'});
+  await createAthlete(user, {name: 'Maya Okafor'});
   const phone = await openPhone(user);
   await phone.getByText('Ready for tournament day').waitFor();
   await phone.pressButtons('Practice');
@@ -31,6 +34,9 @@ test('acceptance check 9: a finished practice ring leaves no tournament or badge
   await phone.pressButtons('Back', 'Back', 'Back');
   await phone.getByRole('tab', {name: /Today/}).click();
   await expect(phone.getByText('No rings today')).toBeVisible();
+  await openAthlete(phone, 'Maya Okafor');
+  await expect(phone.getByText('No results yet')).toBeVisible();
+  await expect(phone.getByLabel(/not earned yet, 0 of/)).toHaveCount(4);
 });
 
 test('practice works before sign-in, through to the next event, without a request', async ({

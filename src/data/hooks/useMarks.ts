@@ -15,7 +15,8 @@ export function useMarkedCompetitorIds(ringId: string): string[] {
 export function useServerRingMarks(ringId: string): Schemas['RingMark'][] | undefined {
   const isOnServer = useAppSelector(state => ringId in state.rings.confirmed);
   // The ring may have closed, and awarded badges, while the socket that announces it was closed.
-  return useListRingMarksQuery(isOnServer ? ringId : skipToken, {refetchOnMountOrArgChange: true}).currentData;
+  return useListRingMarksQuery(isOnServer ? ringId : skipToken, {refetchOnMountOrArgChange: true})
+    .currentData;
 }
 
 /** False in practice, and for a user who reaches the ring only through a linked athlete. */

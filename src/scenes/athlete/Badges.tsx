@@ -27,7 +27,9 @@ interface BadgeProps {
 function Badge({kind, status}: BadgeProps): ReactElement {
   const award = status?.award;
   const name = t(`history.badges.names.${kind}`);
-  const progress = status ? t('history.badges.progress', {current: status.count, target: status.target}) : '';
+  const progress = status
+    ? t('history.badges.progress', {current: status.count, target: status.target})
+    : '';
   const label = award
     ? t('history.badges.earned', {name, date: formatCalendarDate(award.date, 'MMMM d, yyyy')})
     : t(status ? 'history.badges.notEarned' : 'history.badges.locked', {name, progress});
@@ -62,7 +64,11 @@ export function Badges({history}: {history: History}): ReactElement {
     <Section title={t('history.badges.title')}>
       <Row gap="sm" align="flex-start">
         {BADGE_KINDS.map(kind => (
-          <Badge key={kind} kind={kind} status={history.badges.find(badge => badge.kind === kind)} />
+          <Badge
+            key={kind}
+            kind={kind}
+            status={history.badges.find(badge => badge.kind === kind)}
+          />
         ))}
       </Row>
     </Section>

@@ -46,7 +46,10 @@ function Profile({athlete, viewModel}: ContentProps): ReactElement {
       <Row>
         <Avatar name={athlete.name} size={64} />
         <View style={styles.fill}>
-          <Text role="heading" variant={athlete.name.length > LONG_NAME_LENGTH ? 'title' : 'total'} maxScale={1.1}>
+          <Text
+            role="heading"
+            variant={athlete.name.length > LONG_NAME_LENGTH ? 'title' : 'total'}
+            maxScale={1.1}>
             {athlete.name}
           </Text>
           <Text color="textSecondary" maxScale={1.15}>

@@ -28,7 +28,12 @@ export function useAthleteViewModel(athleteId: string): AthleteViewModel {
   const [segment, selectSegment] = useState<AthleteSegment>('season');
   const [season, selectSeason] = useState(currentSeason);
   // `data` is the last season that loaded, which keeps the picker in place while another loads.
-  const {data, currentData: history, error, refetch} = useGetHistoryQuery({athleteId, season}, {refetchOnMountOrArgChange: true});
+  const {
+    data,
+    currentData: history,
+    error,
+    refetch,
+  } = useGetHistoryQuery({athleteId, season}, {refetchOnMountOrArgChange: true});
   return {
     segments: [
       {value: 'season', text: data?.lockedPreview ? t('history.today') : formatSeason(season)},

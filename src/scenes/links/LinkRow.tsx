@@ -42,7 +42,9 @@ export function LinkRow({link, isAthleteHidden}: LinkRowProps): ReactElement {
       <ListRow
         title={title}
         subtitle={subtitle}
-        leading={link.status === 'accepted' ? <Avatar name={title} borderColor="success" /> : undefined}
+        leading={
+          link.status === 'accepted' ? <Avatar name={title} borderColor="success" /> : undefined
+        }
         trailing={
           <IconButton
             icon="link-variant-off"

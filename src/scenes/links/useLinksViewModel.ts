@@ -25,7 +25,11 @@ function getSectionName(link: Link): SectionName {
 }
 
 export function useLinksViewModel(): LinksViewModel {
-  const {data: links, error, refetch} = useListLinksQuery(undefined, {refetchOnMountOrArgChange: true});
+  const {
+    data: links,
+    error,
+    refetch,
+  } = useListLinksQuery(undefined, {refetchOnMountOrArgChange: true});
   const {data: athletes = []} = useListAthletesQuery();
   const [openForm, setOpenForm] = useState<Link['kind']>();
   return {
