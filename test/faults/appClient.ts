@@ -6,7 +6,7 @@ import {submitRingAction} from 'data/redux/ringCommands';
 import {selectOwnCommands} from 'data/redux/selectors';
 import {ringsSubscribed, ringsUnsubscribed} from 'data/redux/slices/connection';
 import type {QueuedCommand, ScorerAction} from 'data/redux/slices/queue';
-import type {RingView} from 'data/redux/slices/rings';
+import {ringRemoved, type RingView} from 'data/redux/slices/rings';
 import {createAppStore, type AppStore, type RunningStore} from 'data/redux/store';
 import {createServerServices} from 'services/server';
 import {createFakePhone, type FakePhone} from '../fakeServices';
@@ -59,6 +59,8 @@ export class AppClient {
   /** Subscribes as the ring's screen does, and stores the ring so that a restart finds it. */
   async openRing(ringId: string): Promise<void> {
     this.store.dispatch(ringsUnsubscribed(this.subscribedRingIds));
+    // Several full ring caches in one process would spend the run on serialization.
+    this.subscribedRingIds.forEach(id => this.store.dispatch(ringRemoved(id)));
     this.subscribedRingIds = [ringId];
     this.store.dispatch(ringsSubscribed(this.subscribedRingIds));
     await this.runningStore.persistor.flush();

@@ -12,6 +12,8 @@ export type Fault = (
   continueWriting: () => Promise<void>,
 ) => Promise<void>;
 
+/** Below the 500 ms after which a server reconnects its listener. */
+const CUT_INTERVAL_MS = 300;
 const TERMINATE_LISTENERS_SQL = `
   select pg_terminate_backend(pid) from pg_stat_activity
   where application_name = 'ringtally-listener'`;
@@ -31,7 +33,7 @@ const restartPostgres: Fault = async ({postgres}, _random, continueWriting) => {
 const cutListenConnections: Fault = async ({postgres, scorers}, _random, continueWriting) => {
   const terminateListeners = async (): Promise<boolean> =>
     (await postgres.queryRows(TERMINATE_LISTENERS_SQL)).length > 0;
-  await waitUntil('a LISTEN connection is terminated', terminateListeners, 100);
+  await waitUntil('a LISTEN connection is terminated', terminateListeners, CUT_INTERVAL_MS);
   await continueWriting();
   // The last signals are lost too, so that no later event makes a server catch up.
   await waitUntil(
@@ -40,7 +42,7 @@ const cutListenConnections: Fault = async ({postgres, scorers}, _random, continu
       await terminateListeners();
       return scorers.every(scorer => scorer.listQueuedCommands().length === 0);
     },
-    100,
+    CUT_INTERVAL_MS,
   );
 };
 

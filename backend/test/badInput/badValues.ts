@@ -37,6 +37,7 @@ const RAW_TEXTS = [
 ].map(text => new RawText(text));
 const FILES = [Buffer.alloc(0), Buffer.alloc(999, 0xff), readFixture('h264.mp4').subarray(0, 300)];
 
+const UNSTORABLE_VALUES = ['a\0b', 2 ** 31];
 const BAD_VALUES: unknown[] = [
   ...WRONG_TYPES,
   ...NUMBERS,
@@ -85,6 +86,13 @@ export function corruptValue(
       fc.constantFrom(...BAD_VALUES),
     )
     .map(([path, badValue]) => replaceAtPath(value, path, badValue));
+}
+
+/** Copies of `value` with, in each part in turn, each value that PostgreSQL would reject. */
+export function listUnstorableVariants(value: unknown, isReplaceable: (path: string[]) => boolean): unknown[] {
+  return listPaths(value)
+    .filter(isReplaceable)
+    .flatMap(path => UNSTORABLE_VALUES.map(badValue => replaceAtPath(value, path, badValue)));
 }
 
 /** JSON.stringify, except that a RawText is inserted as it is. */

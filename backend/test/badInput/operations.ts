@@ -3,7 +3,7 @@ import type {OperationId} from '../../src/http/api.ts';
 import type {ApiDocument} from '../../src/http/apiDocument.ts';
 import {getPathParams, listAttempts} from '../access/attempts.ts';
 import type {PopulatedAccount} from '../populatedAccount.ts';
-import {corruptValue} from './badValues.ts';
+import {corruptValue, listUnstorableVariants} from './badValues.ts';
 import {MULTIPART_BOUNDARY, type RequestParts, type Route} from './rawHttp.ts';
 import {createRealValueLister, createSchemaValue, type Schema} from './schemaValues.ts';
 
@@ -119,4 +119,11 @@ export function createCorruptRequest(
       createSchemaRequest(operation, account),
     )
     .chain(parts => corruptValue(parts, isSent) as fc.Arbitrary<RequestParts>);
+}
+
+/** Covers every field of `parts`, which random corruption does only in a long run. */
+export function listUnstorableRequests(parts: RequestParts): RequestParts[] {
+  const isField = (path: string[]): boolean =>
+    path.length > 1 && path[0] !== 'headers' && !path.includes('unknownField');
+  return listUnstorableVariants(parts, isField) as RequestParts[];
 }

@@ -7,6 +7,7 @@ import {
   createSchemaRequest,
   listExampleRequests,
   listOperations,
+  listUnstorableRequests,
 } from './operations.ts';
 import {encodeRequest, sendRawRequest} from './rawHttp.ts';
 import {drawSamples, SEED} from './sampling.ts';
@@ -22,6 +23,8 @@ const CODES_BEFORE_SERVICES = [
   'unauthorized',
   'unsupported_media_type',
 ];
+
+const EXHAUSTIVE_REQUEST_COUNT = 6;
 
 const server = await useTestServer();
 const operations = listOperations(await loadApiDocument());
@@ -46,10 +49,15 @@ describe(`with BAD_INPUT_SEED=${SEED}`, () => {
   test.each(operations)('$operationId answers every request below 500', async operation => {
     const account = await createPopulatedAccount(server);
     const {operationId} = operation;
+    const validRequests = [
+      ...listExampleRequests(operation, account),
+      ...drawSamples(createSchemaRequest(operation, account), operationId, 0.25),
+    ];
     // Valid requests go last, since they may delete what the others refer to.
     const requests = [
+      ...validRequests.slice(0, EXHAUSTIVE_REQUEST_COUNT).flatMap(listUnstorableRequests),
       ...drawSamples(createCorruptRequest(operation, account), operationId),
-      ...drawSamples(createSchemaRequest(operation, account), operationId, 0.25),
+      ...validRequests,
     ].map(parts => encodeRequest(operation, parts));
     server.logLines.length = 0;
 
