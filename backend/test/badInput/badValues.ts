@@ -89,7 +89,10 @@ export function corruptValue(
 }
 
 /** Copies of `value` with, in each part in turn, each value that PostgreSQL would reject. */
-export function listUnstorableVariants(value: unknown, isReplaceable: (path: string[]) => boolean): unknown[] {
+export function listUnstorableVariants(
+  value: unknown,
+  isReplaceable: (path: string[]) => boolean,
+): unknown[] {
   return listPaths(value)
     .filter(isReplaceable)
     .flatMap(path => UNSTORABLE_VALUES.map(badValue => replaceAtPath(value, path, badValue)));

@@ -43,7 +43,9 @@ async function playScenario() {
 
   phone.server.on(getEntriesRoute(ring), 'network');
   app.enterScore(ring, 'Maya', 9.2);
-  app.dispatch(submitRingAction(ring.id, {type: 'renameCompetitor', competitorId: ring.ids.Maya, name: 'Zoë'}));
+  app.dispatch(
+    submitRingAction(ring.id, {type: 'renameCompetitor', competitorId: ring.ids.Maya, name: 'Zoë'}),
+  );
   app.dispatch(startNextEvent(ring.state.ring, {eventType: 'point_sparring', withdrawnIds: []}));
   app.dispatch(markAthlete(ring.id, ring.ids.Ava, generateUuid()));
   app.dispatch(setRole(ring.id, 'watcher'));
