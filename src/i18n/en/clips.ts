@@ -71,6 +71,7 @@ export const clips = {
     compressing: 'Preparing · %{percent}%',
     uploading: 'Uploading · %{percent}%',
     cancelled: 'Upload cancelled',
+    lapsed: 'Premium has ended. Renew it in Settings, then retry.',
     cancel: 'Cancel upload',
     retry: 'Retry upload',
   },
@@ -88,6 +89,7 @@ export const clips = {
   },
   list: {
     play: 'Play %{title}',
+    playing: 'Now playing: %{title}',
     emptyTitle: 'No clips yet',
     emptyMessage: 'Film a performance or choose a video, and it stays with that result.',
     emptyLinkedMessage: 'Clips appear here once they have been added to a result.',
@@ -104,6 +106,7 @@ export const clips = {
     delete: 'Delete clip',
     deleteTitle: 'Delete this clip?',
     deleteMessage: 'Linked people lose it too. A copy in your photo library is not affected.',
+    deleteConfirm: 'Delete for good',
     deleted: 'Clip deleted',
     moreClips: 'All clips',
   },

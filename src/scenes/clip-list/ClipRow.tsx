@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import type {StyleProp, ViewStyle} from 'react-native';
-import {Icon} from 'components/Icon';
 import {ListRow} from 'components/List';
 import type {Clip} from 'data/api/clips';
 import {useClipCaption} from 'data/hooks/useClipCaption';
@@ -24,14 +23,15 @@ export function ClipRow({clip, isPlaying, onPress, style}: ClipRowProps): ReactE
     <ListRow
       title={title}
       subtitle={subtitle}
-      label={t('clips.list.play', {title: joinDetails(title, subtitle)})}
+      label={t(isPlaying ? 'clips.list.playing' : 'clips.list.play', {title: joinDetails(title, subtitle)})}
       leading={
         <Thumbnail
           uri={clip.thumbnailUrl && http.getUri({url: clip.thumbnailUrl})}
           durationSec={clip.durationSec}
+          isPlaying={isPlaying}
         />
       }
-      trailing={isPlaying ? <Icon name="play" color="accentText" /> : null}
+      trailing={null}
       onPress={onPress}
       style={[style, styles.row, isPlaying && styles.playingRow]}
     />

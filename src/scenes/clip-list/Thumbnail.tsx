@@ -8,14 +8,20 @@ import {styles} from './styles';
 interface ThumbnailProps {
   uri: string | null;
   durationSec: number;
+  isPlaying?: boolean;
 }
 
 /** The icon stays visible while the image is missing, loading or expired. */
-export function Thumbnail({uri, durationSec}: ThumbnailProps): ReactElement {
+export function Thumbnail({uri, durationSec, isPlaying}: ThumbnailProps): ReactElement {
   return (
     <View aria-hidden style={styles.thumbnail}>
       <Icon name="video-outline" color="textSecondary" />
       {uri !== null && <Image key={uri} source={{uri}} style={StyleSheet.absoluteFill} />}
+      {isPlaying && (
+        <View style={[StyleSheet.absoluteFill, styles.playingOverlay]}>
+          <Icon name="play" size={32} />
+        </View>
+      )}
       <View style={styles.duration}>
         <Text variant="label" maxScale={1}>
           {formatDuration(durationSec)}

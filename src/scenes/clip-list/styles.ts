@@ -6,6 +6,7 @@ export const styles = StyleSheet.create({
   header: {gap: spacing.md, paddingBottom: spacing.md},
   row: {paddingHorizontal: spacing.md, paddingVertical: spacing.md},
   playingRow: {backgroundColor: colors.accentSurface},
+  playingOverlay: {alignItems: 'center', justifyContent: 'center', backgroundColor: colors.scrim},
   usage: {paddingTop: spacing.lg},
   thumbnail: {
     width: 96,

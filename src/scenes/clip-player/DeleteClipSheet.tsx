@@ -29,7 +29,7 @@ export function DeleteClipSheet({clipId, onDeleted, onClose}: DeleteClipSheetPro
     <ConfirmSheet
       title={t('clips.player.deleteTitle')}
       message={t('clips.player.deleteMessage')}
-      confirmLabel={t('clips.player.delete')}
+      confirmLabel={t('clips.player.deleteConfirm')}
       isLoading={isLoading}
       onConfirm={() => void confirmDeletion()}
       onClose={onClose}>

@@ -27,21 +27,28 @@ function UploadRow({upload, showsAthlete}: UploadRowProps): ReactElement {
   const {athleteName, title} = useClipCaption(upload);
   const {text: statusText} = useUploadStatus(upload);
   const action = useUploadAction(upload);
-  const heading = joinDetails(showsAthlete && athleteName, title);
+  const shownName = showsAthlete ? athleteName : undefined;
   return (
     <View style={styles.row}>
       <Row gap="xs">
         <Touchable
-          label={joinDetails(t('clips.review.title'), heading, statusText)}
+          label={joinDetails(t('clips.review.title'), title, shownName, statusText)}
           onPress={() => navigation.navigate('ClipReview', {clipId: upload.id})}
           style={styles.summary}>
           <Thumbnail
             uri={upload.thumbnailPath && clipFiles.getUri(upload.thumbnailPath)}
             durationSec={upload.durationSec}
           />
-          <Text variant="bodyStrong" numberOfLines={3} maxScale={1.15} style={styles.fill}>
-            {heading}
-          </Text>
+          <View style={styles.fill}>
+            <Text variant="bodyStrong" maxScale={1.15}>
+              {title}
+            </Text>
+            {shownName !== undefined && (
+              <Text variant="caption" color="textSecondary" numberOfLines={1} maxScale={1.15}>
+                {shownName}
+              </Text>
+            )}
+          </View>
         </Touchable>
         {action && <IconButton {...action} />}
       </Row>

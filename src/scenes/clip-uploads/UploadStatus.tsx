@@ -28,6 +28,9 @@ function describeUpload(
   if (status === 'queued' && (isOffline || isUnanswered({code: errorCode}))) {
     return t('clips.upload.waitingForSignal');
   }
+  if (errorCode === 'premium_lapsed') {
+    return t('clips.upload.lapsed');
+  }
   return status === 'refused' || errorCode !== null
     ? describeError(errorCode ?? undefined)
     : t(`clips.upload.${status}`);

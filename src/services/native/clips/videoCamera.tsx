@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useImperativeHandle, useRef, type ReactElement} from 'react';
+import {useCallback, useEffect, useImperativeHandle, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
@@ -26,18 +26,17 @@ function runRecorder(recorder: Recorder): Promise<Recording> {
 function Viewfinder({ref, isActive, hasAudio, onReady, onError}: ViewfinderProps): ReactElement {
   const videoOutput = useVideoOutput({enableAudio: hasAudio});
   const recorderRef = useRef<Recorder>(null);
+  const [isForeground, setIsForeground] = useState(true);
 
   const stopRecording = useCallback(() => {
     // It rejects when the recording has already ended, which recordVideo reports.
     recorderRef.current?.stopRecording().catch(() => undefined);
   }, []);
 
-  useEffect(() => stopRecording, [stopRecording]);
-  // Finalizes the file before the system suspends the app.
-  useEffect(
-    () => appState.onChange(isForeground => (isForeground ? undefined : stopRecording())),
-    [stopRecording],
-  );
+  const isRunning = isActive && isForeground;
+  useEffect(() => appState.onChange(setIsForeground), []);
+  // Finalizes the file before the session stops or the system suspends the app.
+  useEffect(() => (isRunning ? stopRecording : undefined), [isRunning, stopRecording]);
 
   useImperativeHandle(ref, () => ({
     async recordVideo(maxDurationSec) {
@@ -52,7 +51,9 @@ function Viewfinder({ref, isActive, hasAudio, onReady, onError}: ViewfinderProps
       style={StyleSheet.absoluteFill}
       device="back"
       outputs={[videoOutput]}
-      isActive={isActive}
+      isActive={isRunning}
+      // Android's default surface ignores the rounded corners of its parent.
+      implementationMode="compatible"
       enableNativeZoomGesture
       enableNativeTapToFocusGesture
       onStarted={onReady}
