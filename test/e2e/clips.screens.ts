@@ -87,9 +87,15 @@ test('clips', async ({server, openPhone, isSmallPhone}) => {
   await phone.pressButtons('Back');
   await openAthlete(phone, name);
   await phone.choose('Clips');
-  await phone.getButton(/^Play /).nth(1).waitFor();
+  await phone
+    .getButton(/^Play /)
+    .nth(1)
+    .waitFor();
   await phone.capture('clips-list');
-  await phone.getButton(/^Play /).first().click();
+  await phone
+    .getButton(/^Play /)
+    .first()
+    .click();
   await phone.locator('video').waitFor();
   await phone.capture('clips-player');
   await phone.setAirplaneMode(true);

@@ -11,6 +11,8 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
+  // At 320 pt, a fourth segment leaves no width for a larger label.
+  const maxScale = options.length > 3 ? 1 : 1.15;
   return (
     <View role="radiogroup" aria-label={label} style={styles.control}>
       {options.map(option => {
@@ -28,7 +30,7 @@ export function SegmentedControl<Value extends string | number>({
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
-                maxScale={1.15}>
+                maxScale={maxScale}>
                 {option.text}
               </Text>
             </View>

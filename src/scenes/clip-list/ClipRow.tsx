@@ -23,7 +23,9 @@ export function ClipRow({clip, isPlaying, onPress, style}: ClipRowProps): ReactE
     <ListRow
       title={title}
       subtitle={subtitle}
-      label={t(isPlaying ? 'clips.list.playing' : 'clips.list.play', {title: joinDetails(title, subtitle)})}
+      label={t(isPlaying ? 'clips.list.playing' : 'clips.list.play', {
+        title: joinDetails(title, subtitle),
+      })}
       leading={
         <Thumbnail
           uri={clip.thumbnailUrl && http.getUri({url: clip.thumbnailUrl})}

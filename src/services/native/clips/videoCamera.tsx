@@ -1,4 +1,11 @@
-import {useCallback, useEffect, useImperativeHandle, useRef, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
