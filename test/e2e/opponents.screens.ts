@@ -1,0 +1,62 @@
+import {test} from './support/fixtures.ts';
+import {ATHLETE_NAME, createPastMeeting} from './support/opponents.ts';
+import {openRingFromHome} from './support/scoring.ts';
+import {openTab} from './support/season.ts';
+
+const getOpponentName = isSmallPhone =>
+  isSmallPhone ? 'Zoë Featherstonehaugh-Montgomery Smythe' : 'Zoë Martínez';
+
+test('opponents', async ({server, openPhone, isSmallPhone}) => {
+  const {owner} = await createPastMeeting(server, getOpponentName(isSmallPhone));
+  const phone = await openPhone(owner);
+  await openTab(phone, 'Roster');
+  await phone.pressButtons(/^Opponents/);
+  await phone.getByLabel('Search opponents').waitFor();
+  await phone.capture('opponents');
+  await phone.getByLabel('Search opponents').fill('Xavier');
+  await phone.capture('opponents-no-match');
+  await phone.getByLabel('Search opponents').fill('');
+  await phone.pressButtons(/^Zoë/);
+  await phone.getByText('Shared results').waitFor();
+  await phone.capture('opponents-detail');
+  await phone.pressButtons('Back', /^Hana Kim/, 'Opponent options', 'Merge with a duplicate');
+  await phone.capture('opponents-merge');
+});
+
+test('opponents on the free plan', async ({server, openPhone}) => {
+  const {owner} = await createPastMeeting(server);
+  await server.setPlan(owner.id, 'free');
+  const phone = await openPhone(owner);
+  await openTab(phone, 'Roster');
+  await phone.pressButtons(/^Opponents/);
+  await phone.capture('opponents-locked');
+});
+
+test('an opponent in a ring', async ({server, openPhone, isSmallPhone}) => {
+  const name = getOpponentName(isSmallPhone);
+  const {owner, createRematch} = await createPastMeeting(server, name);
+  await createRematch({names: [name, ATHLETE_NAME]});
+  const phone = await openPhone(owner);
+  await openRingFromHome(phone);
+  await phone.getByText('Zoë: Leads with the left leg').waitFor();
+  await phone.capture('opponents-ring');
+  await phone.pressButtons(/^Up now/);
+  await phone.capture('opponents-ring-sheet');
+  await phone.pressButtons('Add a note');
+  await phone.getByRole('textbox', {name: 'Note'}).fill('Much sharper stances than in October.');
+  await phone.capture('opponents-note');
+  await phone.pressButtons('Save', 'Add competitors');
+  await phone.getButton('Use the name Hana Kim').waitFor();
+  await phone.capture('opponents-suggestions');
+});
+
+test('an opponent in a bout', async ({server, openPhone, isSmallPhone}) => {
+  const name = getOpponentName(isSmallPhone);
+  const {owner, createRematch} = await createPastMeeting(server, name);
+  await createRematch({eventType: 'point_sparring', names: [ATHLETE_NAME, name]});
+  const phone = await openPhone(owner);
+  await openRingFromHome(phone);
+  await phone.pressButtons('Pick the next pair', 'Start bout');
+  await phone.getByText('Maya leads 1–0 in their past bouts').waitFor();
+  await phone.capture('opponents-bout');
+});
