@@ -13,6 +13,7 @@ export default defineConfig({
   use: {actionTimeout: 20_000, launchOptions: {executablePath: findChromium()}},
   projects: [
     {name: 'e2e', testMatch: '*.spec.ts', use: {viewport: {width: 390, height: 844}}},
+    {name: 'bench', testMatch: '*.bench.ts', use: {viewport: {width: 390, height: 844}}},
     {name: 'regular', testMatch: '*.screens.ts', use: {viewport: {width: 390, height: 844}}},
     {name: 'small', testMatch: '*.screens.ts', use: {viewport: {width: 320, height: 568}}},
   ],

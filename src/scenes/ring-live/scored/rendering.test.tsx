@@ -11,7 +11,9 @@ const rowRenders = jest.spyOn(rankSlide, 'useRankSlide');
 
 function createRankedRing() {
   const ring = new ScriptedRing({names: ['Ava', 'Maya', 'Priya', 'Zoe', 'Hana', 'Imani']});
-  ['Ava', 'Maya', 'Priya', 'Zoe', 'Hana'].forEach((name, index) => ring.enterScore(name, [9.5, 9.5, (98 - 2 * index) / 10]));
+  ['Ava', 'Maya', 'Priya', 'Zoe', 'Hana'].forEach((name, index) =>
+    ring.enterScore(name, [9.5, 9.5, (98 - 2 * index) / 10]),
+  );
   return ring;
 }
 
