@@ -1,6 +1,6 @@
 import {TestEnvironment} from 'jest-environment-node';
 
-/** The preset's environment in a time zone behind UTC. A test cannot set TZ itself: its process.env is a copy. */
+/** The preset's environment in a time zone behind UTC. A test cannot set TZ: its process.env is a copy. */
 export default class LosAngelesEnvironment extends TestEnvironment {
   override customExportConditions = ['require', 'react-native'];
   private readonly originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
