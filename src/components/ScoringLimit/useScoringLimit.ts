@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {canScoreAnotherRing} from '@domain';
-import {useListRingsQuery} from 'data/api/rings';
+import {useRingList} from 'data/hooks/useRingList';
 import {useAppSelector} from 'data/redux/hooks';
-import {selectPlanStatus, selectRingViews, selectUserId} from 'data/redux/selectors';
-import {isScoredOpenRing, mergeRingLists} from 'data/ringList';
+import {selectPlanStatus} from 'data/redux/selectors';
+import {isScoredOpenRing} from 'data/ringList';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 
@@ -35,14 +35,7 @@ interface ScoringLimit {
 export function useScoringLimit(): ScoringLimit {
   const navigation = useAppNavigation();
   const planStatus = useAppSelector(selectPlanStatus);
-  const views = useAppSelector(selectRingViews);
-  // A practice ring's screen calls this too, also before sign-in, so it only reads Home's cached list.
-  const isSignedIn = useAppSelector(selectUserId) !== undefined;
-  const {data: serverRings = []} = useListRingsQuery(undefined, {
-    skip: !isSignedIn,
-    refetchOnMountOrArgChange: false,
-  });
-  const scoredRings = mergeRingLists(serverRings, Object.values(views)).filter(isScoredOpenRing);
+  const scoredRings = useRingList().rings.filter(isScoredOpenRing);
   const [choices, setChoices] = useState<ScoringChoices>();
 
   const closeBefore = (action?: () => void) => (): void => {
