@@ -1,4 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
+import {View} from 'react-native';
 import {ConnectionPill} from 'components/ConnectionPill';
 import {Header} from 'components/Header';
 import {Row} from 'components/Row';
@@ -29,7 +30,9 @@ export function BoutFrame({view, bout, onAward, footer, children}: BoutFrameProp
     <Header
       title={formatBoutRound(view, bout)}
       subtitle={joinDetails(label, formatEventType(eventType))}>
-      <ConnectionPill ringId={id} isCompact />
+      <View style={styles.connection}>
+        <ConnectionPill ringId={id} isCompact />
+      </View>
     </Header>
   );
   return (

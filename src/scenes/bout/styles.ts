@@ -9,6 +9,7 @@ const MAX_KEY_HEIGHT = 64;
 
 export const styles = StyleSheet.create({
   content: {gap: spacing.sm, paddingTop: 0, paddingBottom: spacing.md},
+  connection: {paddingRight: spacing.md},
   panels: {flexGrow: 1},
   panel: {flex: 1, padding: spacing.sm, borderRadius: radii.sheet, overflow: 'hidden'},
   // Room for two lines of a name keeps the two numerals level.

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import type {BoutResult, RingState} from '@domain';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {Text} from 'components/Text';
@@ -9,6 +9,14 @@ import {formatSideResult} from './bracketText';
 import {CompetitorName} from './CompetitorName';
 import {drawingStyles as styles} from './drawingStyles';
 import {SIDES, type Side} from './runningBout';
+
+/** Below this window width, half of it is too narrow for "Competitor" beside two digits. */
+const COMPACT_WINDOW_WIDTH = 360;
+
+const TEXT_VARIANTS = {
+  regular: {name: 'bodyStrong', beatenName: 'body', result: 'title'},
+  compact: {name: 'captionStrong', beatenName: 'caption', result: 'bodyStrong'},
+} as const;
 
 interface BoutSideProps {
   view: RingState;
@@ -30,6 +38,8 @@ export function BoutSide({
   isShort,
 }: BoutSideProps): ReactElement {
   const isOwnAthlete = useMarkedCompetitorIds(view.ring.id).some(id => id === competitorId);
+  const {width} = useWindowDimensions();
+  const variants = TEXT_VARIANTS[isShort && width < COMPACT_WINDOW_WIDTH ? 'compact' : 'regular'];
   const color = isBeaten ? 'textSecondary' : 'text';
   return (
     <View
@@ -45,7 +55,7 @@ export function BoutSide({
             view={view}
             competitorId={competitorId}
             isShort={isShort}
-            variant={isBeaten ? 'body' : 'bodyStrong'}
+            variant={isBeaten ? variants.beatenName : variants.name}
             color={color}
             maxScale={isShort ? 1.15 : 1.4}
             numberOfLines={isShort ? 2 : undefined}
@@ -57,11 +67,11 @@ export function BoutSide({
         )}
       </View>
       {side ? (
-        <Text variant="title" color={color} maxScale={1.15}>
+        <Text variant={variants.result} color={color} maxScale={1}>
           {result}
         </Text>
       ) : (
-        <Text variant="captionStrong" color="textSecondary" maxScale={1.15}>
+        <Text variant="label" color="textSecondary" maxScale={1}>
           {t('bracket.bye')}
         </Text>
       )}

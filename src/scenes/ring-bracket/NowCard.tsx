@@ -5,6 +5,8 @@ import {ConnectionPill} from 'components/ConnectionPill';
 import {Icon} from 'components/Icon';
 import {SectionLabel} from 'components/Section';
 import {Text} from 'components/Text';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectIsOffline} from 'data/redux/selectors';
 import {t} from 'i18n';
 import {joinDetails} from 'i18n/format';
 import {formatBoutRound, formatBoutScore, formatPair} from './bracketText';
@@ -15,6 +17,7 @@ import type {BracketProps} from './useBracketViewModel';
 /** The running bout with its points, else what comes next, else the winner. */
 export function NowCard({view, model}: BracketProps): ReactElement | null {
   const {bracket, runningBout, nextPairing} = model;
+  const isOffline = useAppSelector(selectIsOffline);
   const [winnerId] = bracket.unbeatenIds;
 
   if (runningBout) {
@@ -52,9 +55,11 @@ export function NowCard({view, model}: BracketProps): ReactElement | null {
               : t('bracket.stillIn', {count: bracket.unbeatenIds.length})}
           </Text>
         </View>
-        <View>
-          <ConnectionPill ringId={view.ring.id} isCompact />
-        </View>
+        {!isOffline && (
+          <View>
+            <ConnectionPill ringId={view.ring.id} />
+          </View>
+        )}
       </Card>
     );
   }

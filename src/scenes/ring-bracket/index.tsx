@@ -1,7 +1,11 @@
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Banner} from 'components/Banner';
+import {ConnectionPill} from 'components/ConnectionPill';
+import {Row} from 'components/Row';
 import {SegmentedControl} from 'components/SegmentedControl';
+import {useAppSelector} from 'data/redux/hooks';
+import {selectIsOffline} from 'data/redux/selectors';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {RingFrame} from 'scenes/ring-live/RingFrame';
@@ -22,6 +26,7 @@ export function BracketRing({view}: {view: RingView}): ReactElement {
   const model = useBracketViewModel(view);
   const {unusedPlaceholderIds} = model;
   const withdrawCompetitors = useWithdrawCompetitors(view);
+  const isOffline = useAppSelector(selectIsOffline);
   const [tab, setTab] = useState<(typeof TABS)[number]>('bracket');
 
   const header = (
@@ -33,6 +38,11 @@ export function BracketRing({view}: {view: RingView}): ReactElement {
         onChange={setTab}
       />
       <NowCard view={view} model={model} />
+      {isOffline && !view.ring.isPractice && (
+        <Row>
+          <ConnectionPill ringId={view.ring.id} />
+        </Row>
+      )}
       {unusedPlaceholderIds[0] !== undefined && (
         <Banner
           icon="account-question-outline"
