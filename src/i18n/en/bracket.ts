@@ -31,6 +31,7 @@ export const bracket = {
   now: 'Now',
   upNext: 'Up next',
   winner: 'Winner',
+  provisionalWinner: 'Winner so far',
   stillIn: '%{count} still in',
   bye: 'Bye',
   undecidedSlot: 'Winner',

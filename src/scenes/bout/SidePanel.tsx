@@ -7,11 +7,14 @@ import {Touchable} from 'components/Touchable';
 import type {PointAward} from 'data/redux/slices/boutDrafts';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {getShortName} from 'scenes/ring-live/ringText';
+import {getCompetitorName, getShortName} from 'scenes/ring-live/ringText';
 import {CompetitorName} from 'scenes/ring-bracket/CompetitorName';
 import type {Side} from 'scenes/ring-bracket/runningBout';
 import {colors} from 'theme';
 import {NUMERAL_HEIGHT, NUMERAL_WIDTH, styles} from './styles';
+
+/** A longer name does not fit on two lines of a small phone's panel. */
+const MAX_FULL_NAME_LENGTH = 22;
 
 function Numeral({points, label}: {points: number; label: string}): ReactElement {
   const [area, setArea] = useState<LayoutRectangle>();
@@ -67,6 +70,7 @@ export function SidePanel({
         <CompetitorName
           view={view}
           competitorId={competitorId}
+          isShort={getCompetitorName(view, competitorId).length > MAX_FULL_NAME_LENGTH}
           variant="title"
           align="center"
           maxScale={1}

@@ -79,7 +79,7 @@ export function BoutConflictSheet({
             action={isEditable ? {label, onPress: () => resolveConflict(bout.id)} : undefined}>
             <SectionLabel>{formatBoutRound(view, bout)}</SectionLabel>
             <View style={drawingStyles.card}>
-              <BoutSides view={view} bout={bout} />
+              <BoutSides view={view} bout={bout} isShort />
             </View>
           </ConflictCard>
         );

@@ -13,9 +13,9 @@ import {SIDES, type Side} from './runningBout';
 /** Below this window width, half of it is too narrow for "Competitor" beside two digits. */
 const COMPACT_WINDOW_WIDTH = 360;
 
-const TEXT_VARIANTS = {
-  regular: {name: 'bodyStrong', beatenName: 'body', result: 'title'},
-  compact: {name: 'captionStrong', beatenName: 'caption', result: 'bodyStrong'},
+const TEXT_STYLES = {
+  regular: {name: 'bodyStrong', beatenName: 'body', result: 'title', maxScale: 1.15},
+  compact: {name: 'captionStrong', beatenName: 'caption', result: 'bodyStrong', maxScale: 1},
 } as const;
 
 interface BoutSideProps {
@@ -39,7 +39,7 @@ export function BoutSide({
 }: BoutSideProps): ReactElement {
   const isOwnAthlete = useMarkedCompetitorIds(view.ring.id).some(id => id === competitorId);
   const {width} = useWindowDimensions();
-  const variants = TEXT_VARIANTS[isShort && width < COMPACT_WINDOW_WIDTH ? 'compact' : 'regular'];
+  const textStyle = TEXT_STYLES[isShort && width < COMPACT_WINDOW_WIDTH ? 'compact' : 'regular'];
   const color = isBeaten ? 'textSecondary' : 'text';
   return (
     <View
@@ -55,19 +55,19 @@ export function BoutSide({
             view={view}
             competitorId={competitorId}
             isShort={isShort}
-            variant={isBeaten ? variants.beatenName : variants.name}
+            variant={isBeaten ? textStyle.beatenName : textStyle.name}
             color={color}
-            maxScale={isShort ? 1.15 : 1.4}
+            maxScale={isShort ? textStyle.maxScale : 1.4}
             numberOfLines={isShort ? 2 : undefined}
           />
         ) : (
-          <Text color="textSecondary" maxScale={1.15}>
+          <Text variant={textStyle.beatenName} color="textSecondary" maxScale={textStyle.maxScale}>
             {t('bracket.undecidedSlot')}
           </Text>
         )}
       </View>
       {side ? (
-        <Text variant={variants.result} color={color} maxScale={1}>
+        <Text variant={textStyle.result} color={color} maxScale={1}>
           {result}
         </Text>
       ) : (

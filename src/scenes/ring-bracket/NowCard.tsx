@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {getOpenConflicts} from '@domain';
 import {Card} from 'components/Card';
 import {ConnectionPill} from 'components/ConnectionPill';
 import {Icon} from 'components/Icon';
@@ -33,7 +34,7 @@ export function NowCard({view, model}: BracketProps): ReactElement | null {
         style={styles.nowCard}>
         <View style={styles.fill}>
           <SectionLabel color="accentText">{heading}</SectionLabel>
-          <Text variant="title" maxScale={1.15}>
+          <Text variant="title" maxScale={1}>
             {pair}
           </Text>
         </View>
@@ -69,8 +70,10 @@ export function NowCard({view, model}: BracketProps): ReactElement | null {
   return (
     <Card isHighlighted style={styles.nowCard}>
       <View style={styles.fill}>
-        <SectionLabel color="gold">{t('bracket.winner')}</SectionLabel>
-        <CompetitorName view={view} competitorId={winnerId} variant="title" maxScale={1.15} />
+        <SectionLabel color="gold">
+          {t(getOpenConflicts(view).length > 0 ? 'bracket.provisionalWinner' : 'bracket.winner')}
+        </SectionLabel>
+        <CompetitorName view={view} competitorId={winnerId} variant="title" maxScale={1} />
       </View>
       <View>
         <Icon name="trophy" color="gold" size={36} />

@@ -34,7 +34,14 @@ function CandidateRow({view, competitorId, side, onPick}: CandidateRowProps): Re
   return (
     <View style={styles.candidate}>
       <Touchable label={name} onPress={onPick} style={styles.candidateName}>
-        <CompetitorName view={view} competitorId={competitorId} maxScale={1.4} />
+        <View style={styles.fill}>
+          <CompetitorName
+            view={view}
+            competitorId={competitorId}
+            maxScale={1.15}
+            numberOfLines={3}
+          />
+        </View>
         {side && (
           <View style={[styles.sideTag, {backgroundColor: colors[`${side}Side`]}]}>
             <Text variant="label" maxScale={1.15}>

@@ -62,6 +62,17 @@ function countSlots(subtrees: TreeNode[]): number {
   return subtrees.reduce((sum, node) => sum + 2 ** getNodeRoundNo(node), 0);
 }
 
+function hasRecordedBout(node: TreeNode): boolean {
+  return node.kind === 'suggested' ? node.sources.some(hasRecordedBout) : node.kind !== 'entrant';
+}
+
+/** Puts recorded bouts above mere suggestions, so that they are seen without scrolling. */
+function orderSources(first: TreeNode, second: TreeNode): BranchNode['sources'] {
+  const isSwapped =
+    first.kind === 'suggested' && !hasRecordedBout(first) && hasRecordedBout(second);
+  return isSwapped ? [second, first] : [first, second];
+}
+
 /** Adds the fewest bouts to round `roundNo` with which the bracket still fits into `slotCount`. */
 function suggestRound(subtrees: TreeNode[], roundNo: number, slotCount: number): TreeNode[] {
   const laterSubtrees = subtrees.filter(node => getNodeRoundNo(node) > roundNo);
@@ -73,7 +84,7 @@ function suggestRound(subtrees: TreeNode[], roundNo: number, slotCount: number):
   for (let index = 0; index < boutCount; index++) {
     const [red, blue] = freeSubtrees.slice(2 * index);
     if (red && blue) {
-      const bout: BoutNode = {kind: 'suggested', roundNo, sources: [red, blue]};
+      const bout: BoutNode = {kind: 'suggested', roundNo, sources: orderSources(red, blue)};
       pairedSubtrees = pairedSubtrees
         .filter(node => node !== blue)
         .map(node => (node === red ? bout : node));

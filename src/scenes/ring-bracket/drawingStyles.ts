@@ -62,7 +62,7 @@ export const drawingStyles = StyleSheet.create({
     minHeight: SIDE_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 2,
+    gap: spacing.sm,
     paddingLeft: spacing.md,
     paddingRight: spacing.sm,
     paddingVertical: spacing.xs,
