@@ -1,5 +1,5 @@
-import {useEffect, useId, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useEffect, type ReactElement} from 'react';
+import {View} from 'react-native';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -7,7 +7,7 @@ import Animated, {
   withDelay,
   withTiming,
 } from 'react-native-reanimated';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
+import {GradientFill} from 'components/GradientFill';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {colors, getMedalColor} from 'theme';
@@ -32,23 +32,6 @@ interface PodiumStandProps {
 }
 
 type PodiumColumnProps = Required<PodiumStandProps> & {step: (typeof STEPS)[number]};
-
-function StepGradient(): ReactElement {
-  const gradientId = useId();
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset="0" stopColor={colors.surfaceRaised} />
-            <Stop offset="1" stopColor={colors.surfaceRaised} stopOpacity={0} />
-          </LinearGradient>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
-      </Svg>
-    </View>
-  );
-}
 
 function PodiumColumn({step, rows, isCompact, maxTextScale}: PodiumColumnProps): ReactElement {
   const {place, delayMs} = step;
@@ -76,7 +59,7 @@ function PodiumColumn({step, rows, isCompact, maxTextScale}: PodiumColumnProps):
         maxTextScale={maxTextScale}
       />
       <View aria-hidden style={[styles.step, {height}]}>
-        <StepGradient />
+        <GradientFill startColor="surfaceRaised" end={{x: 0, y: 1}} />
         <View style={[styles.stepEdge, {borderTopColor: colors[medalColor]}]} />
         <Text variant={isCompact ? 'total' : 'score'} color={medalColor} maxScale={1}>
           {place}
