@@ -1,7 +1,7 @@
 import {createAthlete} from '../../backend/test/athletes.ts';
 import {expect, test} from './support/fixtures.ts';
 import {closeRing, getPlacement, scorePracticeRing, startNextEvent} from './support/results.ts';
-import {openAthlete} from './support/season.ts';
+import {openAthlete, openTab} from './support/season.ts';
 
 function recordApiTraffic(phone) {
   const traffic = [];
@@ -20,7 +20,7 @@ test('acceptance check 9: a finished practice ring leaves no tournament or badge
   const user = await server.createUser({plan: 'premium'});
   await createAthlete(user, {name: 'Maya Okafor'});
   const phone = await openPhone(user);
-  await phone.getByText('Ready for tournament day').waitFor();
+  await phone.getButton(/^Maya Okafor/).waitFor();
   await phone.pressButtons('Practice');
   await phone.waitForLoadState('networkidle');
   const traffic = recordApiTraffic(phone);
@@ -32,7 +32,7 @@ test('acceptance check 9: a finished practice ring leaves no tournament or badge
   await expect(getPlacement(phone, '1st place, Maya Okafor, 28.9, run-off')).toBeVisible();
   expect(traffic).toEqual([]);
   await phone.pressButtons('Back', 'Back', 'Back');
-  await phone.getByRole('tab', {name: /Today/}).click();
+  await openTab(phone, 'Today');
   await expect(phone.getByText('No rings today')).toBeVisible();
   await openAthlete(phone, 'Maya Okafor');
   await expect(phone.getByText('No results yet')).toBeVisible();

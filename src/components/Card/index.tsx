@@ -20,7 +20,9 @@ export function Card({
   const cardStyle = [styles.card, isHighlighted && styles.highlighted, style];
   const content = (
     <>
-      {isHighlighted && <GradientFill startColor="accentSurface" endColor="surface" end={{x: 0.8, y: 0.6}} />}
+      {isHighlighted && (
+        <GradientFill startColor="accentSurface" endColor="surface" end={{x: 0.8, y: 0.6}} />
+      )}
       {children}
     </>
   );

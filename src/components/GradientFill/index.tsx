@@ -20,7 +20,11 @@ export function GradientFill({startColor, endColor, end}: GradientFillProps): Re
         <Defs>
           <LinearGradient id={gradientId} x1={0} y1={0} x2={end.x} y2={end.y}>
             <Stop offset="0" stopColor={colors[startColor]} />
-            <Stop offset="1" stopColor={colors[endColor ?? startColor]} stopOpacity={endColor ? 1 : 0} />
+            <Stop
+              offset="1"
+              stopColor={colors[endColor ?? startColor]}
+              stopOpacity={endColor ? 1 : 0}
+            />
           </LinearGradient>
         </Defs>
         <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />

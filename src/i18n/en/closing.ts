@@ -1,7 +1,7 @@
 export const closing = {
   closeRing: 'Close ring',
   title: 'Close %{label}?',
-  message: 'Check the podium. It can’t be changed afterwards.',
+  message: 'Check the podium first. Closing is final.',
   confirm: 'Close and show podium',
   keepOpen: 'Keep it open',
   refusedMessage: 'The ring stays open until you retry or discard what wasn’t saved.',

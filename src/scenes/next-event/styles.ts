@@ -24,5 +24,5 @@ export const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0},
 });

@@ -25,7 +25,7 @@ export function PlacementListItem({row, isFirst, isLast}: PlacementListItemProps
         row.isOwnAthlete && ownAthleteStyles.row,
       ]}>
       <PlaceBadge place={row.place} />
-      <Text variant="bodyStrong" style={styles.fill}>
+      <Text variant="bodyStrong" style={styles.name}>
         {row.name}
         {row.isOwnAthlete && <OwnAthleteStar />}
       </Text>

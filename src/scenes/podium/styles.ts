@@ -2,7 +2,7 @@ import {StyleSheet} from 'react-native';
 import {colors, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
-  fill: {flex: 1},
+  name: {flex: 1, minWidth: 0},
   root: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
   capture: {position: 'absolute', top: 0, left: 0},
   headerPill: {marginRight: spacing.md, marginLeft: spacing.sm},

@@ -11,7 +11,7 @@ import {styles} from './styles';
 import type {Sample} from './usePracticeViewModel';
 
 const ILLUSTRATIONS = {forms_traditional: 'kick', point_sparring: 'guard'} as const;
-const ILLUSTRATION_HEIGHT_RATIO = 0.13;
+const ILLUSTRATION_HEIGHT_RATIO = 0.16;
 
 export function SampleCard({sample}: {sample: Sample}): ReactElement {
   const {eventType, progressText, actionText} = sample;

@@ -3,6 +3,7 @@ import {createFakePhone} from '../../../test/fakeServices';
 import {renderApp} from '../../../test/render';
 import {pressButtons} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
+import {createSampleDraft} from './samples';
 
 const PRIYA_SCORE_KEYS = ['9', 'Point', '4', '9', 'Point', '5', '9', 'Point', '4'];
 
@@ -19,7 +20,10 @@ test('the ring screen suggests the scores of whoever is up', async () => {
 
 test('a real ring suggests no scores', async () => {
   const phone = createFakePhone();
-  const ring = new ScriptedRing({names: ['Priya Nair']}).serve(phone);
+  const ring = new ScriptedRing({
+    ...createSampleDraft('forms_traditional', new Date()),
+    isPractice: false,
+  }).serve(phone);
 
   await renderApp(phone, {name: 'RingLive', params: {ringId: ring.id}});
 
@@ -35,6 +39,17 @@ test('scoring before sign-in sends no request', async () => {
 
   expect(screen.getByText('1 of 8 scored')).toBeOnTheScreen();
   expect(phone.server.requests).toEqual([]);
+});
+
+test('a signed-in user’s practice bout never reaches the socket', async () => {
+  const phone = createFakePhone();
+  await renderApp(phone, {name: 'Practice'});
+
+  await pressButtons('Point Sparring, Start', 'Pick the next pair', 'Start bout');
+  await pressButtons('+3 for Priya', /^Finish: Priya/, 'Back');
+
+  expect(screen.getByText('1 bout finished')).toBeOnTheScreen();
+  expect(phone.socketServer.receivedMessages.filter(message => 'ringId' in message)).toEqual([]);
 });
 
 test('Reset clears the samples after a confirmation', async () => {
