@@ -41,7 +41,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['*.config.js', '.prettierrc.js'],
+    files: ['**/*.config.js', '.prettierrc.js'],
     languageOptions: {
       sourceType: 'commonjs',
       globals: {__dirname: 'readonly', process: 'readonly'},
