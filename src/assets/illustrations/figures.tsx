@@ -65,9 +65,9 @@ export function PodiumFigure(): ReactElement {
   return (
     <>
       <Path
-        d="M88 262v-22h56v-24h70v32h56v14z"
-        fill={colors.background}
-        stroke={colors.background}
+        d="M116 256v-18h32v-20h62v26h32v12z"
+        fill={colors.gold}
+        stroke={colors.gold}
         strokeWidth={10}
       />
       <Head x={179} y={56} />

@@ -15,7 +15,7 @@ function getInitials(name: string): string {
   const [firstWord = '', ...otherWords] = name.split(' ');
   const lastWord = otherWords.at(-1) ?? '';
   return isPlaceholderName(name)
-    ? lastWord
+    ? `#${lastWord}`
     : [[...firstWord][0], [...lastWord][0]].join('').toUpperCase();
 }
 

@@ -50,7 +50,7 @@ export function CompetitorNotes({
           key={note.id}
           label={t('opponents.notes.edit', {text: note.text})}
           onPress={() => onEditNote(note)}
-          style={[styles.note, styles.editableNote]}>
+          style={[styles.note, styles.noteWithoutButton]}>
           <Icon name="note-text-outline" color="textSecondary" />
           <Text style={styles.fill}>{note.text}</Text>
           {note.isPending && <PendingPill />}

@@ -22,7 +22,7 @@ export function SavedNoteRow({
   const [isConfirming, setIsConfirming] = useState(false);
   const [deleteNote, {isLoading, error}] = useDeleteNoteMutation();
   return (
-    <View style={styles.note}>
+    <View style={[styles.note, !canDelete && styles.noteWithoutButton]}>
       <Icon name="note-text-outline" color="textSecondary" />
       <View style={styles.fill}>
         <Text>{note.text}</Text>

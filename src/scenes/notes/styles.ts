@@ -11,6 +11,6 @@ export const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  editableNote: {paddingRight: spacing.lg},
+  noteWithoutButton: {paddingRight: spacing.lg},
   insights: {paddingVertical: spacing.md},
 });
