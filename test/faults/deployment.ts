@@ -62,7 +62,7 @@ export async function startDeployment(random: Random, addCleanup: AddCleanup): P
   await Promise.all(deployment.servers.map(server => server.start()));
 
   while (deployment.clients.length < SCORER_COUNT + WATCHER_COUNT) {
-    const loadBalancer = new LoadBalancer(serverPorts, random.createChild());
+    const loadBalancer = new LoadBalancer(deployment.servers, random.createChild());
     await loadBalancer.start();
     addCleanup(() => loadBalancer.stop());
     const client = new AppClient(await signIn(loadBalancer.url, inbox), loadBalancer);

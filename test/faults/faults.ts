@@ -1,4 +1,5 @@
 import {randomUUID} from 'node:crypto';
+import {setTimeout as sleep} from 'node:timers/promises';
 import axios from 'axios';
 import {startSmtpInbox} from '../../backend/dev/smtpInbox.ts';
 import {signIn, type Deployment} from './deployment';
@@ -14,6 +15,8 @@ export type Fault = (
 
 /** Below the 500 ms after which a server reconnects its listener. */
 const CUT_INTERVAL_MS = 300;
+/** Another active fault may keep the queues from draining. */
+const MAX_CUT_COUNT = 20;
 const TERMINATE_LISTENERS_SQL = `
   select pg_terminate_backend(pid) from pg_stat_activity
   where application_name = 'ringtally-listener'`;
@@ -36,14 +39,11 @@ const cutListenConnections: Fault = async ({postgres, scorers}, _random, continu
   await waitUntil('a LISTEN connection is terminated', terminateListeners, CUT_INTERVAL_MS);
   await continueWriting();
   // The last signals are lost too, so that no later event makes a server catch up.
-  await waitUntil(
-    'the queues are empty',
-    async () => {
-      await terminateListeners();
-      return scorers.every(scorer => scorer.listQueuedCommands().length === 0);
-    },
-    CUT_INTERVAL_MS,
-  );
+  const isWriting = (): boolean => scorers.some(scorer => scorer.listQueuedCommands().length > 0);
+  for (let cutCount = 0; cutCount < MAX_CUT_COUNT && isWriting(); cutCount += 1) {
+    await terminateListeners();
+    await sleep(CUT_INTERVAL_MS);
+  }
 };
 
 const dropResponses: Fault = async ({scorers}, _random, continueWriting) => {
@@ -66,7 +66,7 @@ const restartClient: Fault = async ({scorers}, random, continueWriting) => {
 
 const stopSmtp: Fault = async (deployment, _random, continueWriting) => {
   const {inbox, servers} = deployment;
-  const serverUrl = servers.find(server => server.isRunning)?.url ?? '';
+  const serverUrl = servers.find(server => server.isInService)?.url ?? '';
   await inbox.stop();
   const response = await axios.post(
     `${serverUrl}/auth/request`,

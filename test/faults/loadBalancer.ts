@@ -3,8 +3,9 @@ import {createServer, request, type IncomingMessage, type ServerResponse} from '
 import {connect, type AddressInfo} from 'node:net';
 import type {Duplex} from 'node:stream';
 import type {Random} from './random';
+import type {ServerProcess} from './serverProcess';
 
-/** One client's route to the servers. Each request and each socket goes to a random one. */
+/** One client's route to the servers. Each request and each socket goes to a random one that is in service. */
 export class LoadBalancer {
   /** The number of requests whose Idempotency-Key was forwarded before. */
   repeatedRequestCount = 0;
@@ -18,7 +19,7 @@ export class LoadBalancer {
   );
 
   constructor(
-    private readonly serverPorts: number[],
+    private readonly servers: ServerProcess[],
     private readonly random: Random,
   ) {}
 
@@ -51,6 +52,10 @@ export class LoadBalancer {
     return () => pairs.forEach(([client, upstream]) => upstream.pipe(client));
   }
 
+  private selectPort(): number {
+    return this.random.selectItem(this.servers.filter(server => server.isInService)).port;
+  }
+
   private closeSockets(): void {
     this.upstreamSockets.forEach(upstream => upstream.destroy());
   }
@@ -61,7 +66,7 @@ export class LoadBalancer {
     this.repeatedRequestCount += key && this.idempotencyKeys.has(key) ? 1 : 0;
     this.idempotencyKeys.add(key);
 
-    const port = this.random.selectItem(this.serverPorts);
+    const port = this.selectPort();
     const upstream = request({host: '127.0.0.1', port, method, path, headers}, answer => {
       answer.on('error', () => response.destroy());
       if (this.isDroppingResponses && this.random.getInteger(2) === 0) {
@@ -83,7 +88,7 @@ export class LoadBalancer {
       client.destroy();
       return;
     }
-    const upstream = connect(this.random.selectItem(this.serverPorts), '127.0.0.1');
+    const upstream = connect(this.selectPort(), '127.0.0.1');
     const closeBoth = (): void => {
       client.destroy();
       upstream.destroy();

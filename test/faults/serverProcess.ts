@@ -17,6 +17,8 @@ export async function runMigrations(databaseUrl: string): Promise<void> {
 /** The production entry point in a child process. */
 export class ServerProcess {
   readonly url: string;
+  /** False from a kill until the new process is healthy. */
+  isInService = false;
   private child: ChildProcess | undefined;
 
   constructor(
@@ -37,12 +39,14 @@ export class ServerProcess {
       stdio: ['ignore', 'ignore', 'inherit'],
     });
     await waitUntil(`${this.url} is healthy`, () => this.checkHealth(), 100);
+    this.isInService = true;
   }
 
   async kill(): Promise<void> {
     if (this.child && this.isRunning) {
       this.child.kill('SIGKILL');
       await once(this.child, 'exit');
+      this.isInService = false;
     }
   }
 
