@@ -32,6 +32,7 @@ export interface TestServerOptions {
   databaseUrl?: string;
   overrides?: Partial<Dependencies>;
   trustProxy?: string;
+  bodyTimeoutMs?: number;
 }
 
 export interface TestServer {
@@ -60,6 +61,7 @@ export async function startTestServer({
   databaseUrl: sharedUrl,
   overrides,
   trustProxy,
+  bodyTimeoutMs,
 }: TestServerOptions = {}): Promise<TestServer> {
   const ownsDatabase = !isInMemory && sharedUrl === undefined;
   const databaseUrl = ownsDatabase ? await createTemporaryDatabase() : (sharedUrl ?? '');
@@ -86,6 +88,7 @@ export async function startTestServer({
     host: '127.0.0.1',
     port: 0,
     trustProxy,
+    bodyTimeoutMs,
     validateResponses: true,
   });
   const {services} = server;

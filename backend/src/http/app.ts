@@ -8,6 +8,7 @@ import type {Services} from '../services.ts';
 import type {ApiRequest, Handler, OperationId, Routes} from './api.ts';
 import type {ApiDocument} from './apiDocument.ts';
 import {loadSession} from './authentication.ts';
+import {BODY_TIMEOUT_MS, limitBodyDuration} from './bodyTimeout.ts';
 import {sendProblem} from './errors.ts';
 
 const MAX_JSON_BYTES = 64 * 1024;
@@ -17,6 +18,8 @@ export interface AppOptions {
   trustProxy?: string;
   /** Also checks each response against openapi.yaml. For tests. */
   validateResponses?: boolean;
+  /** How long a request's body may take to arrive, except for a clip upload. */
+  bodyTimeoutMs?: number;
 }
 
 /** The validator adds `openapi` to a request that matches an operation. */
@@ -76,12 +79,13 @@ export function createApp(
   services: Services,
   logger: Logger,
   apiDocument: ApiDocument,
-  {trustProxy, validateResponses = false}: AppOptions,
+  {trustProxy, validateResponses = false, bodyTimeoutMs = BODY_TIMEOUT_MS}: AppOptions,
 ): Express {
   return express()
     .disable('etag')
     .set('trust proxy', trustProxy || false)
     .use(logRequests(logger))
+    .use(limitBodyDuration(bodyTimeoutMs))
     .use(helmet())
     .use((_request, response, next) => {
       response.set('Cache-Control', 'no-store');

@@ -3,6 +3,7 @@ import {promisify} from 'node:util';
 import type {Request, Response} from 'express';
 import multer, {MulterError} from 'multer';
 import {MAX_CLIP_BYTES, MAX_THUMBNAIL_BYTES} from '../../domain/index.ts';
+import {cancelBodyTimeout} from '../../http/bodyTimeout.ts';
 import {Problem} from '../../problem.ts';
 import {FILE_KINDS, type FileKind} from './files.ts';
 import type {ClipUpload, WriteFile} from './uploadService.ts';
@@ -67,6 +68,8 @@ async function receiveFiles(
 
 /** Reads nothing from `request` until `receiveFiles` is called. */
 export function createMultipartUpload(request: Request, response: Response): ClipUpload {
+  // Also for an upload that is answered early: a phone may read the response only after sending all of it.
+  cancelBodyTimeout(response);
   const bodyBytes = Number(request.headers['content-length'] ?? 0);
   if (bodyBytes > MAX_BODY_BYTES) {
     throw createTooLargeProblem();
