@@ -26,6 +26,8 @@ export async function startSmtpInbox(
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    // The default waits 100 ms before each greeting, to detect spam clients.
+    greetingDelay: 0,
     closeTimeout: 100,
     onData(stream, session, callback) {
       simpleParser(stream).then(({subject = '', text = ''}) => {
