@@ -8,6 +8,7 @@ import {
   createMemoryMarkStore,
 } from './athleteStores.ts';
 import {createMemoryClipStore} from './clipStore.ts';
+import {createMemoryMarkSummaryStore} from './markSummaryStore.ts';
 import {createMemoryNotificationStore} from './notificationStore.ts';
 import {createMemoryNoteStore, createMemoryOpponentStore} from './opponentStores.ts';
 import {createMemoryPurchaseStore} from './purchaseStore.ts';
@@ -23,6 +24,7 @@ export function createMemoryStores(tables: MemoryTables): Omit<Stores, 'jobs' | 
     clips: createMemoryClipStore(tables),
     links: createMemoryLinkStore(tables),
     marks: createMemoryMarkStore(tables),
+    markSummaries: createMemoryMarkSummaryStore(tables),
     notes: createMemoryNoteStore(tables),
     notifications: createMemoryNotificationStore(tables),
     opponents: createMemoryOpponentStore(tables),

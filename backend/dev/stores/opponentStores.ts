@@ -11,11 +11,16 @@ interface RingRow {
 export function createMemoryOpponentStore(tables: MemoryTables): OpponentStore {
   const opponents = tables.getTable<Opponent>('opponents');
   const exclusions = tables.getTable<Exclusion>('opponentExclusions');
-  const rings = tables.getTable<RingRow>('rings');
   return {
-    listByOwner: async ownerId => opponents.list({ownerId}),
-    listRings: async ringIds =>
-      rings.list(({ringId}) => ringIds.includes(ringId)).map(({state}) => state),
+    listByOwner: async (ownerId, filter) =>
+      opponents
+        .list({ownerId})
+        .filter(
+          ({id, nameKeys}) =>
+            !filter ||
+            filter.ids?.includes(id) ||
+            nameKeys.some(nameKey => filter.nameKeys?.includes(nameKey)),
+        ),
     listExclusions: async ownerId => exclusions.list({ownerId}),
     insert: async rows => rows.forEach(row => opponents.insert(row)),
     insertExclusions: async rows => rows.forEach(row => exclusions.insertUnless(row, row)),

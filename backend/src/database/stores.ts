@@ -10,6 +10,7 @@ import {createPurchaseStore, type PurchaseStore} from '../features/billing/store
 import {createClipStore, type ClipStore} from '../features/clips/store.ts';
 import {createBadgeStore, type BadgeStore} from '../features/history/badgeStore.ts';
 import {createLinkStore, type LinkStore} from '../features/links/store.ts';
+import {createMarkSummaryStore, type MarkSummaryStore} from '../features/markSummaries/store.ts';
 import {createNoteStore, type NoteStore} from '../features/notes/store.ts';
 import {createNotificationStore, type NotificationStore} from '../features/notifications/store.ts';
 import {createOpponentStore, type OpponentStore} from '../features/opponents/store.ts';
@@ -31,6 +32,7 @@ export interface Stores {
   jobs: JobStore;
   links: LinkStore;
   marks: MarkStore;
+  markSummaries: MarkSummaryStore;
   memberships: MembershipStore;
   notes: NoteStore;
   notifications: NotificationStore;
@@ -53,6 +55,7 @@ export function createStores(knex: Knex): Stores {
     jobs: createJobStore(knex),
     links: createLinkStore(knex),
     marks: createMarkStore(knex),
+    markSummaries: createMarkSummaryStore(knex),
     memberships: createMembershipStore(knex),
     notes: createNoteStore(knex),
     notifications: createNotificationStore(knex),

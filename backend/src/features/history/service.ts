@@ -5,7 +5,6 @@ import {
   buildProgressSeries,
   canReadFullHistory,
   countMedals,
-  getAthleteResult,
   getBadgeProgress,
   getPlanStatus,
   getSeason,
@@ -16,6 +15,7 @@ import {
 import type {Schemas} from '../../http/api.ts';
 import {Problem} from '../../problem.ts';
 import {requireAthleteAccess} from '../athletes/access.ts';
+import {refreshMarkSummaries} from '../markSummaries/refresh.ts';
 import {listPlacements, type AthletePlacement} from './badges.ts';
 import type {Badge} from './badgeStore.ts';
 
@@ -25,16 +25,14 @@ type BadgeStatus = Schemas['BadgeStatus'];
 /** Returns the results newest first. */
 async function loadResults(
   stores: Stores,
+  athleteId: string,
   placements: AthletePlacement[],
 ): Promise<AthleteResult[]> {
-  const states = await stores.rings.listStates(placements.map(({ringId}) => ringId));
-  const statesByRingId = new Map(states.map(state => [state.ring.id, state]));
-  return placements
-    .flatMap(({ringId, competitorId}) => {
-      const state = statesByRingId.get(ringId);
-      return (state && getAthleteResult(state, competitorId)) ?? [];
-    })
-    .reverse();
+  await refreshMarkSummaries(stores, [athleteId]);
+  const ringIds = placements.map(({ringId}) => ringId).reverse();
+  const results = await stores.markSummaries.listResults(athleteId, ringIds);
+  const resultsByRingId = new Map(results.map(result => [result.ringId, result]));
+  return ringIds.flatMap(ringId => resultsByRingId.get(ringId) ?? []);
 }
 
 function describeBadges(
@@ -93,7 +91,7 @@ export class HistoryService {
     const visiblePlacements = isLocked ? placements.filter(({date}) => date === today) : placements;
     const seasonPlacements = visiblePlacements.filter(({date}) => getSeason(date) === season);
     const seasons = new Set([currentSeason, ...visiblePlacements.map(({date}) => getSeason(date))]);
-    const results = await loadResults(stores, seasonPlacements);
+    const results = await loadResults(stores, athleteId, seasonPlacements);
     const storedBadges = await stores.badges.listByAthletes([athleteId]);
     const badges = describeBadges(storedBadges, placements, season);
     return {

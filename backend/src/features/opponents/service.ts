@@ -14,7 +14,7 @@ import {
   describeOpponentDetails,
   describeRingOpponents,
 } from './responses.ts';
-import type {Opponent} from './store.ts';
+import type {Opponent, OpponentFilter} from './store.ts';
 import {publishOpponentsUpdated} from './signals.ts';
 import {
   listHistories,
@@ -24,6 +24,7 @@ import {
 } from './synchronization.ts';
 
 type OpponentDetails = ResponseBody<'getOpponent'>;
+type IndexLoader = (filter?: OpponentFilter) => Promise<OpponentIndex>;
 
 function requireHistory(
   {histories}: Pick<OpponentIndex, 'histories'>,
@@ -36,7 +37,7 @@ function requireHistory(
   return history;
 }
 
-/** Builds the response from `index`, since loading every ring again would double the request's time. */
+/** `index` must hold the encounters of all of `opponent.nameKeys`. */
 async function updateOpponent(
   stores: Stores,
   index: OpponentIndex,
@@ -57,25 +58,29 @@ export class OpponentService {
   constructor(private readonly dependencies: Dependencies) {}
 
   listOpponents(userId: string): Promise<ResponseBody<'listOpponents'>> {
-    return this.transact(userId, requirePremiumOrLapsed, async (_stores, {histories}) => ({
-      opponents: histories.map(describeOpponent),
-    }));
+    return this.transact(userId, requirePremiumOrLapsed, async (_stores, loadIndex) => {
+      const {histories} = await loadIndex();
+      return {opponents: histories.map(describeOpponent)};
+    });
   }
 
   getOpponent(userId: string, opponentId: string): Promise<OpponentDetails> {
-    return this.transact(userId, requirePremiumOrLapsed, async (stores, index) =>
-      describeOpponentDetails(
+    return this.transact(userId, requirePremiumOrLapsed, async (stores, loadIndex) => {
+      const index = await loadIndex({ids: [opponentId]});
+      return describeOpponentDetails(
         requireHistory(index, opponentId),
         index.athletes,
         await stores.notes.listByOwner(userId),
-      ),
-    );
+      );
+    });
   }
 
   listRingOpponents(userId: string, ringId: string): Promise<ResponseBody<'listRingOpponents'>> {
-    return this.transact(userId, requirePremiumOrLapsed, async (stores, index) => {
+    return this.transact(userId, requirePremiumOrLapsed, async (stores, loadIndex) => {
       await requireReadAccess(stores, ringId, userId);
       const state = await loadRingState(stores, ringId);
+      const nameKeys = state.competitors.flatMap(({name}) => createNameKey(name) ?? []);
+      const index = await loadIndex({nameKeys});
       const marks = await stores.marks.listByRing(ringId);
       const ownMarks = marks.filter(mark => mark.userId === userId);
       const notes = await stores.notes.listByOwner(userId);
@@ -84,9 +89,13 @@ export class OpponentService {
   }
 
   renameOpponent(userId: string, opponentId: string, name: string): Promise<OpponentDetails> {
-    return this.transact(userId, requirePremium, async (stores, index) => {
-      const {opponent} = requireHistory(index, opponentId);
+    return this.transact(userId, requirePremium, async (stores, loadIndex) => {
       const nameKey = createNameKey(name);
+      const index = await loadIndex({
+        ids: [opponentId],
+        nameKeys: nameKey === null ? [] : [nameKey],
+      });
+      const {opponent} = requireHistory(index, opponentId);
       if (!isValidName(name) || nameKey === null) {
         throw createRefusalProblem('invalid_name');
       }
@@ -103,7 +112,8 @@ export class OpponentService {
   }
 
   mergeOpponent(userId: string, opponentId: string, duplicateId: string): Promise<OpponentDetails> {
-    return this.transact(userId, requirePremium, async (stores, index) => {
+    return this.transact(userId, requirePremium, async (stores, loadIndex) => {
+      const index = await loadIndex({ids: [opponentId, duplicateId]});
       const {opponent} = requireHistory(index, opponentId);
       const {opponent: duplicate} = requireHistory(index, duplicateId);
       if (duplicate === opponent) {
@@ -118,16 +128,17 @@ export class OpponentService {
   }
 
   deleteOpponent(userId: string, opponentId: string): Promise<void> {
-    return this.transact(userId, requirePremiumOrLapsed, async (stores, index) => {
+    return this.transact(userId, requirePremiumOrLapsed, async (stores, loadIndex) => {
+      const index = await loadIndex({ids: [opponentId]});
       const {opponent, encounters} = requireHistory(index, opponentId);
       const filterNotes = createNoteFilter(await stores.notes.listByOwner(userId));
       const noteIds = filterNotes(opponent.nameKeys).map(({id}) => id);
       await stores.notes.delete(userId, noteIds);
       await stores.opponents.insertExclusions(
-        encounters.map(({result, competitor}) => ({
+        encounters.map(({result, participant}) => ({
           ownerId: userId,
           ringId: result.ring.id,
-          competitorId: competitor.id,
+          competitorId: participant.competitorId,
         })),
       );
       await stores.opponents.delete([opponentId]);
@@ -135,17 +146,17 @@ export class OpponentService {
     });
   }
 
-  /** Runs `work` under the user's lock, after checking the plan and synchronizing the opponents. */
+  /** Runs `work` under the user's lock, after checking the plan. `loadIndex` also synchronizes the opponents. */
   private transact<Result>(
     userId: string,
     requirePlan: (user: User, now: Date) => void,
-    work: (stores: Stores, index: OpponentIndex) => Promise<Result>,
+    work: (stores: Stores, loadIndex: IndexLoader) => Promise<Result>,
   ): Promise<Result> {
     return this.dependencies.database.transact(async stores => {
       const user = await lockUser(stores, userId);
       const now = this.dependencies.getNow();
       requirePlan(user, now);
-      return work(stores, await synchronizeOpponents(stores, user, now));
+      return work(stores, filter => synchronizeOpponents(stores, user, now, filter));
     });
   }
 }

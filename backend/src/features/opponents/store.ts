@@ -1,6 +1,5 @@
 import type {Knex} from 'knex';
-import type {RingState} from '../../domain/index.ts';
-import {LIST_BOUT_OVERVIEWS_SQL} from '../rings/ringQueries.ts';
+import {HAS_NAME_KEY_SQL} from '../markSummaries/store.ts';
 
 export interface Opponent {
   id: string;
@@ -17,13 +16,15 @@ export interface Exclusion {
   competitorId: string;
 }
 
-export type BoutOverview = Pick<RingState, 'ring' | 'competitors' | 'ranking' | 'bouts'>;
+/** Selects the opponents that have one of `ids` or one of `nameKeys`. */
+export interface OpponentFilter {
+  ids?: string[];
+  nameKeys?: string[];
+}
 
 /** Write only while holding the owner's lock. */
 export interface OpponentStore {
-  listByOwner(ownerId: string): Promise<Opponent[]>;
-  /** Like `rings.listStates`, without the score entries that make up most of a state. */
-  listRings(ringIds: string[]): Promise<BoutOverview[]>;
+  listByOwner(ownerId: string, filter?: OpponentFilter): Promise<Opponent[]>;
   listExclusions(ownerId: string): Promise<Exclusion[]>;
   insert(opponents: Opponent[]): Promise<void>;
   insertExclusions(exclusions: Exclusion[]): Promise<void>;
@@ -33,6 +34,13 @@ export interface OpponentStore {
   deleteByUser(ownerId: string): Promise<void>;
 }
 
+/** Raw and with JSON arrays: renaming columns and parsing `text[]` are slow over thousands of rows. */
+const LIST_SQL = `
+  select id, owner_id as "ownerId", name, to_json(name_keys) as "nameKeys"
+  from opponents where owner_id = :ownerId`;
+
+const LIST_FILTERED_SQL = `${LIST_SQL} and (id = any(:ids) or ${HAS_NAME_KEY_SQL})`;
+
 /** The rows travel as one JSON parameter, since a statement takes at most 65,535 parameters. */
 const INSERT_SQL = `
   insert into opponents (id, owner_id, name, name_keys)
@@ -40,9 +48,10 @@ const INSERT_SQL = `
 
 export function createOpponentStore(knex: Knex): OpponentStore {
   return {
-    listByOwner: ownerId => knex<Opponent>('opponents').where({ownerId}),
-    async listRings(ringIds) {
-      return (await knex.raw<{rows: BoutOverview[]}>(LIST_BOUT_OVERVIEWS_SQL, {ringIds})).rows;
+    async listByOwner(ownerId, filter) {
+      const {ids = [], nameKeys = []} = filter ?? {};
+      const sql = filter ? LIST_FILTERED_SQL : LIST_SQL;
+      return (await knex.raw<{rows: Opponent[]}>(sql, {ownerId, ids, nameKeys})).rows;
     },
     listExclusions: ownerId => knex<Exclusion>('opponentExclusions').where({ownerId}),
     async insert(opponents) {

@@ -4,7 +4,7 @@ import {getPlanStatus, groupBy} from '../../domain/index.ts';
 import type {Athlete} from '../athletes/store.ts';
 import type {User} from '../users/store.ts';
 import {loadEncounters, type Encounter} from './encounters.ts';
-import type {Opponent} from './store.ts';
+import type {Opponent, OpponentFilter} from './store.ts';
 
 export interface OpponentHistory {
   opponent: Opponent;
@@ -27,7 +27,9 @@ export function indexByNameKey(opponents: Opponent[]): Map<string, Opponent> {
 /** Omits the opponents that have no encounter. */
 export function listHistories(opponents: Opponent[], encounters: Encounter[]): OpponentHistory[] {
   const opponentsByNameKey = indexByNameKey(opponents);
-  const encountersByOpponent = groupBy(encounters, ({nameKey}) => opponentsByNameKey.get(nameKey));
+  const encountersByOpponent = groupBy(encounters, ({participant}) =>
+    opponentsByNameKey.get(participant.nameKey),
+  );
   return [...encountersByOpponent].flatMap(([opponent, [latest, ...earlier]]): OpponentHistory[] =>
     opponent && latest ? [{opponent, encounters: [latest, ...earlier]}] : [],
   );
@@ -41,10 +43,10 @@ function createMissingOpponents(
 ): Opponent[] {
   const opponentsByNameKey = indexByNameKey(opponents);
   const newOpponents = new Map<string, Opponent>();
-  for (const {nameKey, competitor, ringCreatedAt} of encounters) {
+  for (const {participant, ringCreatedAt} of encounters) {
+    const {name, nameKey} = participant;
     const isKnown = opponentsByNameKey.has(nameKey) || newOpponents.has(nameKey);
     if (!isKnown && premiumUntil !== null && ringCreatedAt <= premiumUntil) {
-      const {name} = competitor;
       newOpponents.set(nameKey, {id: randomUUID(), ownerId, name, nameKeys: [nameKey]});
     }
   }
@@ -54,15 +56,21 @@ function createMissingOpponents(
 /**
  * Saves an opponent for each new name in the rings of the user's athletes, and drops those whose last
  * encounter is gone, as after a wrong mark or a corrected typo. `user` must come from `lockUser`.
+ * With `filter`, it reads and changes only those opponents and names.
  */
 export async function synchronizeOpponents(
   stores: Stores,
   user: User,
   now: Date,
+  filter?: OpponentFilter,
 ): Promise<OpponentIndex> {
   const athletes = await stores.athletes.listByOwners([user.id]);
-  const encounters = await loadEncounters(stores, user.id, athletes);
-  const savedOpponents = await stores.opponents.listByOwner(user.id);
+  const savedOpponents = await stores.opponents.listByOwner(user.id, filter);
+  const nameKeys = filter && [
+    ...(filter.nameKeys ?? []),
+    ...savedOpponents.flatMap(opponent => opponent.nameKeys),
+  ];
+  const encounters = await loadEncounters(stores, user.id, athletes, nameKeys);
   const newOpponents = createMissingOpponents(user, savedOpponents, encounters);
   await stores.opponents.insert(newOpponents);
 

@@ -56,9 +56,6 @@ export const FIND_STATE = {name: 'findState', sql: `${SELECT_STATES_SQL} where r
 
 export const LIST_STATES_SQL = `${SELECT_STATES_SQL} where r.id = any(:ringIds)`;
 
-export const LIST_BOUT_OVERVIEWS_SQL = `
-  select ${OVERVIEW_COLUMNS}, ${BOUTS_COLUMN} from ${RING_TABLES} where r.id = any(:ringIds)`;
-
 export const LIST_FOLLOWED_SQL = `
   select ${OVERVIEW_COLUMNS} from ${RING_TABLES}
   join memberships m on m.ring_id = r.id
