@@ -1,12 +1,16 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {AppProviders} from 'AppProviders';
 import {CrashBoundary} from 'components/CrashBoundary';
-import {createAppStore} from 'data/redux/store';
+import type {AppStore} from 'data/redux/store';
 import {AppNavigation} from 'navigation';
 import type {AppServices} from 'services';
 
-export function App({services}: {services: AppServices}): ReactElement {
-  const [{store}] = useState(() => createAppStore(services));
+interface AppProps {
+  services: AppServices;
+  store: AppStore;
+}
+
+export function App({services, store}: AppProps): ReactElement {
   return (
     <CrashBoundary crashReporter={services.crashReporter}>
       <AppProviders services={services} store={store}>
