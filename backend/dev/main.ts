@@ -22,7 +22,6 @@ import {createMemoryDatabase} from './memoryDatabase.ts';
 import {seedOnce, TEST_LOGINS} from './seed/index.ts';
 import {startSmtpInbox} from './smtpInbox.ts';
 
-const HOST = '127.0.0.1';
 const DEFAULT_CLIP_DIRECTORY = fileURLToPath(new URL('../.data/clips', import.meta.url));
 
 async function openDevDatabase(logger: Logger): Promise<Database> {
@@ -40,7 +39,7 @@ async function openDevDatabase(logger: Logger): Promise<Database> {
   return createPostgresDatabase(databaseUrl, logger);
 }
 
-const {values: options} = parseArgs({options: {'in-memory': {type: 'boolean'}}});
+const {values: options} = parseArgs({options: {'in-memory': {type: 'boolean'}, host: {type: 'string', default: '127.0.0.1'}}});
 const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');
 const database = options['in-memory']
   ? createMemoryDatabase(logger)
@@ -62,12 +61,12 @@ const dependencies: Dependencies = {
   getNow,
 };
 const server = await startServer(dependencies, {
-  host: HOST,
+  host: options.host,
   port: Number(process.env.PORT ?? 3000),
 });
 await seedOnce({services: server.services, dependencies});
 
-console.log(`Server: http://${HOST}:${server.port}`);
+console.log(`Server: http://${options.host}:${server.port}`);
 console.log('Test logins (the sign-in code appears here when you request it):');
 TEST_LOGINS.forEach(({email, description}) => console.log(`  ${email}: ${description}`));
 
