@@ -5,9 +5,19 @@ const importPaths = {
   extensions: ['.ts', '.tsx'],
 };
 
-module.exports = {
+function checkReleaseServerUrl(serverUrl = '') {
+  if (!/^https:\/\/[^\s/]\S*$/.test(serverUrl)) {
+    throw new Error(
+      `RINGTALLY_SERVER_URL must be an https:// URL in a release build, but is "${serverUrl}".`,
+    );
+  }
+}
+
+const config = {
   presets: ['module:@react-native/babel-preset'],
   plugins: ['react-native-worklets/plugin'],
+  // Metro does not tree-shake, so Paper's plugin rewrites imports of its index.
+  env: {production: {plugins: ['react-native-paper/babel']}},
   overrides: [
     {
       // A package that imports "theme" or "data" must not get our directory of that name.
@@ -18,4 +28,11 @@ module.exports = {
       ],
     },
   ],
+};
+
+module.exports = api => {
+  if (api.env('production')) {
+    checkReleaseServerUrl(process.env.RINGTALLY_SERVER_URL);
+  }
+  return config;
 };

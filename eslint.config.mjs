@@ -23,7 +23,14 @@ const NATIVE = {
 };
 const SCENES = {regex: '^scenes/', message: 'Only navigation and other scenes import a scene.'};
 
-const restrictImports = (...patterns) => ({'no-restricted-imports': ['error', {patterns}]});
+const DATE_FNS_INDEX = {
+  name: 'date-fns',
+  message: 'Metro would bundle every function. Import from date-fns/<function>.',
+};
+
+const restrictImports = (...patterns) => ({
+  'no-restricted-imports': ['error', {paths: [DATE_FNS_INDEX], patterns}],
+});
 const TESTS = ['**/*.test.{ts,tsx}'];
 
 export default defineConfig(

@@ -39,7 +39,9 @@ async function openDevDatabase(logger: Logger): Promise<Database> {
   return createPostgresDatabase(databaseUrl, logger);
 }
 
-const {values: options} = parseArgs({options: {'in-memory': {type: 'boolean'}, host: {type: 'string', default: '127.0.0.1'}}});
+const {values: options} = parseArgs({
+  options: {'in-memory': {type: 'boolean'}, host: {type: 'string', default: '127.0.0.1'}},
+});
 const logger = createLogger(process.env.LOG_LEVEL ?? 'warn');
 const database = options['in-memory']
   ? createMemoryDatabase(logger)

@@ -1,4 +1,5 @@
-import {format, parseISO} from 'date-fns';
+import {format} from 'date-fns/format';
+import {parseISO} from 'date-fns/parseISO';
 import {getAgeGroup, isPlaceholderName, type Division, type EventType, type Ring} from '@domain';
 import {t} from 'i18n';
 

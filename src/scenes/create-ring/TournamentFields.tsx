@@ -1,4 +1,4 @@
-import {parseISO} from 'date-fns';
+import {parseISO} from 'date-fns/parseISO';
 import {useState, type ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {Keyboard} from 'react-native';

@@ -1,4 +1,6 @@
-import {differenceInCalendarDays, max, parseISO} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {max} from 'date-fns/max';
+import {parseISO} from 'date-fns/parseISO';
 import {isScoredOpenRing, type ListedRing} from 'data/ringList';
 
 /** A ring that its scorer forgot to close stays in reach for this long, since closing records its results. */

@@ -1,4 +1,5 @@
-import {differenceInCalendarDays, parseISO} from 'date-fns';
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {parseISO} from 'date-fns/parseISO';
 import type {Pairing, Ring} from '@domain';
 import {useListAthletesQuery, type RosterAthlete} from 'data/api/athletes';
 import {useRingSubscriptions} from 'data/hooks/useRing';
