@@ -2,6 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Button} from 'components/Button';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
+import {FieldError} from 'components/TextField';
 import {t} from 'i18n';
 
 interface ConfirmSheetProps {
@@ -12,6 +13,7 @@ interface ConfirmSheetProps {
   onConfirm: () => void;
   onClose: () => void;
   isLoading?: boolean;
+  errorMessage?: string;
   children?: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function ConfirmSheet({
   onConfirm,
   onClose,
   isLoading,
+  errorMessage,
   children,
 }: ConfirmSheetProps): ReactElement {
   const footer = (
@@ -35,6 +38,7 @@ export function ConfirmSheet({
     <Sheet title={title} onClose={onClose} footer={footer}>
       {message !== undefined && <Text color="textSecondary">{message}</Text>}
       {children}
+      <FieldError message={errorMessage} />
     </Sheet>
   );
 }

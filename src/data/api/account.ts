@@ -1,9 +1,10 @@
 import {api} from 'data/api';
 import {userReceived} from 'data/redux/slices/session';
+import {ignoreError} from './client';
 import type {RequestBody, ResponseBody, User} from './types';
 
 /** Copies the response into the session, which is where screens read the user. */
-export async function storeUser(
+async function storeUser(
   _argument: unknown,
   {
     dispatch,
@@ -13,11 +14,7 @@ export async function storeUser(
     queryFulfilled: Promise<{data: User}>;
   },
 ): Promise<void> {
-  await queryFulfilled.then(
-    ({data}) => dispatch(userReceived(data)),
-    // The hook that made the request reports its error.
-    () => undefined,
-  );
+  await queryFulfilled.then(({data}) => dispatch(userReceived(data)), ignoreError);
 }
 
 export const accountApi = api.injectEndpoints({

@@ -3,12 +3,11 @@ import {evictRemovedAthletes} from 'data/redux/athleteEviction';
 import {ringMarksReceived, rosterReceived} from 'data/redux/slices/marks';
 import type {AppDispatch} from 'data/redux/store';
 import {toCalendarDate} from 'i18n/format';
+import {ignoreError} from './client';
 import type {RequestBody, ResponseBody, Schemas} from './types';
 
 export type RosterAthlete = Schemas['RosterAthlete'];
 export type History = Schemas['History'];
-
-const ignoreError = (): void => undefined;
 
 /** The queries also provide `user`, since their responses depend on the user's plan. */
 export const athletesApi = api.injectEndpoints({

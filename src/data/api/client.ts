@@ -47,6 +47,17 @@ export function sendRequest<Data>(request: AxiosRequestConfig): AppThunk<Promise
   };
 }
 
+/** A captive portal can also answer 200 with JSON or nothing. An unexpected body counts as no answer. */
+export function requireBody<Data>(
+  result: ApiResult<Data>,
+  isExpected: (body: Data | undefined) => boolean,
+): ApiResult<Data> {
+  return result.error || isExpected(result.data) ? result : {error: {code: 'network'}};
+}
+
+/** For `queryFulfilled`, whose error is reported by the hook that made the request. */
+export function ignoreError(): void {}
+
 /** Reads the code of an RTK Query error, for `describeError`. */
 export function getErrorCode(error: unknown): string | undefined {
   return (error as Partial<ApiError> | undefined)?.code;

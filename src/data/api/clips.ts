@@ -1,5 +1,6 @@
 import {api} from 'data/api';
 import {clipUploadsRemoved} from 'data/redux/slices/clipUploads';
+import {ignoreError} from './client';
 import type {ResponseBody, Schemas} from './types';
 
 export type Clip = Schemas['Clip'];
@@ -14,7 +15,7 @@ export const clipsApi = api.injectEndpoints({
       onQueryStarted: (_athleteId, {dispatch, queryFulfilled}) =>
         queryFulfilled
           .then(({data}) => void dispatch(clipUploadsRemoved(data.map(({id}) => id))))
-          .catch(() => undefined),
+          .catch(ignoreError),
     }),
     getClipUsage: build.query<ResponseBody<'getClipUsage'>, void>({
       query: () => ({url: '/users/me/clip-usage'}),

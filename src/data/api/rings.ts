@@ -1,9 +1,8 @@
 import type {RingSummary} from '@domain';
 import {api} from 'data/api';
 import {ringRemoved, rolesReceived, snapshotReceived} from 'data/redux/slices/rings';
+import {ignoreError} from './client';
 import type {RequestBody, ResponseBody, RingSnapshot} from './types';
-
-const ignoreError = (): void => undefined;
 
 /** Requests that need the server. What works offline goes through `data/redux/ringCommands`. */
 export const ringsApi = api.injectEndpoints({

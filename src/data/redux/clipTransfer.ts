@@ -1,5 +1,5 @@
 import {isClipTooLong, MAX_CLIP_BYTES} from '@domain';
-import {isTransientError, sendRequest, type ApiResult} from 'data/api/client';
+import {isTransientError, requireBody, sendRequest, type ApiResult} from 'data/api/client';
 import {clipsApi, type Clip} from 'data/api/clips';
 import {storeThumbnail} from './clipImport';
 import {
@@ -66,12 +66,9 @@ export function prepareClip(
   };
 }
 
-function toOutcome(id: string, {data, error}: ApiResult<Clip | null>): Clip | ClipFailure {
-  if (error) {
-    return {errorCode: error.code, isTransient: isTransientError(error)};
-  }
-  // A venue's captive portal answers 200 with a page of its own.
-  return data?.id === id ? data : {errorCode: 'network', isTransient: true};
+function toOutcome(id: string, result: ApiResult<Clip>): Clip | ClipFailure {
+  const {data, error} = requireBody(result, body => body?.id === id);
+  return error ? {errorCode: error.code, isTransient: isTransientError(error)} : data;
 }
 
 /** Sends the file at `uploadPath`, unless the server already has the clip. */

@@ -1,4 +1,4 @@
-import {sendRequest, type ApiError} from 'data/api/client';
+import {requireBody, sendRequest, type ApiError} from 'data/api/client';
 import {selectUserId} from './selectors';
 import {signedOut} from './slices/session';
 import type {AppThunk} from './store';
@@ -7,11 +7,8 @@ import type {AppThunk} from './store';
 export function deleteAccount(): AppThunk<Promise<ApiError | undefined>> {
   return async (dispatch, getState) => {
     const userId = selectUserId(getState());
-    const {data, error} = await dispatch(sendRequest({method: 'delete', url: '/users/me'}));
-    // The server answers with no body. A captive portal answers 200 with a page of its own.
-    if (data) {
-      return {code: 'network'};
-    }
+    const result = await dispatch(sendRequest({method: 'delete', url: '/users/me'}));
+    const {error} = requireBody(result, body => !body);
     // The repeat of a deletion whose response was lost is unauthorized, and must clear the phone too.
     if (!error || error.code === 'unauthorized') {
       dispatch(signedOut({userId}));

@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {sendRequest} from 'data/api/client';
+import {requireBody, sendRequest} from 'data/api/client';
 import type {User} from 'data/api/types';
 import type {Receipt} from 'services/billing';
 import {selectUserId} from './selectors';
@@ -25,15 +25,15 @@ export function sendPendingReceipts(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     await Promise.all(
       selectPendingReceipts(getState()).map(async ({store, receipt, userId}) => {
-        const {data: user, error} = await dispatch(
+        const result = await dispatch(
           sendRequest<User>({method: 'post', url: '/purchases', data: {store, receipt}}),
         );
-        // A venue's captive portal answers 200 with a page of its own.
-        if (user?.id === userId) {
+        const {data: user, error} = requireBody(result, body => body?.id === userId);
+        if (error) {
+          dispatch(receiptFailed({receipt, errorCode: error.code}));
+        } else {
           dispatch(userReceived(user));
           dispatch(receiptAccepted(receipt));
-        } else {
-          dispatch(receiptFailed({receipt, errorCode: error?.code ?? 'network'}));
         }
       }),
     );

@@ -1,10 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {FieldError} from 'components/TextField';
 import {useDeleteAthleteMutation, type RosterAthlete} from 'data/api/athletes';
-import {getErrorCode} from 'data/api/client';
-import {describeError, t} from 'i18n';
+import {t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 
 interface DeleteAthleteButtonProps {
   athlete: RosterAthlete;
@@ -34,9 +33,9 @@ export function DeleteAthleteButton({athlete, onDeleted}: DeleteAthleteButtonPro
           confirmLabel={t('athletes.form.confirmDelete')}
           isLoading={isLoading}
           onConfirm={() => void confirmDeletion()}
-          onClose={() => setIsConfirming(false)}>
-          <FieldError message={error && describeError(getErrorCode(error))} />
-        </ConfirmSheet>
+          onClose={() => setIsConfirming(false)}
+          errorMessage={describeRequestError(error)}
+        />
       )}
     </>
   );

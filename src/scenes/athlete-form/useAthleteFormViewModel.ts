@@ -21,7 +21,8 @@ import {getErrorCode} from 'data/api/client';
 import {useAppDispatch} from 'data/redux/hooks';
 import {markAthlete} from 'data/redux/ringCommands';
 import {nameSchema} from 'data/validation';
-import {describeError, t} from 'i18n';
+import {t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 import type {StackParams} from 'navigation/types';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 
@@ -113,7 +114,7 @@ export function useAthleteFormViewModel({
     athlete,
     control,
     isSaving: isLoading,
-    requestError: error && describeError(getErrorCode(error)),
+    requestError: describeRequestError(error),
     saveAthlete: () => void saveAthlete(),
     finishDeletion: () => setIsDeleted(true),
     isLeaving: blockedAction !== undefined,

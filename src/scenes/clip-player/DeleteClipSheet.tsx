@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {Text} from 'components/Text';
 import {useToast} from 'components/Toast';
 import {getErrorCode} from 'data/api/client';
 import {useDeleteClipMutation} from 'data/api/clips';
-import {describeError, t} from 'i18n';
+import {t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 
 interface DeleteClipSheetProps {
   clipId: string;
@@ -32,12 +32,8 @@ export function DeleteClipSheet({clipId, onDeleted, onClose}: DeleteClipSheetPro
       confirmLabel={t('clips.player.deleteConfirm')}
       isLoading={isLoading}
       onConfirm={() => void confirmDeletion()}
-      onClose={onClose}>
-      {error && (
-        <Text role="alert" color="accentText">
-          {describeError(getErrorCode(error))}
-        </Text>
-      )}
-    </ConfirmSheet>
+      onClose={onClose}
+      errorMessage={describeRequestError(error)}
+    />
   );
 }

@@ -3,9 +3,8 @@ import {useForm, type Control} from 'react-hook-form';
 import {object} from 'yup';
 import {normalizeName} from '@domain';
 import {useUpdateUserMutation} from 'data/api/account';
-import {getErrorCode} from 'data/api/client';
 import {nameSchema} from 'data/validation';
-import {describeError} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 
 const schema = object({displayName: nameSchema});
 
@@ -34,7 +33,7 @@ export function useDisplayNameViewModel(
   return {
     control,
     isSaving: isLoading,
-    requestError: error && describeError(getErrorCode(error)),
+    requestError: describeRequestError(error),
     saveName: () => void saveName(),
   };
 }

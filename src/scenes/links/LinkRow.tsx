@@ -3,10 +3,9 @@ import {Avatar} from 'components/Avatar';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {IconButton} from 'components/IconButton';
 import {ListRow} from 'components/List';
-import {FieldError} from 'components/TextField';
-import {getErrorCode} from 'data/api/client';
 import {useRemoveLinkMutation, type Link} from 'data/api/links';
-import {describeError, t, type TranslationKey} from 'i18n';
+import {t, type TranslationKey} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 import {joinDetails} from 'i18n/format';
 import {formatOtherParty, formatRelationship} from './formatLink';
 import {styles} from './styles';
@@ -62,9 +61,9 @@ export function LinkRow({link, isAthleteHidden}: LinkRowProps): ReactElement {
           confirmLabel={t('links.remove')}
           isLoading={isLoading}
           onConfirm={() => void removeLink(link.id)}
-          onClose={() => setIsConfirming(false)}>
-          <FieldError message={error && describeError(getErrorCode(error))} />
-        </ConfirmSheet>
+          onClose={() => setIsConfirming(false)}
+          errorMessage={describeRequestError(error)}
+        />
       )}
     </>
   );

@@ -4,10 +4,10 @@ import {object, string, type InferType} from 'yup';
 import {normalizeEmail, RELATIONSHIPS} from '@domain';
 import {useToast} from 'components/Toast';
 import type {RosterAthlete} from 'data/api/athletes';
-import {getErrorCode} from 'data/api/client';
 import {useCreateLinkMutation} from 'data/api/links';
 import {emailSchema} from 'data/validation';
-import {describeError, t} from 'i18n';
+import {t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 
 const schema = object({
   email: emailSchema,
@@ -48,7 +48,7 @@ export function useLinkFormViewModel(
   return {
     control,
     isSending: isLoading,
-    requestError: error && describeError(getErrorCode(error)),
+    requestError: describeRequestError(error),
     sendLink: () => void sendLink(),
   };
 }

@@ -4,10 +4,9 @@ import {ConfirmSheet} from 'components/ConfirmSheet';
 import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
-import {FieldError} from 'components/TextField';
-import {getErrorCode} from 'data/api/client';
 import {useDeleteNoteMutation, type Note} from 'data/api/opponents';
-import {describeError, t} from 'i18n';
+import {t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 import {formatNoteOrigin} from 'scenes/opponents/opponentText';
 import {styles} from './styles';
 
@@ -45,9 +44,9 @@ export function SavedNoteRow({
           confirmLabel={t('opponents.notes.delete')}
           isLoading={isLoading}
           onConfirm={() => void deleteNote(note.id)}
-          onClose={() => setIsConfirming(false)}>
-          <FieldError message={error && describeError(getErrorCode(error))} />
-        </ConfirmSheet>
+          onClose={() => setIsConfirming(false)}
+          errorMessage={describeRequestError(error)}
+        />
       )}
     </View>
   );

@@ -3,10 +3,10 @@ import {ConfirmSheet} from 'components/ConfirmSheet';
 import {ListGroup} from 'components/List';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
-import {FieldError, TextField} from 'components/TextField';
-import {getErrorCode} from 'data/api/client';
+import {TextField} from 'components/TextField';
 import {useMergeOpponentMutation, type Opponent} from 'data/api/opponents';
-import {describeError, t} from 'i18n';
+import {t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 import {formatShortName} from 'i18n/format';
 import {OpponentRow} from 'scenes/opponents/OpponentRow';
 import {useOpponentSearch} from 'scenes/opponents/useOpponentSearch';
@@ -82,8 +82,8 @@ export function MergeSheet({
       confirmLabel={t('opponents.mergeConfirm')}
       isLoading={isLoading}
       onConfirm={() => void confirmMerge(duplicate.id)}
-      onClose={onClose}>
-      <FieldError message={error && describeError(getErrorCode(error))} />
-    </ConfirmSheet>
+      onClose={onClose}
+      errorMessage={describeRequestError(error)}
+    />
   );
 }

@@ -7,8 +7,7 @@ import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {ListGroup, ListRow} from 'components/List';
 import {Sheet} from 'components/Sheet';
-import {FieldError, FormField} from 'components/TextField';
-import {getErrorCode} from 'data/api/client';
+import {FormField} from 'components/TextField';
 import {
   useDeleteOpponentMutation,
   useRenameOpponentMutation,
@@ -17,7 +16,8 @@ import {
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPlanStatus} from 'data/redux/selectors';
 import {nameSchema} from 'data/validation';
-import {describeError, t} from 'i18n';
+import {t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {MergeSheet} from './MergeSheet';
 
@@ -46,7 +46,7 @@ function RenameForm({opponent, onClose}: OpponentSheetProps): ReactElement {
         control={control}
         name="name"
         label={t('competitors.name')}
-        error={error && describeError(getErrorCode(error))}
+        error={describeRequestError(error)}
         autoFocus
         autoCapitalize="words"
         onSubmitEditing={() => void saveName()}
@@ -72,9 +72,9 @@ function DeleteSheet({opponent, onClose}: OpponentSheetProps): ReactElement {
       confirmLabel={t('opponents.delete')}
       isLoading={isLoading}
       onConfirm={() => void confirmDeletion()}
-      onClose={onClose}>
-      <FieldError message={error && describeError(getErrorCode(error))} />
-    </ConfirmSheet>
+      onClose={onClose}
+      errorMessage={describeRequestError(error)}
+    />
   );
 }
 

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 import {ConfirmSheet} from 'components/ConfirmSheet';
-import {FieldError} from 'components/TextField';
-import {getErrorCode} from 'data/api/client';
 import {useDeleteRingMutation, useLeaveRingMutation} from 'data/api/rings';
-import {describeError, t} from 'i18n';
+import {t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 
 interface ExitRingSheetProps {
@@ -33,8 +32,8 @@ export function ExitRingSheet({ringId, kind, onClose}: ExitRingSheetProps): Reac
       confirmLabel={label}
       isLoading={isLoading}
       onConfirm={() => void confirmExit()}
-      onClose={onClose}>
-      <FieldError message={error && describeError(getErrorCode(error))} />
-    </ConfirmSheet>
+      onClose={onClose}
+      errorMessage={describeRequestError(error)}
+    />
   );
 }

@@ -3,10 +3,10 @@ import {useForm, type Control} from 'react-hook-form';
 import {object} from 'yup';
 import {normalizeEmail} from '@domain';
 import {useRequestCodeMutation} from 'data/api/account';
-import {getErrorCode, isUnanswered} from 'data/api/client';
+import {isUnanswered} from 'data/api/client';
 import {useAppSelector} from 'data/redux/hooks';
 import {emailSchema} from 'data/validation';
-import {describeError} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 
 const schema = object({email: emailSchema});
@@ -42,7 +42,7 @@ export function useSignInViewModel(): SignInViewModel {
     control,
     isSessionExpired,
     isSending: isLoading,
-    requestError: error && describeError(getErrorCode(error)),
+    requestError: describeRequestError(error),
     canRetry: isUnanswered(error),
     sendCode: () => void sendCode(),
     openPractice: () => navigation.navigate('Practice'),

@@ -5,6 +5,7 @@ import {getErrorCode, isUnanswered} from 'data/api/client';
 import {useAppDispatch} from 'data/redux/hooks';
 import {startSession} from 'data/redux/sessionActions';
 import {describeError, t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 
 const CODE_LENGTH = 6;
 
@@ -58,7 +59,7 @@ export function useVerifyCodeViewModel(email: string): VerifyCodeViewModel {
 
   async function resendCode(): Promise<void> {
     const {error} = await requestCode({email});
-    setErrorMessage(error && describeError(getErrorCode(error)));
+    setErrorMessage(describeRequestError(error));
     if (!error) {
       setCode('');
       showToast({message: t('auth.codeResent')});

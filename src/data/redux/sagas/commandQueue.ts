@@ -1,7 +1,13 @@
 import {call, put, select, take, type SagaGenerator} from 'typed-redux-saga';
 import type {RingEvent} from '@domain';
 import {api} from 'data/api';
-import {isTransientError, sendRequest, type ApiError, type ApiResult} from 'data/api/client';
+import {
+  isTransientError,
+  requireBody,
+  sendRequest,
+  type ApiError,
+  type ApiResult,
+} from 'data/api/client';
 import {createCommandRequest} from 'data/api/commandRequests';
 import {confirmNote, type Note, type NoteAction} from 'data/api/opponents';
 import type {RingSnapshot} from 'data/api/types';
@@ -23,11 +29,8 @@ type CommandResponse = RingSnapshot | {events: RingEvent[]};
 
 const WAKE_UP_TYPES = [retryRequested.type, socketOpened.type, appForegrounded.type];
 
-/** A venue's captive portal can answer 200 too. A body with none of `fieldNames` counts as no answer. */
 function requireField<Data>(result: ApiResult<Data>, ...fieldNames: string[]): ApiResult<Data> {
-  return result.error || fieldNames.some(name => name in Object(result.data))
-    ? result
-    : {error: {code: 'network'}};
+  return requireBody(result, body => fieldNames.some(name => name in Object(body)));
 }
 
 /** For an accepted command, which a refusal of this request must not mark as refused. */
