@@ -1,7 +1,6 @@
 import {useRef, useState, type ReactElement} from 'react';
-import {ConfirmSheet} from 'components/ConfirmSheet';
+import {DiscardSheet} from 'components/DiscardSheet';
 import {Sheet, type SheetProps} from 'components/Sheet';
-import {t} from 'i18n';
 
 interface FormSheetProps extends Omit<SheetProps, 'children'> {
   discardTitle: string;
@@ -24,10 +23,8 @@ export function FormSheet({
         {children(value => (isDirty.current = value))}
       </Sheet>
       {isConfirming && (
-        <ConfirmSheet
+        <DiscardSheet
           title={discardTitle}
-          confirmLabel={t('competitors.discard')}
-          cancelLabel={t('competitors.keepEditing')}
           onConfirm={onClose}
           onClose={() => setIsConfirming(false)}
         />

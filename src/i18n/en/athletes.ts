@@ -58,8 +58,6 @@ export const athletes = {
     deleteMessage:
       'Their History, badges, clips and links are deleted too. Ring results stay as they are.',
     discardTitle: 'Discard your changes?',
-    discard: 'Discard',
-    keepEditing: 'Keep editing',
   },
   marks: {
     yourAthlete: 'Your athlete',

@@ -20,7 +20,6 @@ export const bracket = {
   sides: {red: 'Red', blue: 'Blue'},
   pair: '%{red} vs %{blue}',
   score: '%{first}–%{second}',
-  sidePoints: '%{name} %{points}',
   results: {
     points: '%{winner} beat %{loser} %{score}',
     disqualification: '%{winner} beat %{loser} by disqualification',

@@ -44,7 +44,6 @@ export const clips = {
     privacy: 'Only you and linked people can watch it.',
     attached: 'Clip attached. It uploads while you use the app.',
     attachedOffline: 'Clip saved on this phone. It uploads when you have a signal.',
-    discard: 'Discard',
     discardTitle: 'Discard this clip?',
     discardOnlyCopy: 'It may be the only copy. This can’t be undone.',
     discardCopy: 'The video stays in your photo library.',

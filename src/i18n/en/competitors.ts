@@ -15,8 +15,6 @@ export const competitors = {
     other: 'A ring holds up to 128 competitors. Remove %{count} names.',
   },
   discardTitle: 'Discard these names?',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
   rename: 'Rename',
   addName: 'Add name',
   renameTitle: 'Name for %{name}',

@@ -33,6 +33,4 @@ export const createRing = {
   },
   discardTitle: 'Discard this ring?',
   discardMessage: 'It hasn’t been created yet.',
-  discard: 'Discard',
-  keepEditing: 'Keep editing',
 };

@@ -46,7 +46,6 @@ export const opponents = {
   notes: {
     title: 'Your notes',
     add: 'Add a note',
-    addHint: 'Only you see it',
     sheetTitle: 'Note on %{name}',
     field: 'Note',
     placeholder: 'Favours the front leg. Slow to start.',

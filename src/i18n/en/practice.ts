@@ -10,7 +10,6 @@ export const practice = {
     point_sparring: 'Pick each pair and count points to the final.',
   },
   start: 'Start',
-  continue: 'Continue',
   seePodium: 'See podium',
   scoredCount: '%{count} of %{total} scored',
   boutCount: {zero: 'No bouts yet', one: '1 bout finished', other: '%{count} bouts finished'},

@@ -5,7 +5,6 @@ export const unsent = {
   sending: 'Sending',
   held: 'Waiting for a change that wasn’t saved',
   retryNow: 'Try sending now',
-  discard: 'Discard',
   discardChange: 'Discard %{change}',
   discardForGood: 'Discard for good',
   keep: 'Keep it',

@@ -4,7 +4,7 @@ import {ATHLETE_GENDERS} from '@domain';
 import {AthleteRow} from 'components/AthleteRow';
 import {Button} from 'components/Button';
 import {ChipGroup} from 'components/Chip';
-import {ConfirmSheet} from 'components/ConfirmSheet';
+import {DiscardSheet} from 'components/DiscardSheet';
 import {Header} from 'components/Header';
 import {ListGroup} from 'components/List';
 import {Screen} from 'components/Screen';
@@ -93,14 +93,8 @@ export function AthleteFormScreen({route}: ScreenProps<'AthleteForm'>): ReactEle
         <ProfileFields control={viewModel.control} />
       )}
       {athlete && <DeleteAthleteButton athlete={athlete} onDeleted={viewModel.finishDeletion} />}
-      {viewModel.isLeaving && (
-        <ConfirmSheet
-          title={t('athletes.form.discardTitle')}
-          confirmLabel={t('athletes.form.discard')}
-          cancelLabel={t('athletes.form.keepEditing')}
-          onConfirm={viewModel.discardChanges}
-          onClose={viewModel.keepEditing}
-        />
+      {viewModel.leavePrompt && (
+        <DiscardSheet title={t('athletes.form.discardTitle')} {...viewModel.leavePrompt} />
       )}
     </Screen>
   );

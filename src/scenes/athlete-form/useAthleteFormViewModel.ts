@@ -1,5 +1,4 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import {usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import {useForm, type Control} from 'react-hook-form';
 import {v4 as generateUuid} from 'uuid';
@@ -25,6 +24,7 @@ import {t} from 'i18n';
 import {describeRequestError} from 'i18n/describeRequestError';
 import type {StackParams} from 'navigation/types';
 import {useAppNavigation} from 'navigation/useAppNavigation';
+import {useLeaveGuard, type LeavePrompt} from 'navigation/useLeaveGuard';
 
 const schema = object({
   name: nameSchema,
@@ -47,10 +47,7 @@ interface AthleteFormViewModel {
   requestError: string | undefined;
   saveAthlete: () => void;
   finishDeletion: () => void;
-  /** True while the user is asked whether to discard the changes. */
-  isLeaving: boolean;
-  discardChanges: () => void;
-  keepEditing: () => void;
+  leavePrompt: LeavePrompt | undefined;
 }
 
 export function useAthleteFormViewModel({
@@ -64,7 +61,6 @@ export function useAthleteFormViewModel({
   const [updateAthlete, update] = useUpdateAthleteMutation();
   // One id for every attempt, so that a retry after a lost response adds no second athlete.
   const [newAthleteId] = useState(() => generateUuid());
-  const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const [isDeleted, setIsDeleted] = useState(false);
   const suggestedName = competitor && !isPlaceholderName(competitor.name) ? competitor.name : '';
   const {control, handleSubmit, formState} = useForm<AthleteFormValues>({
@@ -78,9 +74,7 @@ export function useAthleteFormViewModel({
   });
   const {isSuccess, isLoading, error} = athleteId ? update : creation;
 
-  usePreventRemove(formState.isDirty && !isSuccess && !isDeleted, ({data}) =>
-    setBlockedAction(data.action),
-  );
+  const leavePrompt = useLeaveGuard(formState.isDirty && !isSuccess && !isDeleted);
   // Leaves from an effect, once the render before it has lifted the guard.
   useEffect(() => {
     if (isSuccess) {
@@ -117,8 +111,6 @@ export function useAthleteFormViewModel({
     requestError: describeRequestError(error),
     saveAthlete: () => void saveAthlete(),
     finishDeletion: () => setIsDeleted(true),
-    isLeaving: blockedAction !== undefined,
-    discardChanges: () => blockedAction && navigation.dispatch(blockedAction),
-    keepEditing: () => setBlockedAction(undefined),
+    leavePrompt,
   };
 }

@@ -46,7 +46,7 @@ function ClipReview({upload, viewModel}: ReviewProps): ReactElement {
     <Row align="stretch">
       <Button
         variant="secondary"
-        label={t('clips.review.discard')}
+        label={t('common.discard')}
         onPress={() => viewModel.setActiveSheet('discard')}
       />
       {uploadAction ? (

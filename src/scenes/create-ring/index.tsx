@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
-import {ConfirmSheet} from 'components/ConfirmSheet';
+import {DiscardSheet} from 'components/DiscardSheet';
 import {Header} from 'components/Header';
 import {ScoringLimitSheet} from 'components/ScoringLimit';
 import {Screen} from 'components/Screen';
@@ -39,11 +39,9 @@ export function CreateRingScreen(): ReactElement {
       <CompetitorCountField control={control} />
       {scoringLimitPrompt && <ScoringLimitSheet {...scoringLimitPrompt} />}
       {leavePrompt && (
-        <ConfirmSheet
+        <DiscardSheet
           title={t('createRing.discardTitle')}
           message={t('createRing.discardMessage')}
-          confirmLabel={t('createRing.discard')}
-          cancelLabel={t('createRing.keepEditing')}
           {...leavePrompt}
         />
       )}

@@ -56,7 +56,7 @@ export function usePracticeViewModel(): PracticeViewModel {
     return {
       eventType,
       progressText: describeProgress(view),
-      actionText: t(isClosed ? 'practice.seePodium' : 'practice.continue'),
+      actionText: t(isClosed ? 'practice.seePodium' : 'common.continue'),
       open: () => navigation.navigate(isClosed ? 'Podium' : 'RingLive', {ringId}),
     };
   }

@@ -3,6 +3,7 @@ import {Banner} from 'components/Banner';
 import type {IconName} from 'components/Icon';
 import {ListGroup} from 'components/List';
 import {Section} from 'components/Section';
+import {SwitchRow} from 'components/SwitchRow';
 import {Text} from 'components/Text';
 import {useToast} from 'components/Toast';
 import {useUpdateUserMutation} from 'data/api/account';
@@ -11,7 +12,6 @@ import type {User} from 'data/api/types';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {enableNotifications} from 'data/redux/notifications';
 import {describeError, t} from 'i18n';
-import {SwitchRow} from './SwitchRow';
 
 interface NotificationSwitchProps {
   user: User;

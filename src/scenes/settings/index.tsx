@@ -5,6 +5,7 @@ import {TabHeader} from 'components/Header';
 import {ListGroup, ListRow} from 'components/List';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
+import {SwitchRow} from 'components/SwitchRow';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {version} from '../../../package.json';
@@ -13,7 +14,6 @@ import {NameSheet} from './NameSheet';
 import {NotificationSection} from './NotificationSection';
 import {PlanRow} from './PlanRow';
 import {ProfileRow} from './ProfileRow';
-import {SwitchRow} from './SwitchRow';
 import {useSettingsViewModel} from './useSettingsViewModel';
 
 export function SettingsScreen(): ReactElement | null {

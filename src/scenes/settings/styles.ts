@@ -21,5 +21,4 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.warningSurface,
   },
-  switch: {pointerEvents: 'none'},
 });

@@ -51,7 +51,7 @@ export function UnsentCard({item, onRetry, onDiscard}: UnsentCardProps): ReactEl
       </Row>
       {isRefused && (
         <Row gap="sm" align="stretch">
-          <Button isFlexible variant="secondary" label={t('unsent.discard')} onPress={onDiscard} />
+          <Button isFlexible variant="secondary" label={t('common.discard')} onPress={onDiscard} />
           <Button isFlexible label={t('common.retry')} onPress={onRetry} />
         </Row>
       )}
