@@ -5,7 +5,7 @@ const importPaths = {
   extensions: ['.ts', '.tsx'],
 };
 
-function checkReleaseServerUrl(serverUrl = '') {
+function checkReleaseServerUrl({RINGTALLY_SERVER_URL: serverUrl = ''}) {
   if (!/^https:\/\/[^\s/]\S*$/.test(serverUrl)) {
     throw new Error(
       `RINGTALLY_SERVER_URL must be an https:// URL in a release build, but is "${serverUrl}".`,
@@ -32,7 +32,7 @@ const config = {
 
 module.exports = api => {
   if (api.env('production')) {
-    checkReleaseServerUrl(process.env.RINGTALLY_SERVER_URL);
+    checkReleaseServerUrl(process.env);
   }
   return config;
 };

@@ -4,18 +4,23 @@ import {
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
 import type {ReactElement} from 'react';
-import {configureFonts, MD3DarkTheme, type MD3Theme} from 'react-native-paper';
+import {configureFonts, DefaultTheme, type MD3Theme} from 'react-native-paper';
 import {colors} from './tokens';
 import {fonts} from './typography';
 
+/**
+ * Sets every colour that our Paper components read. It does not extend MD3DarkTheme, which Paper's
+ * Babel plugin cannot map to a module: importing it bundles the whole library.
+ */
 export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+  ...DefaultTheme,
+  dark: true,
   // Each weight is a family of its own; a weight on top would make Android fall back to its system font.
   fonts: configureFonts({
     config: {fontFamily: fonts.regular, fontWeight: 'normal', letterSpacing: 0},
   }),
   colors: {
-    ...MD3DarkTheme.colors,
+    ...DefaultTheme.colors,
     primary: colors.accent,
     onPrimary: colors.text,
     background: colors.background,
@@ -24,6 +29,7 @@ export const paperTheme: MD3Theme = {
     onSurface: colors.text,
     onSurfaceVariant: colors.textSecondary,
     outline: colors.inputBorder,
+    outlineVariant: colors.divider,
     error: colors.accentText,
     inverseSurface: colors.surfaceRaised,
     inverseOnSurface: colors.text,
