@@ -1,7 +1,7 @@
 import type {Reducer} from '@reduxjs/toolkit';
 import {createTransform, persistReducer, type PersistConfig} from 'redux-persist';
 import type {KeyValueStorage} from 'services/types';
-import type {RingView} from './slices/rings';
+import {canScore, type RingView} from './slices/rings';
 
 /** Android cannot read back a value above about 2 MB. A character takes up to 3 bytes. */
 export const MAX_CACHE_CHARACTERS = 500_000;
@@ -57,11 +57,10 @@ export function limitCacheSize<Value>(entries: [string, Value][]): Record<string
 
 /** An open ring that the user scores is evicted last, since scoring offline needs it. */
 function selectStoredRings(rings: Record<string, RingView>): Record<string, RingView> {
-  const isScored = ({role, ring}: RingView): boolean => role === 'scorer' && ring.status === 'open';
   const entries = Object.entries(rings);
   return limitCacheSize([
-    ...entries.filter(([, view]) => !isScored(view)),
-    ...entries.filter(([, view]) => isScored(view)),
+    ...entries.filter(([, view]) => !canScore(view)),
+    ...entries.filter(([, view]) => canScore(view)),
   ]);
 }
 

@@ -10,7 +10,7 @@ import {
   type RingDraft,
 } from '@domain';
 import {isPrivateAction, type QueuedCommand} from './slices/queue';
-import type {RingView} from './slices/rings';
+import {canScore, type RingView} from './slices/rings';
 
 export type RingViews = Record<string, RingView>;
 
@@ -118,7 +118,7 @@ export function projectRings(
     return views;
   }
   const isSwitchedAway = ({ring, role}: RingView): boolean =>
-    role === 'scorer' && ring.status === 'open' && ring.id !== scoredRingId;
+    canScore({ring, role}) && ring.id !== scoredRingId;
   return Object.fromEntries(
     Object.entries(views).map(([id, view]) => [
       id,

@@ -7,6 +7,7 @@ import {ChipGroup} from 'components/Chip';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
+import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Pill} from 'components/Pill';
 import {Row} from 'components/Row';
@@ -146,7 +147,7 @@ function AthleteHistory({athlete}: {athlete: RosterAthlete}): ReactElement {
         data={viewModel.segment === 'results' ? viewModel.resultGroups : []}
         keyExtractor={([result]) => result?.tournament.id ?? ''}
         renderItem={({item}) => <TournamentResults results={item} />}
-        maintainVisibleContentPosition={{disabled: true}}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.list}
         ListHeaderComponent={profile}
         ListFooterComponent={

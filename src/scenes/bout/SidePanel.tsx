@@ -7,7 +7,7 @@ import {Touchable} from 'components/Touchable';
 import type {PointAward} from 'data/redux/slices/boutDrafts';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {getCompetitorName, getShortName} from 'scenes/ring-live/ringText';
+import {getCompetitorName, getShortName} from 'i18n/formatRing';
 import {CompetitorName} from 'scenes/ring-bracket/CompetitorName';
 import type {Side} from 'scenes/ring-bracket/runningBout';
 import {colors} from 'theme';

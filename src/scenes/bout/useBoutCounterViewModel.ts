@@ -20,8 +20,8 @@ import {
 } from 'data/redux/slices/boutDrafts';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
+import {getShortName} from 'i18n/formatRing';
 import {useAppNavigation} from 'navigation/useAppNavigation';
-import {getShortName} from 'scenes/ring-live/ringText';
 import {formatBoutResult, formatBoutScore} from 'scenes/ring-bracket/bracketText';
 import type {LiveBout} from 'scenes/ring-bracket/bracketTree';
 import {changeDraftPairing, sumDraftPoints} from 'scenes/ring-bracket/runningBout';

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {EmptyState, ErrorState} from 'components/EmptyState';
-import {getListItemStyle} from 'components/List';
+import {getListItemStyle, KEEP_SCROLL_OFFSET} from 'components/List';
 import {Section} from 'components/Section';
 import {Skeleton} from 'components/Skeleton';
 import {Text} from 'components/Text';
@@ -85,7 +85,7 @@ export function ClipList({athlete: {id: athleteId, isOwner}, header}: ClipListPr
           style={getListItemStyle(index === 0, index === clipCount - 1)}
         />
       )}
-      maintainVisibleContentPosition={{disabled: true}}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.header}>

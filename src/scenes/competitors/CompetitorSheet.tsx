@@ -6,16 +6,15 @@ import {Sheet} from 'components/Sheet';
 import {useToast} from 'components/Toast';
 import {useIsTournamentMember} from 'data/hooks/useMarks';
 import {useSubmitRingAction} from 'data/hooks/useRing';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {joinDetails} from 'i18n/format';
+import {formatPosition} from 'i18n/formatRing';
 import {RecordClipRow} from 'scenes/clip-recorder/entryPoints';
 import {AthletePickerSheet, MarkRow} from 'scenes/marks';
 import {CompetitorNotes} from 'scenes/notes/CompetitorNotes';
 import {NoteSheet} from 'scenes/notes/NoteSheet';
 import type {RingNote} from 'scenes/notes/useRingOpponents';
-import {canScore} from 'scenes/ring-live/RingFrame';
-import {formatPosition} from 'scenes/ring-live/ringText';
 import {RenameSheet} from './RenameSheet';
 
 interface CompetitorSheetProps {

@@ -5,7 +5,7 @@ import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
-import {getListItemStyle, ListRow} from 'components/List';
+import {getListItemStyle, KEEP_SCROLL_OFFSET, ListRow} from 'components/List';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {RingLoader} from 'components/RingLoader';
 import {Row} from 'components/Row';
@@ -13,11 +13,10 @@ import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useSubmitRingAction} from 'data/hooks/useRing';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {joinDetails} from 'i18n/format';
 import type {ScreenProps} from 'navigation/types';
-import {canScore} from 'scenes/ring-live/RingFrame';
 import {AddCompetitorsSheet} from './AddCompetitorsSheet';
 import {CompetitorSheet} from './CompetitorSheet';
 import {styles} from './styles';
@@ -117,7 +116,7 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
           keyExtractor={({id}) => id}
           renderItem={renderCompetitor}
           ListHeaderComponent={isEditable ? hint : null}
-          maintainVisibleContentPosition={{disabled: true}}
+          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           contentContainerStyle={styles.list}
         />
       )}

@@ -7,8 +7,8 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectRingMarks} from 'data/redux/markSelectors';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
+import {getShortName} from 'i18n/formatRing';
 import {formatRecord} from 'scenes/opponents/opponentText';
-import {getShortName} from 'scenes/ring-live/ringText';
 import {styles} from './styles';
 import {useCompetitorKnowledge} from './useRingOpponents';
 

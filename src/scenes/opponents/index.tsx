@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {Header} from 'components/Header';
-import {getListItemStyle} from 'components/List';
+import {getListItemStyle, KEEP_SCROLL_OFFSET} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Screen} from 'components/Screen';
 import {Skeleton} from 'components/Skeleton';
@@ -95,7 +95,7 @@ export function OpponentsScreen({navigation}: ScreenProps<'Opponents'>): ReactEl
             message={t('opponents.noMatchMessage')}
           />
         }
-        maintainVisibleContentPosition={{disabled: true}}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Header} from 'components/Header';
-import {ListGroup, ListRow} from 'components/List';
+import {KEEP_SCROLL_OFFSET, ListGroup, ListRow} from 'components/List';
 import {Pill} from 'components/Pill';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
@@ -145,7 +145,7 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
           ListHeaderComponent={listHeader}
           ListFooterComponent={listFooter}
           contentContainerStyle={styles.list}
-          maintainVisibleContentPosition={{disabled: true}}
+          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         />
       </Screen>
       {sheet === 'mark' && <CompetitorPickerSheet view={view} onClose={closeSheet} />}

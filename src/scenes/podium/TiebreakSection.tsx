@@ -4,7 +4,7 @@ import {ListGroup, ListRow} from 'components/List';
 import {Section} from 'components/Section';
 import {t} from 'i18n';
 import {formatScore, joinDetails} from 'i18n/format';
-import {formatTiebreakTitle, getCompetitorName, getShortName} from 'scenes/ring-live/ringText';
+import {formatTiebreakTitle, getCompetitorName, getShortName} from 'i18n/formatRing';
 
 const NO_BREAK_SPACE = '\u00A0';
 

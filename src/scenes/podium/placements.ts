@@ -1,7 +1,7 @@
 import {LAST_MEDAL_PLACE, type Placement, type RingState} from '@domain';
 import {t} from 'i18n';
 import {formatPlace, formatScore} from 'i18n/format';
-import {getCompetitorName} from 'scenes/ring-live/ringText';
+import {getCompetitorName} from 'i18n/formatRing';
 
 /** What a step holds on a 320 pt screen without breaking inside a word. */
 const MAX_STEP_NAME_LENGTH = 24;

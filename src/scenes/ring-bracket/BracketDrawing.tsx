@@ -3,6 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
+import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
@@ -83,7 +84,7 @@ export function BracketDrawing({header, ...context}: BracketDrawingProps): React
     <FlashList
       data={nodes}
       extraData={context}
-      maintainVisibleContentPosition={{disabled: true}}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       renderItem={({item}) =>
         rightIndex === 0 ? (
           <View style={styles.onlyBout}>

@@ -2,7 +2,7 @@ import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {hasCompetitor, type Bracket, type RankingRow} from '@domain';
-import {getListItemStyle} from 'components/List';
+import {getListItemStyle, KEEP_SCROLL_OFFSET} from 'components/List';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {SectionLabel} from 'components/Section';
@@ -12,7 +12,7 @@ import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatPlace, joinDetails} from 'i18n/format';
-import {getCompetitorName} from 'scenes/ring-live/ringText';
+import {getCompetitorName} from 'i18n/formatRing';
 import {CompetitorName} from './CompetitorName';
 import {styles} from './styles';
 import type {BracketProps} from './useBracketViewModel';
@@ -111,7 +111,7 @@ export function BracketRanking({view, model, header}: BracketRankingProps): Reac
     <FlashList
       data={listRankingItems(view)}
       keyExtractor={item => item.competitorId}
-      maintainVisibleContentPosition={{disabled: true}}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       renderItem={renderItem}
       ListHeaderComponent={header}
       contentContainerStyle={styles.rankingContent}

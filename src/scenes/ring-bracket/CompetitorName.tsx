@@ -3,7 +3,7 @@ import type {RingState} from '@domain';
 import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {Text, type TextProps} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
-import {getCompetitorName, getShortName} from 'scenes/ring-live/ringText';
+import {getCompetitorName, getShortName} from 'i18n/formatRing';
 import {styles} from './styles';
 
 interface CompetitorNameProps extends TextProps {

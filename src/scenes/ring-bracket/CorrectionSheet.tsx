@@ -12,7 +12,7 @@ import {Text} from 'components/Text';
 import {FieldError} from 'components/TextField';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {getShortName} from 'scenes/ring-live/ringText';
+import {getShortName} from 'i18n/formatRing';
 import {colors} from 'theme';
 import {BoutList} from './BoutList';
 import {formatBoutRound} from './bracketText';

@@ -3,7 +3,7 @@ import type {RingState} from '@domain';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
-import {getCompetitorName} from 'scenes/ring-live/ringText';
+import {getCompetitorName} from 'i18n/formatRing';
 import {colors} from 'theme';
 import {CompetitorName} from './CompetitorName';
 import type {Side} from './runningBout';

@@ -7,7 +7,7 @@ import {
   type RingState,
 } from '@domain';
 import {t} from 'i18n';
-import {getShortName} from 'scenes/ring-live/ringText';
+import {getShortName} from 'i18n/formatRing';
 import {layOutColumns} from './bracketLayout';
 import {buildBracketTree} from './bracketTree';
 import {hasSamePairing} from './runningBout';

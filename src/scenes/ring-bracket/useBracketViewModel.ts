@@ -13,10 +13,9 @@ import {
 import {useToast} from 'components/Toast';
 import {useAppDispatch} from 'data/redux/hooks';
 import {boutDraftSet} from 'data/redux/slices/boutDrafts';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
+import {getCompetitorName} from 'i18n/formatRing';
 import {useAppNavigation} from 'navigation/useAppNavigation';
-import {canScore} from 'scenes/ring-live/RingFrame';
-import {getCompetitorName} from 'scenes/ring-live/ringText';
 import {findThirdPlacePairing, layOutColumns} from './bracketLayout';
 import {buildBracketTree, type BoutNode, type LiveBout} from './bracketTree';
 import {useRunningBout} from './useRunningBout';

@@ -5,9 +5,8 @@ import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectSocketRingIds} from 'data/redux/selectors';
 import {boutDraftCleared, type BoutDraft} from 'data/redux/slices/boutDrafts';
 import {boutPointsChanged} from 'data/redux/slices/connection';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
 import type {AppThunk} from 'data/redux/store';
-import {canScore} from 'scenes/ring-live/RingFrame';
 import type {LiveBout} from './bracketTree';
 import {isStillToFinish, sumDraftPoints} from './runningBout';
 

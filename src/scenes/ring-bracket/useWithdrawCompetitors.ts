@@ -2,7 +2,7 @@ import {useToast} from 'components/Toast';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {getCompetitorName} from 'scenes/ring-live/ringText';
+import {getCompetitorName} from 'i18n/formatRing';
 
 /** The returned function withdraws competitors who have no bout, and offers Undo. */
 export function useWithdrawCompetitors(view: RingView): (competitorIds: string[]) => void {

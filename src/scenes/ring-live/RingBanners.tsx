@@ -6,10 +6,10 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectRefusedCommands} from 'data/redux/selectors';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
+import {getShortName} from 'i18n/formatRing';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {NextEventOffer} from 'scenes/next-event';
 import {PracticeBracketHint} from 'scenes/practice/PracticeHint';
-import {getShortName} from './ringText';
 import {styles} from './styles';
 
 interface RingBannersProps {

@@ -6,7 +6,7 @@ import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {useKeepAwake} from 'data/hooks/useKeepAwake';
 import {useServerRingMarks} from 'data/hooks/useMarks';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatRingSubtitle} from 'i18n/format';
 import {useAppNavigation} from 'navigation/useAppNavigation';
@@ -22,10 +22,6 @@ interface RingFrameProps {
   onReviewConflict: (conflict: Conflict) => void;
   /** They scroll themselves. */
   children: ReactNode;
-}
-
-export function canScore({ring, role}: RingView): boolean {
-  return role === 'scorer' && ring.status === 'open';
 }
 
 /** What scored rings and brackets share: the header, menu, banners and read-only footers. */

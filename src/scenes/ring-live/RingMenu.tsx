@@ -6,7 +6,7 @@ import {useIsTournamentMember} from 'data/hooks/useMarks';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {setRole} from 'data/redux/ringCommands';
 import {selectUserId} from 'data/redux/selectors';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatCalendarDate, joinDetails} from 'i18n/format';
 import {useAppNavigation} from 'navigation/useAppNavigation';
@@ -43,7 +43,7 @@ export function RingMenu({view, onClose}: RingMenuProps): ReactElement {
     return <ExitRingSheet ringId={ring.id} kind={step} onClose={onClose} />;
   }
 
-  const isScoring = role === 'scorer' && ring.status === 'open';
+  const isScoring = canScore(view);
   const isShared = !ring.isPractice;
   const closeBlocker = describeCloseBlocker(view);
   function becomeWatcher(): void {

@@ -7,7 +7,7 @@ import {Button} from 'components/Button';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {TabHeader} from 'components/Header';
 import {Icon} from 'components/Icon';
-import {getListItemStyle, ListGroup, ListRow} from 'components/List';
+import {getListItemStyle, KEEP_SCROLL_OFFSET, ListGroup, ListRow} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Screen} from 'components/Screen';
 import {SectionLabel} from 'components/Section';
@@ -100,7 +100,7 @@ export function RosterScreen(): ReactElement {
         renderItem={({item}) => (
           <RosterRow item={item} onPress={() => viewModel.openAthlete(item.athlete.id)} />
         )}
-        maintainVisibleContentPosition={{disabled: true}}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<Notices viewModel={viewModel} />}
         ListFooterComponent={

@@ -1,6 +1,7 @@
 import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {RingCard} from 'components/RingCard';
 import {Section} from 'components/Section';
 import {SyncBanners} from 'components/SyncBanners';
@@ -39,7 +40,7 @@ export function DayList({items}: {items: DayItem[]}): ReactElement {
       renderItem={({item}) => <DayListItem item={item} />}
       keyExtractor={({id}) => id}
       getItemType={({type}) => type}
-      maintainVisibleContentPosition={{disabled: true}}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       ListHeaderComponent={SyncBanners}
       ListHeaderComponentStyle={styles.banners}
       contentContainerStyle={styles.list}

@@ -4,6 +4,7 @@ import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
+import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {Screen} from 'components/Screen';
 import {t} from 'i18n';
 import {styles} from './styles';
@@ -39,7 +40,7 @@ export function UnsentScreen(): ReactElement {
               onDiscard={() => viewModel.requestDiscard(item.id)}
             />
           )}
-          maintainVisibleContentPosition={{disabled: true}}
+          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           contentContainerStyle={styles.list}
         />
       )}

@@ -8,6 +8,10 @@ export interface RingView extends RingState {
   role: Role | null;
 }
 
+export function canScore({ring, role}: Pick<RingView, 'ring' | 'role'>): boolean {
+  return role === 'scorer' && ring.status === 'open';
+}
+
 export interface RingsState {
   /** What the server has confirmed, in order from the least to the most recently updated. */
   confirmed: Record<string, RingView>;

@@ -3,6 +3,7 @@ import {memo, useEffect, useEffectEvent, useRef, type ReactElement} from 'react'
 import {View} from 'react-native';
 import type {Competitor} from '@domain';
 import {Chip} from 'components/Chip';
+import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {t} from 'i18n';
 import {formatShortName} from 'i18n/format';
@@ -84,7 +85,7 @@ export function ChipBar({ringId, competitors, focusedId, onSelect}: ChipBarProps
           />
         )}
         onLoad={() => revealFocusedChip(false)}
-        maintainVisibleContentPosition={{disabled: true}}
+        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       />

@@ -4,11 +4,10 @@ import {ListGroup, ListRow} from 'components/List';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {Text} from 'components/Text';
 import {useAuthorNames} from 'data/hooks/useAuthorNames';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatScore, formatScores} from 'i18n/format';
-import {canScore} from '../RingFrame';
-import {formatTiebreakOutcome, formatTiebreakTitle} from '../ringText';
+import {formatTiebreakOutcome, formatTiebreakTitle} from 'i18n/formatRing';
 import {createMainTarget, listTargetEntries} from './scoreTargets';
 import {useScoreActions} from './useScoreActions';
 

@@ -8,14 +8,13 @@ import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import {useAuthorNames} from 'data/hooks/useAuthorNames';
 import {useSubmitRingAction} from 'data/hooks/useRing';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatScore, joinDetails} from 'i18n/format';
+import {formatTiebreakName, getCompetitorName, getShortName} from 'i18n/formatRing';
 import {ConflictCard} from '../ConflictCard';
 import {Keypad} from '../keypad';
 import {createKeypadState} from '../keypad/keypadState';
-import {canScore} from '../RingFrame';
-import {formatTiebreakName, getCompetitorName, getShortName} from '../ringText';
 import {styles} from './styles';
 
 interface ConflictSheetProps {

@@ -8,7 +8,7 @@ import {Text} from 'components/Text';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatPlace, formatScore, formatScores, joinDetails} from 'i18n/format';
-import {formatPosition, getCompetitorName} from '../ringText';
+import {formatPosition, getCompetitorName} from 'i18n/formatRing';
 import {findNextWaitingId} from './scoreTargets';
 import {styles} from './styles';
 

@@ -3,20 +3,17 @@ import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {ConnectionPill} from 'components/ConnectionPill';
+import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPendingRingCommands} from 'data/redux/selectors';
-import type {RingView} from 'data/redux/slices/rings';
+import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {canScore} from '../RingFrame';
 import {CompetitorRow} from './CompetitorRow';
 import {buildListItems, type ListItem} from './listItems';
 import {styles} from './styles';
-
-/** FlashList would otherwise scroll to follow the old first row, and hide a new leader. */
-const KEEP_SCROLL_OFFSET = {disabled: true};
 
 interface RankingListProps {
   view: RingView;

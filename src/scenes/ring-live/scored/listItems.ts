@@ -1,7 +1,7 @@
 import {getCountedEntries, type RingState} from '@domain';
 import {t} from 'i18n';
 import {formatScores} from 'i18n/format';
-import {formatTiebreakOutcome} from '../ringText';
+import {formatTiebreakOutcome} from 'i18n/formatRing';
 
 /** Only primitive fields, so that a memoized row renders again only when it changes. */
 export interface CompetitorItem {

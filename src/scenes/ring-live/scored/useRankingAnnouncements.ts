@@ -3,7 +3,7 @@ import {AccessibilityInfo} from 'react-native';
 import type {RingState} from '@domain';
 import {t} from 'i18n';
 import {formatPlace, formatScore} from 'i18n/format';
-import {getCompetitorName} from '../ringText';
+import {getCompetitorName} from 'i18n/formatRing';
 
 /** Tells a screen reader the new totals or, when only the order changed, the first row that moved. */
 export function useRankingAnnouncements(state: RingState): void {

@@ -8,8 +8,8 @@ import type {ScorerAction} from 'data/redux/slices/queue';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatScore} from 'i18n/format';
+import {getShortName} from 'i18n/formatRing';
 import {useServices} from 'services';
-import {getShortName} from '../ringText';
 import {listTargetEntries, type ScoreTarget} from './scoreTargets';
 
 interface ScoreActions {
