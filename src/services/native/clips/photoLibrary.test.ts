@@ -41,6 +41,15 @@ test.each([
 });
 
 test.each([
+  ['RCTErrorDomain', 'saved'],
+  ['PHPhotosErrorDomain', 'failed'],
+])('on iOS, E_UNABLE_TO_SAVE in %s returns %s', async (domain, expectedStatus) => {
+  jest.mocked(CameraRoll.saveAsset).mockRejectedValueOnce({code: 'E_UNABLE_TO_SAVE', domain});
+
+  expect(await photoLibrary.saveVideo(URI)).toBe(expectedStatus);
+});
+
+test.each([
   [28, 'denied'],
   [29, 'saved'],
 ])('without the storage permission, API level %i returns %s', async (level, expectedStatus) => {

@@ -1,7 +1,7 @@
 import {CameraRoll} from '@react-native-camera-roll/camera-roll';
 import {PermissionsAndroid, Platform} from 'react-native';
 import {launchImageLibrary} from 'react-native-image-picker';
-import type {PhotoLibrary} from 'services/clips';
+import type {PhotoLibrary, PhotoLibraryStatus} from 'services/clips';
 
 const SCOPED_STORAGE_API_LEVEL = 29;
 const DENIAL_CODES = ['E_PHOTO_LIBRARY_AUTH_DENIED', 'E_PHOTO_LIBRARY_AUTH_RESTRICTED'];
@@ -13,6 +13,20 @@ async function requestWriteAccess(): Promise<boolean> {
   }
   const result = await PermissionsAndroid.request('android.permission.WRITE_EXTERNAL_STORAGE');
   return result === 'granted';
+}
+
+interface CameraRollError {
+  code?: string;
+  domain?: string;
+}
+
+function getStatusFromError({code = '', domain}: CameraRollError): PhotoLibraryStatus {
+  // On iOS, CameraRoll reads the saved asset back, which add-only access forbids. That rejection
+  // has React Native's default domain, whereas a failed save has the domain of its NSError.
+  if (code === 'E_UNABLE_TO_SAVE' && domain === 'RCTErrorDomain') {
+    return 'saved';
+  }
+  return DENIAL_CODES.includes(code) ? 'denied' : 'failed';
 }
 
 export const photoLibrary: PhotoLibrary = {
@@ -39,7 +53,7 @@ export const photoLibrary: PhotoLibrary = {
       await CameraRoll.saveAsset(uri, {type: 'video'});
       return 'saved';
     } catch (error) {
-      return DENIAL_CODES.includes((error as {code?: string}).code ?? '') ? 'denied' : 'failed';
+      return getStatusFromError(error as CameraRollError);
     }
   },
 };
