@@ -2,7 +2,7 @@ import {
   MaterialDesignIcons,
   type MaterialDesignIconsIconName,
 } from '@react-native-vector-icons/material-design-icons/static';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {colors, sizes, type ColorName} from 'theme';
 
 export type IconName = MaterialDesignIconsIconName;
@@ -14,6 +14,10 @@ interface IconProps {
 }
 
 /** Decorative: the text or control around it carries the meaning. */
-export function Icon({name, color = 'text', size = sizes.icon}: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'text',
+  size = sizes.icon,
+}: IconProps): ReactElement {
   return <MaterialDesignIcons name={name} color={colors[color]} size={size} aria-hidden />;
-}
+});

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -20,7 +20,7 @@ interface PillProps {
 }
 
 /** A short status. It is not a control. */
-export function Pill({text, tone = 'neutral', icon}: PillProps): ReactElement {
+export const Pill = memo(function Pill({text, tone = 'neutral', icon}: PillProps): ReactElement {
   const toneColors = TONES[tone];
   return (
     <View style={[styles.pill, {backgroundColor: colors[toneColors.surface]}]}>
@@ -32,4 +32,4 @@ export function Pill({text, tone = 'neutral', icon}: PillProps): ReactElement {
       </Text>
     </View>
   );
-}
+});

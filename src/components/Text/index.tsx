@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
 import {Text as NativeText, type TextProps as NativeTextProps} from 'react-native';
 import {colors, useTypography, type ColorName, type TextVariant} from 'theme';
 
@@ -10,7 +10,7 @@ export interface TextProps extends NativeTextProps {
   maxScale?: number;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   align,
@@ -26,4 +26,4 @@ export function Text({
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,12 @@
-import {createContext, use, useCallback, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useDeferredValue,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {Snackbar} from 'react-native-paper';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from 'components/Text';
@@ -23,10 +31,12 @@ export function useToast(): ShowToast {
 }
 
 export function ToastHost({children}: {children: ReactNode}): ReactElement {
-  const [{toast, key}, setState] = useState<{toast: Toast | null; key: number}>({
+  const [currentState, setState] = useState<{toast: Toast | null; key: number}>({
     toast: null,
     key: 0,
   });
+  // Deferred, so that the change which a toast confirms is painted first.
+  const {toast, key} = useDeferredValue(currentState);
   const showToast = useCallback<ShowToast>(
     next => setState(state => ({toast: next, key: state.key + 1})),
     [],

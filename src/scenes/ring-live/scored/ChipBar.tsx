@@ -54,7 +54,12 @@ const CompetitorChip = memo(function CompetitorChip({
 });
 
 /** It sits outside the ranking's list, so switching competitors never scrolls the ranking. */
-export function ChipBar({ringId, competitors, focusedId, onSelect}: ChipBarProps): ReactElement {
+export const ChipBar = memo(function ChipBar({
+  ringId,
+  competitors,
+  focusedId,
+  onSelect,
+}: ChipBarProps): ReactElement {
   const markedIds = useMarkedCompetitorIds(ringId);
   const listRef = useRef<FlashListRef<Competitor>>(null);
   const participants = competitors.filter(({status}) => status !== 'withdrawn');
@@ -91,4 +96,4 @@ export function ChipBar({ringId, competitors, focusedId, onSelect}: ChipBarProps
       />
     </View>
   );
-}
+});

@@ -47,56 +47,88 @@ function describeRow({
     .join(', ');
 }
 
+type DetailsProps = Pick<
+  CompetitorItem,
+  'scoresText' | 'tiebreakText' | 'isProvisional' | 'isTied' | 'isPending'
+> & {name?: string; isOwnAthlete: boolean};
+
+function Name({name, isOwnAthlete}: Pick<DetailsProps, 'name' | 'isOwnAthlete'>): ReactElement {
+  return (
+    <Text variant="bodyStrong">
+      {name}
+      {isOwnAthlete && <OwnAthleteStar />}
+    </Text>
+  );
+}
+
+/** Memoized apart from its row, because a new leader changes only the place of every other row. */
+const Details = memo(function Details({
+  name,
+  isOwnAthlete,
+  scoresText,
+  tiebreakText,
+  isProvisional,
+  isTied,
+  isPending,
+}: DetailsProps): ReactElement {
+  return (
+    <View style={styles.rowBody}>
+      <View style={styles.rowTexts}>
+        {name !== undefined && <Name name={name} isOwnAthlete={isOwnAthlete} />}
+        {scoresText !== undefined && (
+          <Text variant="caption" color="textSecondary">
+            {scoresText}
+          </Text>
+        )}
+        {tiebreakText ? (
+          <Text variant="captionStrong" color="gold">
+            {tiebreakText}
+          </Text>
+        ) : null}
+      </View>
+      {isProvisional && <Pill tone="warning" icon="alert" text={t('ringLive.check')} />}
+      {isTied && !isProvisional && (
+        <Pill tone="strong" icon="scale-balance" text={t('ringLive.tied')} />
+      )}
+      {isPending && <PendingPill />}
+    </View>
+  );
+});
+
 export const CompetitorRow = memo(function CompetitorRow({
   onPress,
   ...item
 }: CompetitorRowProps): ReactElement {
-  const slide = useRankSlide(item.id, item.rankIndex);
+  const {id, name, place, total, isOwnAthlete} = item;
+  const slide = useRankSlide(id, item.rankIndex);
   const isCramped = useIsCramped();
-  const name = (
-    <Text variant="bodyStrong">
-      {item.name}
-      {item.isOwnAthlete && <OwnAthleteStar />}
-    </Text>
-  );
   return (
     <Animated.View
       onLayout={slide.onLayout}
       style={[
         getListItemStyle(item.isFirst, item.isLast),
-        item.isOwnAthlete && ownAthleteStyles.row,
+        isOwnAthlete && ownAthleteStyles.row,
         slide.style,
       ]}>
-      <Touchable label={describeRow(item)} onPress={() => onPress(item.id)} style={styles.row}>
-        {isCramped && name}
+      <Touchable label={describeRow(item)} onPress={() => onPress(id)} style={styles.row}>
+        {isCramped && <Name name={name} isOwnAthlete={isOwnAthlete} />}
         <Row>
-          {item.place !== undefined && <PlaceBadge place={item.place} />}
-          <View style={styles.rowBody}>
-            <View style={styles.rowTexts}>
-              {!isCramped && name}
-              {item.scoresText !== undefined && (
-                <Text variant="caption" color="textSecondary">
-                  {item.scoresText}
-                </Text>
-              )}
-              {item.tiebreakText ? (
-                <Text variant="captionStrong" color="gold">
-                  {item.tiebreakText}
-                </Text>
-              ) : null}
-            </View>
-            {item.isProvisional && <Pill tone="warning" icon="alert" text={t('ringLive.check')} />}
-            {item.isTied && !item.isProvisional && (
-              <Pill tone="strong" icon="scale-balance" text={t('ringLive.tied')} />
-            )}
-            {item.isPending && <PendingPill />}
-          </View>
-          {item.total === undefined ? (
+          {place !== undefined && <PlaceBadge place={place} />}
+          <Details
+            name={isCramped ? undefined : name}
+            isOwnAthlete={isOwnAthlete}
+            scoresText={item.scoresText}
+            tiebreakText={item.tiebreakText}
+            isProvisional={item.isProvisional}
+            isTied={item.isTied}
+            isPending={item.isPending}
+          />
+          {total === undefined ? (
             <Text variant="caption" color="textSecondary">
               {item.statusText}
             </Text>
           ) : (
-            <Text variant="total">{formatScore(item.total)}</Text>
+            <Text variant="total">{formatScore(total)}</Text>
           )}
         </Row>
       </Touchable>

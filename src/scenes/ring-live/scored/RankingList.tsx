@@ -9,11 +9,15 @@ import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPendingRingCommands} from 'data/redux/selectors';
+import {isPrivateAction} from 'data/redux/slices/queue';
 import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {CompetitorRow} from './CompetitorRow';
 import {buildListItems, type ListItem} from './listItems';
 import {styles} from './styles';
+
+/** Two rows. Every row that is drawn beyond the screen also renders when the ranking shifts. */
+const DRAW_DISTANCE = 120;
 
 interface RankingListProps {
   view: RingView;
@@ -28,7 +32,7 @@ export function RankingList({view, focusedId, header, onSelect}: RankingListProp
   const items = useMemo(() => {
     const pendingIds = new Set(
       pendingCommands.flatMap(({action}) =>
-        'competitorId' in action && action.type !== 'markAthlete' ? action.competitorId : [],
+        'competitorId' in action && !isPrivateAction(action) ? action.competitorId : [],
       ),
     );
     return buildListItems(view, focusedId, pendingIds);
@@ -62,6 +66,7 @@ export function RankingList({view, focusedId, header, onSelect}: RankingListProp
   return (
     <FlashList
       testID="ranking"
+      drawDistance={DRAW_DISTANCE}
       data={items}
       keyExtractor={({id}) => id}
       getItemType={({kind}) => kind}

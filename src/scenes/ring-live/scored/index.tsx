@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useDeferredValue, type ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
@@ -70,6 +70,9 @@ export function ScoredRing({view}: {view: RingView}): ReactElement {
   const viewModel = useScoredRingViewModel(view);
   const {focusedCompetitor, openSheet, openCompetitor} = viewModel;
   useRankingAnnouncements(view);
+  // The chips follow a frame later, so that they never delay the ranking.
+  const chipCompetitors = useDeferredValue(view.competitors);
+  const chipFocusId = useDeferredValue(focusedCompetitor?.id);
 
   const listHeader = (
     <>
@@ -117,8 +120,8 @@ export function ScoredRing({view}: {view: RingView}): ReactElement {
         <>
           <ChipBar
             ringId={view.ring.id}
-            competitors={view.competitors}
-            focusedId={focusedCompetitor?.id}
+            competitors={chipCompetitors}
+            focusedId={chipFocusId}
             onSelect={viewModel.toggleFocus}
           />
           <RankingList
