@@ -42,6 +42,11 @@ export function createMemoryRingStores(
     );
   }
 
+  const listEventsAfter: Stores['commands']['listEventsAfter'] = async (ringId, sequenceNumber) =>
+    commands
+      .list(command => command.ringId === ringId && command.lastSequenceNumber > sequenceNumber)
+      .flatMap(({events}) => (events ? [events] : []));
+
   return {
     rings: {
       lock: async () => undefined,
@@ -88,10 +93,7 @@ export function createMemoryRingStores(
     commands: {
       find: async (ringId, authorId, commandId) => commands.find({ringId, authorId, commandId}),
       insert: async command => commands.insert(command),
-      listEventsAfter: async (ringId, sequenceNumber) =>
-        commands
-          .list(command => command.ringId === ringId && command.lastSequenceNumber > sequenceNumber)
-          .flatMap(({events}) => (events ? [events] : [])),
+      listEventsAfter,
       listCommandIds: async (ringId, authorId, sequenceNumber, limit) =>
         commands
           .list({ringId, authorId})
@@ -109,6 +111,10 @@ export function createMemoryRingStores(
     memberships: {
       findAccess,
       lockAccess: findAccess,
+      async findReplay(ringId, userId, sequenceNumber) {
+        const access = await findAccess(ringId, userId);
+        return access && {...access, eventBatches: await listEventsAfter(ringId, sequenceNumber)};
+      },
       listByRing: async ringId => memberships.list({ringId}),
       listByUser: async (userId, ringIds) =>
         memberships.list({userId}).filter(({ringId}) => ringIds.includes(ringId)),

@@ -19,7 +19,7 @@ export function canReadRing(access: RingAccess | undefined): boolean {
   return access !== undefined && (access.isTournamentMember || access.hasLinkedAthlete);
 }
 
-function checkReadAccess(access: RingAccess | undefined): RingAccess {
+export function checkReadAccess<Access extends RingAccess>(access: Access | undefined): Access {
   if (!access || !canReadRing(access)) {
     throw createRingNotFoundProblem();
   }

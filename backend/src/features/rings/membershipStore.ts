@@ -1,6 +1,6 @@
 import type {Knex} from 'knex';
 import {runPrepared} from '../../database/preparedStatements.ts';
-import type {Role} from '../../domain/index.ts';
+import type {RingEvent, Role} from '../../domain/index.ts';
 
 export interface Membership {
   ringId: string;
@@ -22,10 +22,25 @@ export interface RingAccess {
   hasLinkedAthlete: boolean;
 }
 
+export interface RingReplay extends RingAccess {
+  /** As `CommandStore.listEventsAfter` returns them. */
+  eventBatches: RingEvent[][];
+}
+
 export interface MembershipStore {
   findAccess(ringId: string, userId: string): Promise<RingAccess | undefined>;
   /** `findAccess` and `RingStore.lock` in one statement. */
   lockAccess(ringId: string, userId: string): Promise<RingAccess | undefined>;
+  /**
+   * `findAccess` and the events after `sequenceNumber` in one statement, since a whole venue can
+   * reconnect at once. It reads no events when there are more than `maxEventCount`.
+   */
+  findReplay(
+    ringId: string,
+    userId: string,
+    sequenceNumber: number,
+    maxEventCount: number,
+  ): Promise<RingReplay | undefined>;
   listByRing(ringId: string): Promise<Membership[]>;
   listByUser(userId: string, ringIds: string[]): Promise<Membership[]>;
   listScoredOpenRingIds(userId: string): Promise<string[]>;
@@ -51,6 +66,18 @@ const FIND_ACCESS_SQL = `
 
 const FIND_ACCESS = {name: 'findAccess', sql: FIND_ACCESS_SQL};
 const LOCK_ACCESS = {name: 'lockAccess', sql: `${FIND_ACCESS_SQL} for no key update of r`};
+const FIND_REPLAY = {
+  name: 'findReplay',
+  sql: `
+    select "sequenceNumber", role, "hasJoinCode", "isTournamentMember", "hasLinkedAthlete",
+      array_to_json(array(
+        select events from ring_commands
+        where ring_id = :ringId and last_sequence_number > :sequenceNumber and events is not null
+          and access."sequenceNumber" - :sequenceNumber <= :maxEventCount
+        order by last_sequence_number
+      )) as "eventBatches"
+    from (${FIND_ACCESS_SQL}) access`,
+};
 
 const COPY_AS_WATCHERS_SQL = `
   insert into memberships (ring_id, user_id, role, has_join_code, joined_at)
@@ -66,6 +93,11 @@ export function createMembershipStore(knex: Knex): MembershipStore {
     async lockAccess(ringId, userId) {
       const [access] = await runPrepared<RingAccess>(knex, LOCK_ACCESS, {ringId, userId});
       return access;
+    },
+    async findReplay(ringId, userId, sequenceNumber, maxEventCount) {
+      const bindings = {ringId, userId, sequenceNumber, maxEventCount};
+      const [replay] = await runPrepared<RingReplay>(knex, FIND_REPLAY, bindings);
+      return replay;
     },
     listByRing: ringId => knex<Membership>('memberships').where({ringId}),
     listByUser: (userId, ringIds) =>

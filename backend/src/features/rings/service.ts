@@ -8,6 +8,7 @@ import {
 import type {ResponseBody, Schemas} from '../../http/api.ts';
 import {createRefusalProblem} from '../../problem.ts';
 import {
+  checkReadAccess,
   loadRingState,
   loadSnapshot,
   lockReadableRing,
@@ -114,7 +115,14 @@ export class RingService {
     lastSequenceNumber: number,
   ): Promise<RingEvent[] | undefined> {
     const {stores} = this.dependencies.database;
-    const {sequenceNumber} = await requireReadAccess(stores, ringId, userId);
+    const {sequenceNumber, eventBatches} = checkReadAccess(
+      await stores.memberships.findReplay(
+        ringId,
+        userId,
+        lastSequenceNumber,
+        MAX_REPLAY_EVENT_COUNT,
+      ),
+    );
     const missedCount = sequenceNumber - lastSequenceNumber;
     if (missedCount === 0) {
       return [];
@@ -122,7 +130,6 @@ export class RingService {
     if (missedCount < 0 || missedCount > MAX_REPLAY_EVENT_COUNT) {
       return undefined;
     }
-    const eventBatches = await stores.commands.listEventsAfter(ringId, lastSequenceNumber);
     const events = eventBatches.flat().filter(event => event.sequenceNumber > lastSequenceNumber);
     const isComplete =
       events.length >= missedCount &&
