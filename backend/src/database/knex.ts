@@ -8,8 +8,18 @@ function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
 }
 
+/** Column names repeat in every row, and there are few of them. */
+const camelCaseNames = new Map<string, string>();
+
 function toCamelCase(name: string): string {
-  return name.replace(/(?<=[a-z])_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+  let camelCaseName = camelCaseNames.get(name);
+  if (camelCaseName === undefined) {
+    camelCaseName = name.replace(/(?<=[a-z])_([a-z])/g, (_match, letter: string) =>
+      letter.toUpperCase(),
+    );
+    camelCaseNames.set(name, camelCaseName);
+  }
+  return camelCaseName;
 }
 
 /** Renames the columns of a row or of a list of rows. The contents of JSON columns stay as they are. */
@@ -20,9 +30,11 @@ function camelizeColumns(result: unknown): unknown {
   if (typeof result !== 'object' || result === null) {
     return result;
   }
-  return Object.fromEntries(
-    Object.entries(result).map(([column, value]) => [toCamelCase(column), value]),
-  );
+  const row: Record<string, unknown> = {};
+  for (const [column, value] of Object.entries(result)) {
+    row[toCamelCase(column)] = value;
+  }
+  return row;
 }
 
 function createTypeParsers(): Knex.PgCustomTypesConfig {

@@ -37,16 +37,26 @@ export function createNameKey(name: string): string | null {
 }
 
 export function countHeadToHead(outcomes: readonly SharedOutcome[]): HeadToHead {
-  const bouts = outcomes.flatMap(outcome => outcome.bouts);
-  const placeLeads = outcomes.flatMap(({athletePlace, opponentPlace}) =>
-    athletePlace === null || opponentPlace === null ? [] : [opponentPlace - athletePlace],
-  );
-  return {
+  const headToHead: HeadToHead = {
     ringCount: new Set(outcomes.map(({ring}) => ring.id)).size,
-    boutWinCount: bouts.filter(({isWin}) => isWin).length,
-    boutLossCount: bouts.filter(({isWin}) => !isWin).length,
-    aheadCount: placeLeads.filter(lead => lead > 0).length,
-    behindCount: placeLeads.filter(lead => lead < 0).length,
-    levelCount: placeLeads.filter(lead => lead === 0).length,
+    boutWinCount: 0,
+    boutLossCount: 0,
+    aheadCount: 0,
+    behindCount: 0,
+    levelCount: 0,
   };
+  for (const {athletePlace, opponentPlace, bouts} of outcomes) {
+    for (const {isWin} of bouts) {
+      headToHead[isWin ? 'boutWinCount' : 'boutLossCount'] += 1;
+    }
+    if (athletePlace === null || opponentPlace === null) {
+      continue;
+    }
+    if (athletePlace === opponentPlace) {
+      headToHead.levelCount += 1;
+    } else {
+      headToHead[athletePlace < opponentPlace ? 'aheadCount' : 'behindCount'] += 1;
+    }
+  }
+  return headToHead;
 }

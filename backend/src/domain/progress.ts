@@ -31,27 +31,32 @@ export function buildProgressSeries(
 ): ProgressSeries[] {
   const scoredResults = results
     .filter(({eventType}) => selectedEventType === undefined || eventType === selectedEventType)
-    .flatMap(({score, ...result}) => (score ? [{...result, ...score}] : []))
-    .sort((left, right) => left.tournament.date.localeCompare(right.tournament.date));
+    .flatMap(result => (result.score ? [{result, score: result.score}] : []))
+    .sort((left, right) => left.result.tournament.date.localeCompare(right.result.tournament.date));
 
-  return [...groupBy(scoredResults, ({notation}) => notation)].map(([notation, seriesResults]) => {
-    const tournaments = new Map(seriesResults.map(({tournament}) => [tournament.id, tournament]));
-    const points = [...tournaments.values()].map(tournament => {
-      const pointResults = seriesResults.filter(result => result.tournament.id === tournament.id);
-      return {
-        tournament,
-        averageScore: computeMean(pointResults.map(result => result.averageScore)),
-        differenceFromRingAverage: computeMean(
-          pointResults.map(result => result.differenceFromRingAverage),
-        ),
-        events: pointResults.map(({ringId, eventType, place, fieldSize}) => ({
-          ringId,
-          eventType,
-          place,
-          fieldSize,
-        })),
-      };
-    });
-    return {notation, points};
-  });
+  return [...groupBy(scoredResults, ({score}) => score.notation)].map(
+    ([notation, seriesResults]) => {
+      const tournaments = new Map(
+        seriesResults.map(({result: {tournament}}) => [tournament.id, tournament]),
+      );
+      const resultsByTournamentId = groupBy(seriesResults, ({result}) => result.tournament.id);
+      const points = [...tournaments.values()].map(tournament => {
+        const pointResults = resultsByTournamentId.get(tournament.id) ?? [];
+        return {
+          tournament,
+          averageScore: computeMean(pointResults.map(({score}) => score.averageScore)),
+          differenceFromRingAverage: computeMean(
+            pointResults.map(({score}) => score.differenceFromRingAverage),
+          ),
+          events: pointResults.map(({result: {ringId, eventType, place, fieldSize}}) => ({
+            ringId,
+            eventType,
+            place,
+            fieldSize,
+          })),
+        };
+      });
+      return {notation, points};
+    },
+  );
 }

@@ -49,8 +49,10 @@ export async function loadEncounters(
     }
     const skippedIds = (skippedByRingId.get(ringId) ?? []).map(row => row.competitorId);
     return participation.participants
-      .filter(({nameKey}) => !selectedKeys || selectedKeys.has(nameKey))
-      .filter(({competitorId}) => !skippedIds.includes(competitorId))
+      .filter(
+        ({competitorId, nameKey}) =>
+          (!selectedKeys || selectedKeys.has(nameKey)) && !skippedIds.includes(competitorId),
+      )
       .map(participant => createEncounter(participation, participant));
   });
 }
