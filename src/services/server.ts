@@ -1,7 +1,7 @@
 import axios from 'axios';
 import type {AppServices} from 'services';
 import {createSocketPushGateway} from './socketPushGateway';
-import type {OpenSocket} from './types';
+import {createSocketOpener} from './webSocket';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -13,15 +13,6 @@ export function createServerServices(
     timeout: REQUEST_TIMEOUT_MS,
     transitional: {clarifyTimeoutError: true},
   });
-  const openSocket: OpenSocket = (token, listener) => {
-    const socket = new WebSocket(`${serverUrl.replace(/^http/, 'ws')}/socket`, [
-      'ringtally',
-      `bearer.${token}`,
-    ]);
-    socket.onopen = () => listener.onOpen();
-    socket.onmessage = event => listener.onMessage(event.data as string);
-    socket.onclose = () => listener.onClose();
-    return socket;
-  };
+  const openSocket = createSocketOpener(serverUrl);
   return {http, ...createSocketPushGateway(http, openSocket)};
 }

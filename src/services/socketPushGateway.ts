@@ -1,17 +1,12 @@
 import {isAxiosError, type AxiosInstance} from 'axios';
-import type {ResponseBody, Schemas} from 'data/api/types';
+import type {ResponseBody} from 'data/api/types';
 import type {PushGateway, PushHandler} from './notifications';
 import type {OpenSocket} from './types';
 
 /** The session already identifies the phone, so the token only names the transport. */
-export const SOCKET_PUSH_TOKEN = 'socket';
+const SOCKET_PUSH_TOKEN = 'socket';
 
 const RETRY_DELAY_MS = 15_000;
-
-function announcesNotifications(text: string): boolean {
-  const message = JSON.parse(text) as Schemas['ServerMessage'];
-  return message.type === 'user.updated' && message.topic === 'notifications';
-}
 
 /**
  * Delivers the server's stored notifications on each connection, and when the socket announces one.
@@ -85,9 +80,9 @@ export function createSocketPushGateway(
           listener.onOpen();
           scheduleDelivery(token);
         },
-        onMessage(text) {
-          listener.onMessage(text);
-          if (announcesNotifications(text)) {
+        onMessage(message) {
+          listener.onMessage(message);
+          if (message.type === 'user.updated' && message.topic === 'notifications') {
             scheduleDelivery(token);
           }
         },

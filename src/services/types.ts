@@ -1,5 +1,6 @@
 import type {RefObject} from 'react';
 import type {View} from 'react-native';
+import type {Schemas} from 'data/api/types';
 
 export type Unsubscribe = () => void;
 
@@ -26,12 +27,12 @@ export interface AppStateMonitor {
 
 export interface SocketListener {
   onOpen(): void;
-  onMessage(text: string): void;
+  onMessage(message: Schemas['ServerMessage']): void;
   onClose(): void;
 }
 
 export interface Socket {
-  send(text: string): void;
+  send(message: Schemas['ClientMessage']): void;
   close(): void;
 }
 

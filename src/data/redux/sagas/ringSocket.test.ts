@@ -1,3 +1,4 @@
+import {createServerServices} from 'services/server';
 import {createProblem} from '../../../../test/fakeHttp';
 import {createFakePhone} from '../../../../test/fakeServices';
 import {runTimers, startApp} from '../../../../test/runningApp';
@@ -142,12 +143,17 @@ describe('the connection', () => {
   });
 
   test('is replaced after a frame that is not JSON', async () => {
-    const [, listener] = openSocket.mock.calls[0];
-
-    listener.onMessage('<html>');
+    const webSocket = {send: jest.fn(), close: jest.fn()};
+    const WebSocketMock = jest.fn(() => webSocket);
+    globalThis.WebSocket = WebSocketMock;
+    openSocket.mockImplementation(createServerServices('http://server.test').openSocket);
+    socketServer.disconnect();
     await runTimers(1000);
 
-    expect(openSocket).toHaveBeenCalledTimes(2);
+    webSocket.onmessage({data: '<html>'});
+    await runTimers(5000);
+
+    expect(WebSocketMock).toHaveBeenCalledTimes(2);
   });
 
   test('is replaced at once when the network changes', async () => {

@@ -12,18 +12,9 @@ export interface SocketConnection {
   send(message: Schemas['ClientMessage']): void;
 }
 
-/** A frame that is not JSON ends the connection. Throwing in a native event handler would crash the app. */
-function parseFrame(text: string): Schemas['ServerMessage'] | END {
-  try {
-    return JSON.parse(text) as Schemas['ServerMessage'];
-  } catch {
-    return END;
-  }
-}
-
 export function connectSocket(openSocket: OpenSocket, token: string): SocketConnection {
   let socket: Socket;
-  const send: SocketConnection['send'] = message => socket.send(JSON.stringify(message));
+  const send: SocketConnection['send'] = message => socket.send(message);
 
   const messages: SocketConnection['messages'] = eventChannel(emit => {
     let timer = setTimeout(() => emit(END), ANSWER_TIMEOUT_MS);
@@ -38,7 +29,7 @@ export function connectSocket(openSocket: OpenSocket, token: string): SocketConn
       }, PING_INTERVAL_MS);
     }
 
-    function receive(message: Schemas['ServerMessage'] | {type: 'open'} | END): void {
+    function receive(message: Schemas['ServerMessage'] | {type: 'open'}): void {
       if (!isClosed) {
         restartSilenceTimer();
         emit(message);
@@ -47,7 +38,7 @@ export function connectSocket(openSocket: OpenSocket, token: string): SocketConn
 
     socket = openSocket(token, {
       onOpen: () => receive({type: 'open'}),
-      onMessage: text => receive(parseFrame(text)),
+      onMessage: receive,
       onClose: () => emit(END),
     });
     return () => {
