@@ -4,6 +4,7 @@ import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {PaperProvider} from 'react-native-paper';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import {DoubleTapGuard} from 'components/DoubleTapGuard';
 import {FailureNoticeHost} from 'components/FailureNoticeHost';
 import {SheetHost} from 'components/Sheet/SheetHost';
 import {ToastHost} from 'components/Toast';
@@ -34,9 +35,11 @@ export function AppProviders({services, store, children}: AppProvidersProps): Re
             <TextScaleProvider>
               <PaperProvider theme={paperTheme} settings={paperSettings}>
                 <FailureNoticeHost>
-                  <ToastHost>
-                    <SheetHost>{children}</SheetHost>
-                  </ToastHost>
+                  <DoubleTapGuard>
+                    <ToastHost>
+                      <SheetHost>{children}</SheetHost>
+                    </ToastHost>
+                  </DoubleTapGuard>
                 </FailureNoticeHost>
               </PaperProvider>
             </TextScaleProvider>

@@ -1,6 +1,7 @@
 import {createContext, useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Portal} from 'react-native-paper';
+import {useBlockRepeatedTap} from 'components/DoubleTapGuard';
 import {styles} from './styles';
 
 /** Registers an open sheet and returns the function that unregisters it. */
@@ -9,10 +10,15 @@ export const RegisterSheetContext = createContext<() => () => void>(() => () => 
 /** Draws sheets above `children`, which it hides from screen readers meanwhile. */
 export function SheetHost({children}: {children: ReactNode}): ReactElement {
   const [openCount, setOpenCount] = useState(0);
+  const blockRepeatedTap = useBlockRepeatedTap();
   const registerSheet = useCallback(() => {
+    blockRepeatedTap();
     setOpenCount(count => count + 1);
-    return () => setOpenCount(count => count - 1);
-  }, []);
+    return () => {
+      blockRepeatedTap();
+      setOpenCount(count => count - 1);
+    };
+  }, [blockRepeatedTap]);
   return (
     <RegisterSheetContext value={registerSheet}>
       <Portal.Host>
