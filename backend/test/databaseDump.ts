@@ -1,7 +1,7 @@
 import type {Knex} from 'knex';
 
 /** Returns every row of every table, the job queue's included, as sorted "schema.table (values)" lines. */
-export async function dumpRows(knex: Knex): Promise<string[]> {
+async function dumpRows(knex: Knex): Promise<string[]> {
   const {rows: tables} = await knex.raw<{rows: {name: string}[]}>(`
     select format('%I.%I', schemaname, tablename) as name from pg_tables
     where schemaname not in ('pg_catalog', 'information_schema')`);

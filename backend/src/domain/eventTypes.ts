@@ -11,7 +11,10 @@ export const EVENT_TYPES = [
 ] as const;
 
 export type EventType = (typeof EVENT_TYPES)[number];
-export type RingFormat = 'scored' | 'bracket';
+
+export const RING_FORMATS = ['scored', 'bracket'] as const;
+
+export type RingFormat = (typeof RING_FORMATS)[number];
 
 /** Only One-Steps can run in either format; `requestedFormat` is ignored for other events. */
 export function getRingFormat(

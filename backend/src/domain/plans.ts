@@ -1,4 +1,4 @@
-export const FREE_SCORED_RING_COUNT = 1;
+const FREE_SCORED_RING_COUNT = 1;
 
 /** `lapsed` keeps premium data readable; otherwise it has the limits of `free`. */
 export type PlanStatus = 'free' | 'premium' | 'lapsed';

@@ -3,7 +3,7 @@ import type {RequestBody, ResponseBody, Schemas} from './types';
 
 export type Link = Schemas['Link'];
 
-export const linksApi = api.injectEndpoints({
+const linksApi = api.injectEndpoints({
   endpoints: build => ({
     listLinks: build.query<Link[], void>({
       query: () => ({url: '/links'}),

@@ -4,7 +4,7 @@ import type {KeyValueStorage} from 'services/types';
 import {canScore, type RingView} from './slices/rings';
 
 /** Android cannot read back a value above about 2 MB. A character takes up to 3 bytes. */
-export const MAX_CACHE_CHARACTERS = 500_000;
+const MAX_CACHE_CHARACTERS = 500_000;
 
 const FORMAT_VERSION = 1;
 const CACHE_WRITE_DELAY_MS = 250;
@@ -44,7 +44,7 @@ export function retryFailedReads(storage: KeyValueStorage): KeyValueStorage {
 }
 
 /** Keeps as many of the last entries as fit into MAX_CACHE_CHARACTERS. */
-export function limitCacheSize<Value>(entries: [string, Value][]): Record<string, Value> {
+function limitCacheSize<Value>(entries: [string, Value][]): Record<string, Value> {
   let remainingCharacters = MAX_CACHE_CHARACTERS;
   const keptEntries = [...entries].reverse().filter(entry => {
     const {length} = JSON.stringify(entry);

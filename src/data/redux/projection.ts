@@ -88,7 +88,7 @@ export function projectCommand(
 }
 
 /** The ring that the user starts to score with `command`, if any. */
-export function getNewlyScoredRingId({ringId, action}: QueuedCommand): string | undefined {
+function getNewlyScoredRingId({ringId, action}: QueuedCommand): string | undefined {
   if (action.type === 'startNextEvent') {
     return action.nextRingId;
   }

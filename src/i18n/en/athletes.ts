@@ -31,8 +31,6 @@ export const athletes = {
   yours: 'Your athletes',
   linked: 'Linked to you',
   readOnly: 'Read-only',
-  renew: 'Renew',
-  lapsedTitle: 'Premium has ended',
   lapsedMessage: 'Nothing was deleted. Only your first athlete can be changed or marked in a ring.',
   offline: 'Offline · showing what’s saved on this phone',
   roster: {

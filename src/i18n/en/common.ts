@@ -13,6 +13,8 @@ export const common = {
   undo: 'Undo',
   loading: 'Loading',
   loadFailed: 'That didn’t load',
+  lapsedTitle: 'Premium has ended',
+  renew: 'Renew',
   you: 'You',
   tabs: {home: 'Home', today: 'Today', roster: 'Roster', settings: 'Settings'},
   connection: {

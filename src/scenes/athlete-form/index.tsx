@@ -6,13 +6,13 @@ import {Button} from 'components/Button';
 import {ChipGroup} from 'components/Chip';
 import {DiscardSheet} from 'components/DiscardSheet';
 import {Header} from 'components/Header';
+import {LapseBanner} from 'components/LapseBanner';
 import {ListGroup} from 'components/List';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {FieldError, FormField} from 'components/TextField';
 import {t} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
-import {LapseBanner} from 'scenes/roster/LapseBanner';
 import {DeleteAthleteButton} from './DeleteAthleteButton';
 import {RankField} from './RankField';
 import {useAthleteFormViewModel, type AthleteFormValues} from './useAthleteFormViewModel';
@@ -84,7 +84,7 @@ export function AthleteFormScreen({route}: ScreenProps<'AthleteForm'>): ReactEle
       footer={footer}>
       {isReadOnly ? (
         <>
-          <LapseBanner />
+          <LapseBanner reason="athletes" />
           <ListGroup>
             <AthleteRow athlete={athlete} />
           </ListGroup>

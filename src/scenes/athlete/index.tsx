@@ -7,6 +7,7 @@ import {ChipGroup} from 'components/Chip';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
+import {LapseBanner} from 'components/LapseBanner';
 import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Pill} from 'components/Pill';
@@ -23,7 +24,6 @@ import type {ScreenProps} from 'navigation/types';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {ClipList} from 'scenes/clip-list';
 import {AddClipButton} from 'scenes/clip-list/AddClipButton';
-import {LapseBanner} from 'scenes/roster/LapseBanner';
 import {Badges} from './Badges';
 import {LockedPreview} from './LockedPreview';
 import {MedalTotals} from './MedalTotals';
@@ -59,7 +59,7 @@ function Profile({athlete, viewModel}: ContentProps): ReactElement {
         </View>
       </Row>
       <OfflineNotice />
-      {athlete.isOwner && !athlete.isEditable && <LapseBanner />}
+      {athlete.isOwner && !athlete.isEditable && <LapseBanner reason="athletes" />}
       <SegmentedControl
         label={t('history.sections')}
         options={viewModel.segments}

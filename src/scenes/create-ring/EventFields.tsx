@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useController, type Control} from 'react-hook-form';
-import type {EventType} from '@domain';
+import {RING_FORMATS, type EventType} from '@domain';
 import {ChipGroup} from 'components/Chip';
 import {Section} from 'components/Section';
 import {SegmentedControl} from 'components/SegmentedControl';
@@ -11,7 +11,6 @@ import type {RingFormValues} from './ringForm';
 const STYLED_CATEGORIES = ['forms', 'weapons'] as const;
 const STYLES = ['traditional', 'creative', 'xtreme'] as const;
 const UNSTYLED_EVENT_TYPES: EventType[] = ['point_sparring', 'combat_weapons', 'one_steps'];
-const FORMATS = ['scored', 'bracket'] as const;
 
 /** Shows the nine event types as five chips, two of which have three styles. */
 export function EventFields({control}: {control: Control<RingFormValues>}): ReactElement {
@@ -47,7 +46,7 @@ export function EventFields({control}: {control: Control<RingFormValues>}): Reac
       {eventType.value === 'one_steps' && (
         <SegmentedControl
           label={t('createRing.format')}
-          options={FORMATS.map(value => ({value, text: t(`createRing.formats.${value}`)}))}
+          options={RING_FORMATS.map(value => ({value, text: t(`createRing.formats.${value}`)}))}
           value={format.value}
           onChange={format.onChange}
         />

@@ -4,8 +4,8 @@ import {Button} from 'components/Button';
 import {Screen} from 'components/Screen';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
-import {FormField} from 'components/TextField';
 import {t} from 'i18n';
+import {DisplayNameField} from './DisplayNameField';
 import {useDisplayNameViewModel} from './useDisplayNameViewModel';
 
 export function DisplayNameScreen(): ReactElement {
@@ -25,18 +25,7 @@ export function DisplayNameScreen(): ReactElement {
       </Text>
       <Text color="textSecondary">{t('auth.nameHint')}</Text>
       <Section title={t('auth.name')}>
-        <FormField
-          control={viewModel.control}
-          name="displayName"
-          label={t('auth.name')}
-          placeholder={t('auth.namePlaceholder')}
-          error={viewModel.requestError}
-          autoComplete="name"
-          autoCapitalize="words"
-          autoFocus
-          enterKeyHint="done"
-          onSubmitEditing={viewModel.saveName}
-        />
+        <DisplayNameField viewModel={viewModel} />
       </Section>
     </Screen>
   );

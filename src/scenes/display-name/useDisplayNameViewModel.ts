@@ -8,7 +8,7 @@ import {describeRequestError} from 'i18n/describeRequestError';
 
 const schema = object({displayName: nameSchema});
 
-interface DisplayNameViewModel {
+export interface DisplayNameViewModel {
   control: Control<{displayName: string}>;
   isSaving: boolean;
   requestError: string | undefined;

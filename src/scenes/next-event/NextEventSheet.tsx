@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
+import {RING_FORMATS} from '@domain';
 import {Button} from 'components/Button';
 import {ListGroup} from 'components/List';
 import {Section} from 'components/Section';
@@ -14,8 +15,6 @@ import {CompetitorCheckbox} from './CompetitorCheckbox';
 import {EventOption} from './EventOption';
 import {styles} from './styles';
 import {useNextEventViewModel} from './useNextEventViewModel';
-
-const FORMATS = ['scored', 'bracket'] as const;
 
 interface NextEventSheetProps {
   view: RingView;
@@ -65,7 +64,7 @@ export function NextEventSheet({view, onClose}: NextEventSheetProps): ReactEleme
       {!isStarted && viewModel.eventType === 'one_steps' && (
         <SegmentedControl
           label={t('nextEvent.format')}
-          options={FORMATS.map(value => ({value, text: t(`nextEvent.formats.${value}`)}))}
+          options={RING_FORMATS.map(value => ({value, text: t(`nextEvent.formats.${value}`)}))}
           value={viewModel.format}
           onChange={viewModel.setFormat}
         />

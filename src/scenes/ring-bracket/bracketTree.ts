@@ -29,7 +29,7 @@ export function getAdvancingId(node: TreeNode): string | undefined {
   return node.kind === 'finished' ? node.bout.winnerId : undefined;
 }
 
-export function getNodeRoundNo(node: TreeNode): number {
+function getNodeRoundNo(node: TreeNode): number {
   return node.kind === 'entrant' ? 0 : node.roundNo;
 }
 

@@ -7,6 +7,7 @@ import {Button} from 'components/Button';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {TabHeader} from 'components/Header';
 import {Icon} from 'components/Icon';
+import {LapseBanner} from 'components/LapseBanner';
 import {getListItemStyle, KEEP_SCROLL_OFFSET, ListGroup, ListRow} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Screen} from 'components/Screen';
@@ -14,7 +15,6 @@ import {SectionLabel} from 'components/Section';
 import {Skeleton} from 'components/Skeleton';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation/useAppNavigation';
-import {LapseBanner} from './LapseBanner';
 import {styles} from './styles';
 import {useRosterViewModel, type RosterItem, type RosterViewModel} from './useRosterViewModel';
 
@@ -31,7 +31,7 @@ function Notices({viewModel}: {viewModel: RosterViewModel}): ReactElement {
           action={{label: t('athletes.roster.review'), onPress: openLinks}}
         />
       )}
-      {items?.some(({isReadOnly}) => isReadOnly) && <LapseBanner />}
+      {items?.some(({isReadOnly}) => isReadOnly) && <LapseBanner reason="athletes" />}
     </View>
   );
 }

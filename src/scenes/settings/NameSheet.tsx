@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {Sheet} from 'components/Sheet';
-import {FormField} from 'components/TextField';
 import {t} from 'i18n';
+import {DisplayNameField} from 'scenes/display-name/DisplayNameField';
 import {useDisplayNameViewModel} from 'scenes/display-name/useDisplayNameViewModel';
 
 interface NameSheetProps {
@@ -24,17 +24,7 @@ export function NameSheet({displayName, onClose}: NameSheetProps): ReactElement 
           onPress={viewModel.saveName}
         />
       }>
-      <FormField
-        control={viewModel.control}
-        name="displayName"
-        label={t('auth.name')}
-        error={viewModel.requestError}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={viewModel.saveName}
-      />
+      <DisplayNameField viewModel={viewModel} />
     </Sheet>
   );
 }

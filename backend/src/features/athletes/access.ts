@@ -14,7 +14,7 @@ export interface AthleteAccess {
 }
 
 /** The one answer for an athlete who does not exist and for one whom the caller may not know of. */
-export function createAthleteNotFoundProblem(): Problem {
+function createAthleteNotFoundProblem(): Problem {
   return new Problem(
     404,
     'athlete_not_found',
