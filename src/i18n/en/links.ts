@@ -27,6 +27,7 @@ export const links = {
   pending: 'Pending',
   declined: 'Declined',
   accepted: 'Linked to %{name}',
+  viewAthlete: 'View',
   pickAthlete: 'Who can %{name} follow?',
   remove: 'Remove link',
   removeLabel: 'Remove link with %{name}',
@@ -39,6 +40,8 @@ export const links = {
     askHint:
       'Enter the email of the person who has the athlete on their roster. They choose who you can follow.',
     athlete: 'To follow',
+    athleteRequired: 'Choose the athlete to share.',
+    discardTitle: 'Close without sending?',
     email: 'Their email',
     emailPlaceholder: 'name@example.com',
     theirRelationship: 'They are the',

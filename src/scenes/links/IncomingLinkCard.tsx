@@ -14,6 +14,7 @@ import {getErrorCode} from 'data/api/client';
 import {useAcceptLinkMutation, useDeclineLinkMutation, type Link} from 'data/api/links';
 import {useAddAthlete} from 'data/hooks/useAddAthlete';
 import {describeError, t} from 'i18n';
+import {useAppNavigation} from 'navigation/useAppNavigation';
 import {formatOtherParty, formatRelationship} from './formatLink';
 import {styles} from './styles';
 
@@ -24,6 +25,7 @@ interface IncomingLinkCardProps {
 }
 
 export function IncomingLinkCard({link, athletes}: IncomingLinkCardProps): ReactElement {
+  const navigation = useAppNavigation();
   const showToast = useToast();
   const addAthlete = useAddAthlete();
   const [isPicking, setIsPicking] = useState(false);
@@ -34,14 +36,19 @@ export function IncomingLinkCard({link, athletes}: IncomingLinkCardProps): React
 
   const showError = (error: unknown): void =>
     showToast({message: describeError(getErrorCode(error))});
+  const showAcceptance = ({athleteId, athleteName}: Link): void =>
+    showToast({
+      message: t('links.accepted', {name: athleteName ?? ''}),
+      action: athleteId
+        ? {
+            label: t('links.viewAthlete'),
+            onPress: () => navigation.navigate('Athlete', {athleteId}),
+          }
+        : undefined,
+    });
   const submitAcceptance = (athleteId?: string): void => {
     setIsPicking(false);
-    acceptLink({id: link.id, athleteId})
-      .unwrap()
-      .then(
-        ({athleteName}) => showToast({message: t('links.accepted', {name: athleteName ?? ''})}),
-        showError,
-      );
+    acceptLink({id: link.id, athleteId}).unwrap().then(showAcceptance, showError);
   };
 
   return (

@@ -1,39 +1,32 @@
-import type {ReactElement} from 'react';
-import {Controller} from 'react-hook-form';
+import {useEffect, type ReactElement} from 'react';
+import {Controller, useWatch} from 'react-hook-form';
 import {RELATIONSHIPS} from '@domain';
 import {Button} from 'components/Button';
 import {ChipGroup} from 'components/Chip';
+import {FormSheet} from 'components/FormSheet';
 import {Section} from 'components/Section';
-import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
-import {FormField} from 'components/TextField';
+import {FieldError, FormField} from 'components/TextField';
 import type {RosterAthlete} from 'data/api/athletes';
 import {t} from 'i18n';
-import {useLinkFormViewModel} from './useLinkFormViewModel';
+import {useLinkFormViewModel, type LinkFormViewModel} from './useLinkFormViewModel';
 
-interface LinkFormSheetProps {
-  /** The athletes whom an invitation can share. With none, the form asks another owner. */
+interface LinkFieldsProps {
   athletes: RosterAthlete[];
-  onClose: () => void;
+  viewModel: LinkFormViewModel;
+  onDirtyChange: (isDirty: boolean) => void;
 }
 
-export function LinkFormSheet({athletes, onClose}: LinkFormSheetProps): ReactElement {
-  const {control, isSending, requestError, sendLink} = useLinkFormViewModel(athletes, onClose);
+function LinkFields({athletes, viewModel, onDirtyChange}: LinkFieldsProps): ReactElement {
+  const {control, requestError} = viewModel;
+  const email = useWatch({control, name: 'email'});
+  useEffect(() => void onDirtyChange(email.trim() !== ''), [email, onDirtyChange]);
   const isInvitation = athletes.length > 0;
   const relationshipLabel = t(
     isInvitation ? 'links.form.theirRelationship' : 'links.form.ownRelationship',
   );
   return (
-    <Sheet
-      title={t(isInvitation ? 'links.invite' : 'links.ask')}
-      onClose={onClose}
-      footer={
-        <Button
-          label={t(isInvitation ? 'links.form.sendInvitation' : 'links.form.sendRequest')}
-          isLoading={isSending}
-          onPress={sendLink}
-        />
-      }>
+    <>
       <Section title={t('links.form.email')}>
         <FormField
           control={control}
@@ -69,13 +62,17 @@ export function LinkFormSheet({athletes, onClose}: LinkFormSheetProps): ReactEle
           <Controller
             control={control}
             name="athleteId"
-            render={({field}) => (
-              <ChipGroup
-                label={t('links.form.athlete')}
-                options={athletes.map(({id, name}) => ({value: id, text: name}))}
-                value={field.value}
-                onChange={field.onChange}
-              />
+            render={({field, fieldState: {error}}) => (
+              <>
+                {' '}
+                <ChipGroup
+                  label={t('links.form.athlete')}
+                  options={athletes.map(({id, name}) => ({value: id, text: name}))}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+                <FieldError message={error?.message} />
+              </>
             )}
           />
         </Section>
@@ -83,6 +80,34 @@ export function LinkFormSheet({athletes, onClose}: LinkFormSheetProps): ReactEle
       <Text variant="caption" color="textSecondary">
         {t(isInvitation ? 'links.form.inviteHint' : 'links.form.askHint')}
       </Text>
-    </Sheet>
+    </>
+  );
+}
+
+interface LinkFormSheetProps {
+  /** The athletes whom an invitation can share. With none, the form asks another owner. */
+  athletes: RosterAthlete[];
+  onClose: () => void;
+}
+
+export function LinkFormSheet({athletes, onClose}: LinkFormSheetProps): ReactElement {
+  const viewModel = useLinkFormViewModel(athletes, onClose);
+  const isInvitation = athletes.length > 0;
+  return (
+    <FormSheet
+      discardTitle={t('links.form.discardTitle')}
+      title={t(isInvitation ? 'links.invite' : 'links.ask')}
+      onClose={onClose}
+      footer={
+        <Button
+          label={t(isInvitation ? 'links.form.sendInvitation' : 'links.form.sendRequest')}
+          isLoading={viewModel.isSending}
+          onPress={viewModel.sendLink}
+        />
+      }>
+      {onDirtyChange => (
+        <LinkFields athletes={athletes} viewModel={viewModel} onDirtyChange={onDirtyChange} />
+      )}
+    </FormSheet>
   );
 }

@@ -77,3 +77,44 @@ test('the sender sees that a request was declined', async () => {
 
   expect(screen.getByText('Declined · Instructor')).toBeOnTheScreen();
 });
+
+test('dismissing the form with a typed address asks first', async () => {
+  await openLinks([]);
+  await pressButtons('Ask to follow');
+  fireEvent.changeText(screen.getByLabelText('Their email'), 'dana@example.com');
+
+  await pressButtons('Close');
+  await pressButtons('Keep editing');
+
+  expect(screen.getByLabelText('Their email')).toHaveDisplayValue('dana@example.com');
+});
+
+test('an owner of several athletes must choose one to invite someone', async () => {
+  const phone = await openLinks([createAthlete(), createAthlete({name: 'Theo'})]);
+  await pressButtons('Invite someone');
+  fireEvent.changeText(screen.getByLabelText('Their email'), 'dana@example.com');
+
+  await pressButtons('Send invitation');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose the athlete to share.');
+  expect(phone.server.listRequests('POST /links')).toEqual([]);
+});
+
+test('an accepted invitation offers to open the athlete', async () => {
+  const link = createLink({kind: 'invitation', isOwner: false});
+  const athlete = createAthlete({isOwner: false});
+  const phone = await openLinks([], [link]);
+  const acceptedLink = {
+    ...link,
+    status: 'accepted',
+    athleteId: athlete.id,
+    athleteName: athlete.name,
+  };
+  phone.server.on(`POST /links/${link.id}/accept`, {body: acceptedLink});
+  serveRoster(phone, [athlete], [acceptedLink]);
+
+  await pressButtons('Accept');
+  await pressButtons('View');
+
+  expect(screen.getByRole('heading', {name: athlete.name})).toBeOnTheScreen();
+});

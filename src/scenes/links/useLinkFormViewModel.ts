@@ -12,10 +12,15 @@ import {describeRequestError} from 'i18n/describeRequestError';
 const schema = object({
   email: emailSchema,
   relationship: string().oneOf(RELATIONSHIPS).required(),
-  athleteId: string().defined(),
+  athleteId: string()
+    .defined()
+    .when('$isInvitation', {
+      is: true,
+      then: field => field.required(() => t('links.form.athleteRequired')),
+    }),
 });
 
-interface LinkFormViewModel {
+export interface LinkFormViewModel {
   control: Control<InferType<typeof schema>>;
   isSending: boolean;
   requestError: string | undefined;
@@ -28,8 +33,11 @@ export function useLinkFormViewModel(
 ): LinkFormViewModel {
   const showToast = useToast();
   const [createLink, {isLoading, error}] = useCreateLinkMutation();
+  // With several athletes there is no default, which could share the wrong child's data.
+  const defaultAthlete = athletes.length === 1 ? athletes[0] : undefined;
   const {control, handleSubmit} = useForm<InferType<typeof schema>>({
-    defaultValues: {email: '', relationship: 'parent', athleteId: athletes[0]?.id ?? ''},
+    defaultValues: {email: '', relationship: 'parent', athleteId: defaultAthlete?.id ?? ''},
+    context: {isInvitation: athletes.length > 0},
     resolver: yupResolver(schema),
   });
   const sendLink = handleSubmit(async ({email, relationship, athleteId}) => {
