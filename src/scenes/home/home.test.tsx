@@ -1,5 +1,6 @@
 import {act, screen} from '@testing-library/react-native';
 import {createRing} from 'data/redux/ringCommands';
+import {createAthlete, serveRoster} from '../../../test/athletes';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
@@ -111,4 +112,12 @@ test('loads the rings on Retry after an error', async () => {
   serveRingList(phone, new ScriptedRing());
   await pressButton(/^Your rings didn’t load/);
   expect(screen.getByRole('button', {name: /^Ring 14/})).toBeOnTheScreen();
+});
+
+test('lists the athletes above the introduction', async () => {
+  serveRingList(phone);
+  serveRoster(phone, [createAthlete()]);
+  await renderApp(phone);
+  await advanceTime(100);
+  expect(screen.getAllByText(/^(Maya Okafor|Create a ring)$/)[0]).toHaveTextContent('Maya Okafor');
 });

@@ -37,7 +37,6 @@ export function HomeScreen(): ReactElement {
         />
       )}
       {viewModel.status === 'loading' && <Skeleton rowCount={3} />}
-      {viewModel.status === 'empty' && activeAthleteCount === 0 && <Introduction />}
       {scoredRings.length > 0 && (
         <Section title={t('home.scoring')}>
           {scoredRings.map(item => (
@@ -56,6 +55,7 @@ export function HomeScreen(): ReactElement {
         </Section>
       )}
       {!areAthletesFirst && <YourAthletes viewModel={athletes} />}
+      {viewModel.status === 'empty' && activeAthleteCount === 0 && <Introduction />}
     </Screen>
   );
 }
