@@ -46,8 +46,13 @@ export function formatRingSubtitle({
   return joinDetails(formatEventType(eventType), formatDivision(division));
 }
 
+/** A title or an initial, which does not identify anyone by itself. */
+const NAME_PREFIX_PATTERN = /^(\S+\.|mr|mrs|ms|miss|dr|master|coach|grandma|grandpa) /i;
+
 function getFirstName(name: string): string {
-  return isPlaceholderName(name) ? name : (name.split(' ')[0] ?? name);
+  return isPlaceholderName(name) || NAME_PREFIX_PATTERN.test(name)
+    ? name
+    : (name.split(' ')[0] ?? name);
 }
 
 /** The first name, or the whole name when another of `competitors` shares the first name. */
