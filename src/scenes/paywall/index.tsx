@@ -41,7 +41,7 @@ function PlanSummary({viewModel, reason}: PlanSummaryProps): ReactElement {
           icon="history"
           tone="warning"
           title={t('paywall.lapsedTitle', {date})}
-          message={t('paywall.lapsedMessage')}
+          message={t(reason === 'general' ? 'paywall.lapsedMessage' : `paywall.reasons.${reason}`)}
         />
       );
     case 'free':

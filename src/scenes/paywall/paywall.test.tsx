@@ -189,6 +189,12 @@ test('a lapsed user is told when Premium ended and can renew', async () => {
   expect(screen.getByRole('button', {name: 'Continue with yearly'})).toBeEnabled();
 });
 
+test('a lapsed user is shown the reason for the paywall', async () => {
+  await openPaywall(createFakePhone(LAPSED_USER), 'athletes');
+
+  expect(screen.getByText(/^The free plan has one athlete/)).toBeOnTheScreen();
+});
+
 test('a premium user is offered no plan', async () => {
   await openPaywall(createFakePhone(PREMIUM_USER));
 
