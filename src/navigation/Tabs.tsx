@@ -6,6 +6,7 @@ import type {ReactElement} from 'react';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon, type IconName} from 'components/Icon';
 import {useGetUserQuery} from 'data/api/account';
+import {useOfflineSubscriptions} from 'data/hooks/useOfflineSubscriptions';
 import {t, type TranslationKey} from 'i18n';
 import {HomeScreen} from 'scenes/home';
 import {RosterScreen} from 'scenes/roster';
@@ -32,6 +33,7 @@ function createTabOptions(titleKey: TranslationKey, icon: IconName): BottomTabNa
 export function Tabs(): ReactElement {
   // Keeps the plan and settings in the session current.
   useGetUserQuery();
+  useOfflineSubscriptions();
   useNotificationNavigation();
   const {bottom} = useSafeAreaInsets();
   const labelStyle = useTypography('label', 1).style;
