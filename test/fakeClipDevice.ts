@@ -1,5 +1,6 @@
 import {createElement, useEffect, useImperativeHandle, useState} from 'react';
 import {View} from 'react-native';
+import {MEGABYTE} from '@domain';
 import type {
   ClipServices,
   Permission,
@@ -8,8 +9,6 @@ import type {
   VideoPlayerProps,
   ViewfinderProps,
 } from 'services/clips';
-
-export const MEGABYTE = 1024 * 1024;
 
 const RECORDING_URI = 'file:///tmp/recording.mov';
 const COMPRESSED_URI = 'file:///tmp/compressed.mp4';

@@ -1,6 +1,6 @@
+import {DAY_MS} from '../src/domain/index.ts';
 import type {ReceiptVerifiers, Subscription} from '../src/features/billing/receiptVerifier.ts';
 
-const DAY_MS = 24 * 3_600_000;
 const FAKE_RECEIPT = /^fake\.(monthly|yearly)\.[0-9a-f-]{36}$/;
 
 /** Accepts `fake.<planId>.<uuid>` from either store. The period starts when this process first sees it. */

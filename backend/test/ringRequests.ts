@@ -48,6 +48,17 @@ export async function openRingSocket(
   return socket;
 }
 
+/** Resolves once the ring's snapshot has arrived. */
+export async function watchRing(
+  serverUrl: string,
+  user: TestUser,
+  ringId: string,
+): Promise<TestSocket> {
+  const socket = await openRingSocket(serverUrl, user, ringId);
+  await socket.receive('ring.snapshot');
+  return socket;
+}
+
 /** Reads `ring.events` frames until one holds `sequenceNumber`. */
 export async function receiveEventsUntil(
   socket: TestSocket,

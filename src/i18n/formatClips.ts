@@ -1,7 +1,7 @@
+import {MEGABYTE} from '@domain';
 import {t} from 'i18n';
 
-const MEGABYTE = 1024 ** 2;
-const GIGABYTE = 1024 ** 3;
+const GIGABYTE = 1024 * MEGABYTE;
 
 /** Returns m:ss. */
 export function formatDuration(durationSec: number): string {

@@ -10,10 +10,7 @@ import {createMarkedRing, openAthlete, openTab} from './support/season.ts';
 
 const NAMES = ['Ava Lindqvist', 'Maya Okafor', 'Priya Nair'];
 
-test('acceptance check 10: a first place awards the first-gold badge', async ({
-  server,
-  openPhone,
-}) => {
+test('the podium announces a first gold and opens its badge', async ({server, openPhone}) => {
   const user = await server.createUser({plan: 'premium'});
   const {ring} = await createMarkedRing(user, ['Maya Okafor'], {names: NAMES});
   await enterScore(user, ring, 'Ava Lindqvist', [9.4, 9.4, 9.4]).expect(200);

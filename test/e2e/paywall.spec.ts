@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
+import {DAY_MS} from '../../backend/src/domain/index.ts';
 import {createRing} from '../../backend/test/rings.ts';
 import {expect, test} from './support/fixtures.ts';
+import {joinByCode} from './support/joining.ts';
 import {openPaywall} from './support/settings.ts';
-
-const DAY_MS = 24 * 3_600_000;
 
 async function getRemainingDayCount(user) {
   const {premiumUntil} = (await user.get('/users/me')).body;
@@ -14,18 +14,13 @@ function getPremiumHeading(phone) {
   return phone.getByRole('heading', {name: 'You have Premium'});
 }
 
-test('acceptance check 7: after upgrading from the prompt, a user scores both rings', async ({
-  server,
-  openPhone,
-}) => {
+test('after upgrading from the prompt, a user scores both rings', async ({server, openPhone}) => {
   const user = await server.createUser();
   await createRing(user);
   const otherRing = await createRing(await server.createUser(), {label: 'Ring 6'});
   const phone = await openPhone(user);
-  await phone.pressButtons('Join ring');
-  await phone.choose(/^Scorer/);
-  await phone.getByLabel('Join code').fill(otherRing.joinCode);
-  await phone.pressButtons('Join', /^Upgrade/);
+  await joinByCode(phone, otherRing.joinCode, 'Scorer');
+  await phone.pressButtons(/^Upgrade/);
   await expect(phone.getByText(/Premium scores as many as you need/)).toBeVisible();
 
   await phone.pressButtons('Continue with yearly', 'Done', 'Join');

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {test} from './support/fixtures.ts';
-import {openPaywall, openSettings} from './support/settings.ts';
+import {openTab} from './support/season.ts';
+import {openPaywall} from './support/settings.ts';
 
 test('settings', async ({server, openPhone, isSmallPhone}) => {
   const user = await server.createUser({
@@ -9,7 +10,7 @@ test('settings', async ({server, openPhone, isSmallPhone}) => {
     displayName: isSmallPhone ? 'Alexandria Montgomery-Fitzgerald Okonkwo' : 'Dana R.',
   });
   const phone = await openPhone(user, {permissions: ['notifications']});
-  await openSettings(phone);
+  await openTab(phone, 'Settings');
   await phone.capture('settings');
 
   await phone.pressButtons(/Edit your name$/);
@@ -27,7 +28,7 @@ test('failures', async ({server, openPhone}) => {
   const phone = await openPhone(
     await server.createUser({email: `dana.${randomUUID().slice(0, 4)}@example.com`}),
   );
-  await openSettings(phone);
+  await openTab(phone, 'Settings');
   await phone.getByText('Notifications are off').scrollIntoViewIfNeeded();
   await phone.capture('settings-permission-denied');
 

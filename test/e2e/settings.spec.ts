@@ -2,7 +2,7 @@ import {createAthlete} from '../../backend/test/athletes.ts';
 import {findRowsContaining} from '../../backend/test/databaseDump.ts';
 import {createRing} from '../../backend/test/rings.ts';
 import {expect, test} from './support/fixtures.ts';
-import {openSettings} from './support/settings.ts';
+import {openTab} from './support/season.ts';
 
 test('deleting the account leaves nothing of the user on the phone or the server', async ({
   server,
@@ -20,7 +20,7 @@ test('deleting the account leaves nothing of the user on the phone or the server
   }
   await phone.getByRole('tab', {name: 'Roster'}).click();
   await expect.poll(listStoredValues).toEqual(phoneValues);
-  await openSettings(phone);
+  await openTab(phone, 'Settings');
 
   await phone.pressButtons('Delete account', 'Delete my account');
 
@@ -32,7 +32,7 @@ test('deleting the account leaves nothing of the user on the phone or the server
 test('a name and a switch are saved on the server', async ({server, openPhone}) => {
   const user = await server.createUser();
   const phone = await openPhone(user);
-  await openSettings(phone);
+  await openTab(phone, 'Settings');
 
   await phone.getByRole('switch', {name: 'Link requests'}).click();
   await phone.pressButtons(/Edit your name$/);

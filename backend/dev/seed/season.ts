@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {EVENT_TYPES, getSeason} from '../../src/domain/index.ts';
+import {DAY_MS, EVENT_TYPES, getSeason} from '../../src/domain/index.ts';
 import type {Athlete} from '../../src/features/athletes/store.ts';
 import type {User} from '../../src/features/users/store.ts';
 import type {Schemas} from '../../src/http/api.ts';
@@ -7,8 +7,6 @@ import {createServices} from '../../src/services.ts';
 import {seedClosedRing} from './closedRing.ts';
 import {createSeedUser, formatLocalDate, type SeedContext, type TestLogin} from './context.ts';
 import {AVA, CLARA, ELISE, NORA, THEO, TOURNAMENT_NAMES, type SeedAthlete} from './seasonData.ts';
-
-const DAY_MS = 24 * 3_600_000;
 
 export const PREMIUM_LOGIN: TestLogin = {
   email: 'premium@ringtally.test',

@@ -1,4 +1,4 @@
-const MEGABYTE = 1024 * 1024;
+export const MEGABYTE = 1024 * 1024;
 
 export const MAX_CLIP_DURATION_SEC = 180;
 export const MAX_CLIP_BYTES = 200 * MEGABYTE;

@@ -4,6 +4,7 @@ export * from './badges.ts';
 export * from './clips.ts';
 export * from './collections.ts';
 export * from './divisions.ts';
+export * from './durations.ts';
 export * from './eventTypes.ts';
 export * from './joinCodes.ts';
 export * from './limits.ts';

@@ -1,5 +1,6 @@
+import {HOUR_MS} from './durations.ts';
+
 const FIRST_SEASON_MONTH = 7;
-const HOUR_MS = 3_600_000;
 
 /** A season runs from 1 July to 30 June and is identified by the year in which it starts. */
 export function getSeason(calendarDate: string): number {

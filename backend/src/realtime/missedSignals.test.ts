@@ -1,4 +1,5 @@
 import {describe, expect, it, vi} from 'vitest';
+import {watchRing} from '../../test/ringRequests.ts';
 import {createRing, enterScore, joinRing} from '../../test/rings.ts';
 import {openTestSocket} from '../../test/testSocket.ts';
 import {useTestServer} from '../../test/useTestServer.ts';
@@ -11,9 +12,7 @@ async function createWatchedRing() {
   const [scorer, watcher] = [await server.createUser(), await server.createUser()];
   const ring = await createRing(scorer);
   await joinRing(watcher, ring, 'watcher').expect(200);
-  const socket = await openTestSocket(server.url, watcher.token);
-  socket.send({type: 'ring.join', ringId: ring.id});
-  await socket.receive('ring.snapshot');
+  const socket = await watchRing(server.url, watcher, ring.id);
   return {scorer, watcher, ring, socket};
 }
 

@@ -1,6 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
 import {createApiClient} from '../../test/apiClient.ts';
+import {watchRing} from '../../test/ringRequests.ts';
 import {createRing, enterScore, joinRing} from '../../test/rings.ts';
 import {openTestSocket} from '../../test/testSocket.ts';
 import {useTestServer} from '../../test/useTestServer.ts';
@@ -15,9 +16,7 @@ async function createWatchedRing(options = {}) {
   const [scorer, watcher] = [await first.createUser(), await first.createUser()];
   const ring = await createRing(scorer, options);
   await joinRing(watcher, ring, 'watcher').expect(200);
-  const socket = await openTestSocket(second.url, watcher.token);
-  socket.send({type: 'ring.join', ringId: ring.id});
-  await socket.receive('ring.snapshot');
+  const socket = await watchRing(second.url, watcher, ring.id);
   return {scorer, watcher, ring, socket};
 }
 

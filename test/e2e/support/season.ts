@@ -32,7 +32,10 @@ export async function createMarkedRing(
   return {ring, athleteIds};
 }
 
-export function openTab(phone: Phone, name: 'Home' | 'Today' | 'Roster'): Promise<void> {
+export function openTab(
+  phone: Phone,
+  name: 'Home' | 'Today' | 'Roster' | 'Settings',
+): Promise<void> {
   return phone.getByRole('tab', {name}).click();
 }
 

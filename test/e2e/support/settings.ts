@@ -1,10 +1,7 @@
 import type {Phone} from './phone.ts';
-
-export async function openSettings(phone: Phone): Promise<void> {
-  await phone.getByRole('tab', {name: 'Settings'}).click();
-}
+import {openTab} from './season.ts';
 
 export async function openPaywall(phone: Phone): Promise<void> {
-  await openSettings(phone);
+  await openTab(phone, 'Settings');
   await phone.pressButtons(/^(Free plan|Premium|Premium has ended),/);
 }

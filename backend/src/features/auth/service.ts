@@ -2,7 +2,7 @@ import {randomBytes, randomInt, randomUUID} from 'node:crypto';
 import type {RateLimiterAbstract} from 'rate-limiter-flexible';
 import type {Stores} from '../../database/stores.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {isValidEmail, normalizeEmail} from '../../domain/index.ts';
+import {DAY_MS, isValidEmail, MINUTE_MS, normalizeEmail} from '../../domain/index.ts';
 import {hashText, hashWithKey} from '../../hashing.ts';
 import {Problem} from '../../problem.ts';
 import {consumeRateLimit} from '../../rateLimits.ts';
@@ -10,8 +10,6 @@ import type {User} from '../users/store.ts';
 import {IpLimits} from './ipLimits.ts';
 import type {Session, SignInCode} from './store.ts';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 const CODE_LIFETIME_MS = 10 * MINUTE_MS;
 const LOCK_DURATION_MS = 10 * MINUTE_MS;
 const SESSION_LIFETIME_MS = 365 * DAY_MS;

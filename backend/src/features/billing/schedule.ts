@@ -1,5 +1,5 @@
-const HOUR_MS = 3_600_000;
-const DAY_MS = 24 * HOUR_MS;
+import {DAY_MS, HOUR_MS} from '../../domain/index.ts';
+
 /** Both stores retry a failed renewal for up to 60 days. */
 const BILLING_RETRY_DURATION_MS = 60 * DAY_MS;
 

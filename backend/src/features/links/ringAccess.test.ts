@@ -7,8 +7,8 @@ import {
   markAthlete,
   unmarkAthlete,
 } from '../../../test/athletes.ts';
+import {watchRing} from '../../../test/ringRequests.ts';
 import {createRing, enterScore} from '../../../test/rings.ts';
-import {openTestSocket} from '../../../test/testSocket.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
 import {CLOSE_CODE_RECONNECT} from '../../realtime/connection.ts';
 
@@ -27,11 +27,8 @@ async function createLinkedRing() {
 
 type LinkedRing = Awaited<ReturnType<typeof createLinkedRing>>;
 
-async function watchRing({viewer, ring}: LinkedRing) {
-  const socket = await openTestSocket(server.url, viewer.token);
-  socket.send({type: 'ring.join', ringId: ring.id});
-  await socket.receive('ring.snapshot');
-  return socket;
+function watchLinkedRing({viewer, ring}: LinkedRing) {
+  return watchRing(server.url, viewer, ring.id);
 }
 
 describe('a linked user', () => {
@@ -50,7 +47,7 @@ describe('a linked user', () => {
 
   it('receives live scores', async () => {
     const fixture = await createLinkedRing();
-    const socket = await watchRing(fixture);
+    const socket = await watchLinkedRing(fixture);
     await enterScore(fixture.owner, fixture.ring, 'Ava', [9.5, 9.6, 9.4]).expect(200);
     expect((await socket.receive('ring.events')).events[0]?.type).toBe('entry.added');
   });
@@ -106,7 +103,7 @@ it.each<[string, (fixture: LinkedRing) => Promise<unknown>]>([
   ],
 ])('closes the socket and ends access when %s', async (_description, revokeAccess) => {
   const fixture = await createLinkedRing();
-  const socket = await watchRing(fixture);
+  const socket = await watchLinkedRing(fixture);
   await revokeAccess(fixture);
   expect(await socket.closed).toBe(CLOSE_CODE_RECONNECT);
   await fixture.viewer.get(`/rings/${fixture.ring.id}`).expect(404);

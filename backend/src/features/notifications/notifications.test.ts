@@ -10,8 +10,8 @@ import {
 } from '../../../test/athletes.ts';
 import {createRing, finishRing, joinRing} from '../../../test/rings.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
+import {DAY_MS} from '../../domain/index.ts';
 
-const DAY_MS = 86_400_000;
 const servers = [
   {name: 'PostgreSQL', server: await useTestServer()},
   {name: 'the in-memory server', server: await useTestServer({isInMemory: true})},

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
+import {watchRing} from '../../../test/ringRequests.ts';
 import {createRing, enterScore, finishRing, joinRing} from '../../../test/rings.ts';
-import {openTestSocket} from '../../../test/testSocket.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
 
 const servers = [
@@ -13,9 +13,7 @@ describe.each(servers)('a ring on $name', ({server}) => {
     const [scorer, watcher] = [await server.createUser(), await server.createUser()];
     const ring = await createRing(scorer);
     await joinRing(watcher, ring, 'watcher').expect(200);
-    const socket = await openTestSocket(server.url, watcher.token);
-    socket.send({type: 'ring.join', ringId: ring.id});
-    await socket.receive('ring.snapshot');
+    const socket = await watchRing(server.url, watcher, ring.id);
 
     await enterScore(scorer, ring, 'Maya', [9.5, 9.6, 9.4]).expect(200);
 

@@ -3,8 +3,8 @@ import {describe, expect, it} from 'vitest';
 import {createRing, enterScore} from '../../../test/rings.ts';
 import {openTestSocket} from '../../../test/testSocket.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
+import {DAY_MS} from '../../domain/index.ts';
 
-const DAY_MS = 24 * 3_600_000;
 const server = await useTestServer();
 
 /** Enters a score, then runs the pruning job `dayCount` days later. */

@@ -6,6 +6,7 @@ import {
   openRingSocket,
   receiveEventsUntil,
   sendAction,
+  watchRing,
 } from '../../../test/ringRequests.ts';
 import {enterScore} from '../../../test/rings.ts';
 import {openTestSocket} from '../../../test/testSocket.ts';
@@ -23,16 +24,10 @@ const renameAva = (user, ring) =>
     name: 'Ava C.',
   }).expect(200);
 
-async function watchRing(user, ring) {
-  const socket = await openRingSocket(server.url, user, ring.id);
-  await socket.receive('ring.snapshot');
-  return socket;
-}
-
 describe('joining', () => {
   test('each event arrives once across two reconnections', async () => {
     const {ring, scorer, watcher} = await createSharedRing(server);
-    (await watchRing(watcher, ring)).socket.close();
+    (await watchRing(server.url, watcher, ring.id)).socket.close();
     await Promise.all([1, 2, 3].map(() => renameAva(scorer, ring)));
 
     const firstSocket = await openRingSocket(server.url, watcher, ring.id, 0);
@@ -88,7 +83,7 @@ describe('joining', () => {
 test("a command's events arrive in one frame", async () => {
   const {ring, creator, scorer, watcher} = await createSharedRing(server);
   await enterScore(creator, ring, 'Ava', [9, 9, 9]).expect(200);
-  const socket = await watchRing(watcher, ring);
+  const socket = await watchRing(server.url, watcher, ring.id);
 
   await enterScore(scorer, ring, 'Ava', [8, 8, 8]).expect(200);
 
@@ -105,7 +100,7 @@ test('leaving one ring keeps the other rings of the socket', async () => {
   await left.watcher
     .post('/memberships', {joinCode: kept.ring.joinCode, role: 'watcher'})
     .expect(200);
-  const socket = await watchRing(left.watcher, left.ring);
+  const socket = await watchRing(server.url, left.watcher, left.ring.id);
   socket.send({type: 'ring.leave', ringId: left.ring.id});
   socket.send({type: 'ring.join', ringId: kept.ring.id});
   await socket.receive('ring.snapshot');
@@ -133,14 +128,14 @@ describe('live bout points', () => {
 
   test('reach a watcher with their author', async () => {
     const {ring, scorer, watcher, message} = await createBout();
-    const socket = await watchRing(watcher, ring);
-    (await watchRing(scorer, ring)).send(message);
+    const socket = await watchRing(server.url, watcher, ring.id);
+    (await watchRing(server.url, scorer, ring.id)).send(message);
     expect(await socket.receive('bout.points')).toEqual({...message, authorId: scorer.id});
   });
 
   test('are not replayed', async () => {
     const {ring, scorer, watcher, message} = await createBout();
-    const scorerSocket = await watchRing(scorer, ring);
+    const scorerSocket = await watchRing(server.url, scorer, ring.id);
     scorerSocket.send(message);
     await scorerSocket.receive('bout.points');
 
@@ -151,7 +146,7 @@ describe('live bout points', () => {
 
   test('are refused from a watcher', async () => {
     const {ring, watcher, message} = await createBout();
-    const socket = await watchRing(watcher, ring);
+    const socket = await watchRing(server.url, watcher, ring.id);
     socket.send(message);
     expect((await socket.receive('error')).code).toBe('not_scorer');
   });

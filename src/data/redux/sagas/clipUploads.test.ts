@@ -1,6 +1,6 @@
+import {MEGABYTE} from '@domain';
 import {PREMIUM_USER} from '../../../../test/athletes';
 import {FakeClipServer} from '../../../../test/clips';
-import {MEGABYTE} from '../../../../test/fakeClipDevice';
 import {createProblem} from '../../../../test/fakeHttp';
 import {createFakePhone} from '../../../../test/fakeServices';
 import {importRecording} from '../clipImport';
