@@ -10,7 +10,7 @@ export type RosterAthlete = Schemas['RosterAthlete'];
 export type History = Schemas['History'];
 
 /** The queries also provide `user`, since their responses depend on the user's plan. */
-const athletesApi = api.injectEndpoints({
+export const athletesApi = api.injectEndpoints({
   endpoints: build => ({
     listAthletes: build.query<RosterAthlete[], void>({
       query: () => ({url: '/athletes'}),

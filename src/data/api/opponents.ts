@@ -13,7 +13,7 @@ export type NoteAction =
 const invalidateOnSuccess = (_result: unknown, error: unknown): 'opponents'[] =>
   error ? [] : ['opponents'];
 
-const opponentsApi = api.injectEndpoints({
+export const opponentsApi = api.injectEndpoints({
   endpoints: build => ({
     listOpponents: build.query<Opponent[], void>({
       query: () => ({url: '/opponents'}),
