@@ -4,7 +4,12 @@ import {View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
+import {useIsCramped} from 'theme';
 import {styles} from './styles';
+
+/** The characters that fit in the heading size: on two lines, or on one when the text is large. */
+const HEADING_LENGTH = 34;
+const CRAMPED_HEADING_LENGTH = 12;
 
 interface HeaderProps {
   title?: string;
@@ -42,6 +47,8 @@ export function Header({title, subtitle, children}: HeaderProps): ReactElement {
 
 /** The large title of a tab. `subtitle` stands above it. */
 export function TabHeader({title, subtitle, children}: HeaderProps): ReactElement {
+  const isLongTitle =
+    (title ?? '').length > (useIsCramped() ? CRAMPED_HEADING_LENGTH : HEADING_LENGTH);
   return (
     <View style={[styles.bar, styles.tabBar]}>
       <View style={styles.titles}>
@@ -50,7 +57,11 @@ export function TabHeader({title, subtitle, children}: HeaderProps): ReactElemen
             {subtitle}
           </Text>
         )}
-        <Text role="heading" variant="heading" numberOfLines={2}>
+        <Text
+          role="heading"
+          variant={isLongTitle ? 'title' : 'heading'}
+          maxScale={isLongTitle ? 1.15 : undefined}
+          numberOfLines={3}>
           {title}
         </Text>
       </View>

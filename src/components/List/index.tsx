@@ -4,7 +4,7 @@ import {Divider} from 'react-native-paper';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import type {ColorName} from 'theme';
+import {useIsCramped, type ColorName} from 'theme';
 import {styles} from './styles';
 
 /** For `maintainVisibleContentPosition`: FlashList would follow the old first row and hide a new one. */
@@ -56,15 +56,17 @@ export function ListRow({
   isDisabled,
   style,
 }: ListRowProps): ReactElement {
+  // Between two accessories, a long surname would break in the middle at the full scale.
+  const maxScale = useIsCramped() && leading ? 1.05 : undefined;
   const content = (
     <>
       {icon ? <Icon name={icon} color={titleColor} /> : leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" color={titleColor}>
+        <Text variant="bodyStrong" maxScale={maxScale} color={titleColor}>
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" maxScale={maxScale} color="textSecondary">
             {subtitle}
           </Text>
         ) : null}

@@ -10,7 +10,7 @@ import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {isOpenRing, isScoredOpenRing, type ListedRing} from 'data/ringList';
 import {formatRingSubtitle, formatScore} from 'i18n/format';
-import {sizes} from 'theme';
+import {sizes, useIsCramped} from 'theme';
 import {styles} from './styles';
 
 /** The medallists of a closed ring. For an open one, the user's athletes once scored, or else the leader. */
@@ -46,6 +46,7 @@ function Progress({item}: {item: ListedRing}): ReactElement {
 }
 
 export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void}): ReactElement {
+  const isCramped = useIsCramped();
   const {ring} = item;
   const markedIds = useMarkedCompetitorIds(ring.id);
   return (
@@ -63,7 +64,7 @@ export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void
         <Row key={competitorId}>
           <PlaceBadge place={place} />
           <Row gap="xs" style={styles.fill}>
-            <Text variant="bodyStrong" numberOfLines={2} maxScale={1.3} style={styles.name}>
+            <Text variant="bodyStrong" maxScale={isCramped ? 1 : 1.3} style={styles.name}>
               {name}
             </Text>
             {markedIds.includes(competitorId) && (

@@ -5,6 +5,7 @@ import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
+import {useIsCramped} from 'theme';
 import {describePlacement, type PlacementRow} from './placements';
 import {styles} from './styles';
 
@@ -25,7 +26,7 @@ export function PlacementListItem({row, isFirst, isLast}: PlacementListItemProps
         row.isOwnAthlete && ownAthleteStyles.row,
       ]}>
       <PlaceBadge place={row.place} />
-      <Text variant="bodyStrong" style={styles.name}>
+      <Text variant="bodyStrong" maxScale={useIsCramped() ? 1 : undefined} style={styles.name}>
         {row.name}
         {row.isOwnAthlete && <OwnAthleteStar />}
       </Text>

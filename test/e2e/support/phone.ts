@@ -1,8 +1,16 @@
 import {join} from 'node:path';
-import type {BrowserContext, Locator, Page, WebSocketRoute} from '@playwright/test';
+import {
+  expect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+  type WebSocketRoute,
+} from '@playwright/test';
 import type {TestUser} from '../../../backend/test/testServer.ts';
 
 const SCREENSHOT_ROOT = join(import.meta.dirname, '../../../screenshots');
+const UNLABELLED_CONTROLS =
+  '#root :is([role=button], [role=radio], [role=checkbox], [role=tab], input, textarea):not([aria-label], [aria-hidden=true] *)';
 const ANIMATION_SETTLE_MS = 450;
 
 /** The browser logs refused and failed requests itself; the app handles them. */
@@ -18,7 +26,7 @@ export interface Phone extends Page {
   choose(label: string | RegExp): Promise<void>;
   /** Cuts the phone off from the server. `reload()` still works, as a restart of the app. */
   setAirplaneMode(isEnabled: boolean): Promise<void>;
-  /** Writes screenshots/<project>/<name>.png. */
+  /** Writes screenshots/<project>/<name>.png, and fails if a control on the screen has no label. */
   capture(name: string): Promise<void>;
 }
 
@@ -88,6 +96,7 @@ export async function createPhone(
     async capture(name: string) {
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
+      await expect(page.locator(UNLABELLED_CONTROLS)).toHaveCount(0);
       await page.screenshot({path: join(SCREENSHOT_ROOT, screenshotDirectory, `${name}.png`)});
     },
   });

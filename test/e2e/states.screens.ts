@@ -1,0 +1,77 @@
+import {createRing} from '../../backend/test/rings.ts';
+import {test} from './support/fixtures.ts';
+import {createPastMeeting, ATHLETE_NAME} from './support/opponents.ts';
+import {openAthlete, openTab} from './support/season.ts';
+
+/** How a screen looks when nothing is cached and its request hangs or fails. */
+const STATES = {
+  loading: {
+    answer: () => undefined,
+    getMarker: phone => phone.getByRole('progressbar', {name: 'Loading'}),
+  },
+  error: {
+    answer: route => route.abort(),
+    getMarker: phone => phone.getByRole('button', {name: /Retry/}),
+  },
+};
+
+async function openRosterItem(phone, ...labels) {
+  await openTab(phone, 'Roster');
+  await phone.pressButtons(...labels);
+}
+
+const SCREENS = {
+  home: {url: /\/api\/rings$/, open: () => undefined},
+  today: {url: /\/api\/rings\?date/, open: phone => openTab(phone, 'Today')},
+  roster: {url: /\/api\/athletes$/, open: phone => openTab(phone, 'Roster')},
+  history: {url: /\/history\?/, open: phone => openAthlete(phone, ATHLETE_NAME)},
+  clips: {
+    url: /\/athletes\/.*\/clips/,
+    open: phone => openAthlete(phone, ATHLETE_NAME).then(() => phone.choose('Clips')),
+  },
+  links: {url: /\/api\/links$/, open: phone => openRosterItem(phone, /^Links/)},
+  opponents: {url: /\/api\/opponents$/, open: phone => openRosterItem(phone, /^Opponents/)},
+  opponent: {
+    url: /\/api\/opponents\/./,
+    open: phone => openRosterItem(phone, /^Opponents/, /^Hana Kim/),
+  },
+};
+
+for (const [stateName, {answer, getMarker}] of Object.entries(STATES)) {
+  test(`screens in their ${stateName} state`, async ({server, openPhone}) => {
+    const {owner} = await createPastMeeting(server);
+    const phone = await openPhone(owner);
+    // Starts each screen with empty caches.
+    await phone.addInitScript(() =>
+      ['persist:api', 'persist:rings'].forEach(key => localStorage.removeItem(key)),
+    );
+    for (const [screenName, {url, open}] of Object.entries(SCREENS)) {
+      await phone.route(url, answer);
+      await phone.reload();
+      await open(phone);
+      await getMarker(phone).first().waitFor();
+      await phone.capture(`state-${screenName}-${stateName}`);
+      await phone.unroute(url);
+    }
+  });
+}
+
+test('a ring that is not on the phone', async ({server, openPhone}) => {
+  const scorer = await server.createUser();
+  const ring = await createRing(scorer);
+  const phone = await openPhone(scorer);
+  await phone.addInitScript(() => localStorage.removeItem('persist:rings'));
+  await phone.getButton(/^Ring 14/).waitFor();
+  await phone.waitForFunction(id => localStorage.getItem('persist:api')?.includes(id), ring.id);
+  await phone.setAirplaneMode(true);
+  await phone.reload();
+
+  await phone.pressButtons(/^Ring 14/);
+  await phone.getButton('Retry').waitFor();
+  await phone.capture('state-ring-error');
+
+  await scorer.delete(`/rings/${ring.id}`).expect(204);
+  await phone.setAirplaneMode(false);
+  await phone.getByText('This ring isn’t available').waitFor();
+  await phone.capture('state-ring-deleted');
+});
