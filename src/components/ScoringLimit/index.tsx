@@ -14,7 +14,7 @@ export function ScoringLimitSheet({
   const values = {ring: scoredRingName};
   return (
     <Sheet
-      title={t('scoringLimit.title')}
+      title={t(onWatch ? 'scoringLimit.title' : 'scoringLimit.titleWithoutWatch')}
       subtitle={t('scoringLimit.message', values)}
       onClose={onClose}>
       <ListGroup>

@@ -5,6 +5,7 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectPlanStatus} from 'data/redux/selectors';
 import {isScoredOpenRing} from 'data/ringList';
 import {t} from 'i18n';
+import {formatEventType} from 'i18n/format';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 
 interface ScoringChoices {
@@ -50,8 +51,13 @@ export function useScoringLimit(): ScoringLimit {
         : setChoices(requested),
     openPrompt: setChoices,
     prompt: choices && {
+      // A group's rings share one label, so the event tells them apart.
       scoredRingName:
-        scoredRings.map(({ring}) => ring.label).join(', ') || t('scoringLimit.anotherRing'),
+        scoredRings
+          .map(({ring}) =>
+            t('scoringLimit.ringName', {event: formatEventType(ring.eventType), label: ring.label}),
+          )
+          .join(', ') || t('scoringLimit.anotherRing'),
       onSwitch: closeBefore(choices.onScore),
       onWatch: choices.onWatch && closeBefore(choices.onWatch),
       onUpgrade: closeBefore(() => navigation.navigate('Paywall', {reason: 'scoring'})),

@@ -15,10 +15,15 @@ export const ringLive = {
   deleteMessage: 'It disappears for everyone who has joined.',
   watching: 'You’re watching. Scores appear as they’re entered.',
   refusedTitle: {one: '1 change wasn’t saved', other: '%{count} changes weren’t saved'},
+  refusedElsewhereTitle: {
+    one: '1 change in another ring wasn’t saved',
+    other: '%{count} changes in other rings weren’t saved',
+  },
   review: 'Review',
 
   upNow: 'Up now',
   upNowPosition: 'Up now · %{position}',
+  scoredPlace: 'Scored · %{place}',
   position: '%{number} of %{count}',
   next: 'Next: %{name}',
   lastToGo: 'Last to go',

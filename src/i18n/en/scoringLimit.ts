@@ -1,5 +1,7 @@
 export const scoringLimit = {
   title: 'Switch, watch only, or upgrade',
+  titleWithoutWatch: 'Switch or upgrade',
+  ringName: '%{event} in %{label}',
   message: 'You’re scoring %{ring}. The free plan scores one ring at a time.',
   anotherRing: 'another ring',
   switch: 'Switch',

@@ -19,17 +19,22 @@ interface RingBannersProps {
 
 export function RingBanners({view, onReviewConflict}: RingBannersProps): ReactElement {
   const navigation = useAppNavigation();
-  const refusedCount = useAppSelector(
-    state => selectRefusedCommands(state).filter(({ringId}) => ringId === view.ring.id).length,
-  );
+  const refusedCommands = useAppSelector(selectRefusedCommands);
+  const refusedCount = refusedCommands.filter(({ringId}) => ringId === view.ring.id).length;
+  // After Next event a scorer may not pass Home again, which lists every refusal.
+  const otherRefusedCount = view.ring.isPractice ? 0 : refusedCommands.length - refusedCount;
   const [conflict, ...otherConflicts] = getOpenConflicts(view);
   return (
     <View style={styles.banners}>
-      {refusedCount > 0 && (
+      {refusedCount + otherRefusedCount > 0 && (
         <Banner
           tone="error"
           icon="alert-circle"
-          title={t('ringLive.refusedTitle', {count: refusedCount})}
+          title={
+            refusedCount > 0
+              ? t('ringLive.refusedTitle', {count: refusedCount})
+              : t('ringLive.refusedElsewhereTitle', {count: otherRefusedCount})
+          }
           action={{label: t('ringLive.review'), onPress: () => navigation.navigate('Unsent')}}
         />
       )}

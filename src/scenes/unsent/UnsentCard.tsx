@@ -55,6 +55,9 @@ export function UnsentCard({item, onRetry, onDiscard}: UnsentCardProps): ReactEl
           <Button isFlexible label={t('common.retry')} onPress={onRetry} />
         </Row>
       )}
+      {isRefused && item.openRing && (
+        <Button variant="text" label={t('podium.open.goToRing')} onPress={item.openRing} />
+      )}
     </Card>
   );
 }

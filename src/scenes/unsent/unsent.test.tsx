@@ -8,6 +8,7 @@ import {ScriptedRing} from '../../../test/scriptedRing';
 
 let phone;
 let store;
+let navigation;
 let ring;
 
 beforeEach(async () => {
@@ -15,7 +16,7 @@ beforeEach(async () => {
   phone = createFakePhone();
   ring = new ScriptedRing();
   serveRingList(phone, ring);
-  ({store} = await renderApp(phone, {name: 'Unsent'}));
+  ({store, navigation} = await renderApp(phone, {name: 'Unsent'}));
 });
 
 async function dispatchCommand(thunk) {
@@ -46,6 +47,23 @@ test('shows a refused score with its ring, values and reason', async () => {
     '9.5 · 9.6 · 9.0',
     'Not saved. The ring has closed.',
   ].forEach(text => expect(screen.getByText(text)).toBeOnTheScreen());
+});
+
+test('a refused command leads to its ring', async () => {
+  await queueRefusedScore();
+  await pressButton('Go to the ring');
+  expect(screen.getByRole('button', {name: 'Enter score for Ava'})).toBeOnTheScreen();
+});
+
+test('another ring reports a refused command', async () => {
+  await queueRefusedScore();
+  const otherRing = new ScriptedRing({id: 'other-ring'});
+  otherRing.serve(phone);
+
+  act(() => navigation.navigate('RingLive', {ringId: otherRing.id}));
+  await advanceTime();
+
+  expect(screen.getByText('1 change in another ring wasn’t saved')).toBeOnTheScreen();
 });
 
 test('shows a command that waits for a signal', async () => {

@@ -11,6 +11,7 @@ import {retryRequested} from 'data/redux/slices/connection';
 import {commandRetried, commandsDiscarded, type QueuedCommand} from 'data/redux/slices/queue';
 import {describeError, t} from 'i18n';
 import {formatEventType, joinDetails} from 'i18n/format';
+import {useAppNavigation} from 'navigation/useAppNavigation';
 import {describeCommand, type CommandDescription} from './describeCommand';
 
 export interface UnsentItem extends CommandDescription {
@@ -18,6 +19,8 @@ export interface UnsentItem extends CommandDescription {
   ringName: string;
   isRefused: boolean;
   reason: string;
+  /** Undefined when the phone no longer has the ring. */
+  openRing?: () => void;
 }
 
 interface UnsentViewModel {
@@ -49,6 +52,7 @@ function listDependentCommands(
 
 export function useUnsentViewModel(): UnsentViewModel {
   const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
   const commands = useAppSelector(selectOwnCommands);
   const pendingCommands = useAppSelector(selectPendingCommands);
   const views = useAppSelector(selectRingViews);
@@ -73,6 +77,7 @@ export function useUnsentViewModel(): UnsentViewModel {
       ringName: joinDetails(command.ringLabel, view && formatEventType(view.ring.eventType)),
       isRefused: command.refusalCode !== null,
       reason: describeReason(command),
+      openRing: view && (() => navigation.push('RingLive', {ringId: command.ringId})),
       ...describeCommand(command, view),
     };
   }

@@ -1,5 +1,5 @@
 import {useCallback, useEffect, useReducer, useState} from 'react';
-import {getRingNotation, sumScores, type RingState} from '@domain';
+import {detectNotation, getRingNotation, sumScores, type RingState} from '@domain';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {preferencesChanged, type KeypadMode} from 'data/redux/slices/preferences';
 import {useServices} from 'services';
@@ -29,7 +29,9 @@ export function useKeypadViewModel(
   const {haptics} = useServices();
   const lastMode = useAppSelector(({preferences}) => preferences.keypadMode);
   const [mode, setMode] = useState(() =>
-    lastMode === 'typed' ? lastMode : (getRingNotation(ringState) ?? lastMode),
+    lastMode === 'typed'
+      ? lastMode
+      : (getRingNotation(ringState) ?? detectNotation(getScores(initialState) ?? []) ?? lastMode),
   );
   const [state, applyInput] = useReducer(applyKeypadInput, initialState);
   const [openedState] = useState(initialState);

@@ -7,7 +7,7 @@ import {SectionLabel} from 'components/Section';
 import {Text} from 'components/Text';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {formatPlace, formatScore, formatScores, joinDetails} from 'i18n/format';
+import {formatPlace, formatScore, formatScores} from 'i18n/format';
 import {formatPosition, getCompetitorName} from 'i18n/formatRing';
 import {findNextWaitingId} from './scoreTargets';
 import {styles} from './styles';
@@ -26,12 +26,11 @@ interface FocusTexts {
 }
 
 function describeFocus(view: RingView, competitorId: string): FocusTexts {
-  const position = formatPosition(view, competitorId);
   const row = view.ranking.find(candidate => candidate.competitorId === competitorId);
   if (row) {
     const judgeScores = getCountedEntries(view.entries).get(competitorId)?.judgeScores ?? [];
     return {
-      heading: joinDetails(formatPlace(row.place), position),
+      heading: t('ringLive.scoredPlace', {place: formatPlace(row.place)}),
       detail: formatScores(judgeScores),
       total: formatScore(row.total),
     };
@@ -39,7 +38,7 @@ function describeFocus(view: RingView, competitorId: string): FocusTexts {
   const nextId = findNextWaitingId(view, competitorId);
   const neededTotal = getTotalForTopThree(view);
   return {
-    heading: t('ringLive.upNowPosition', {position}),
+    heading: t('ringLive.upNowPosition', {position: formatPosition(view, competitorId)}),
     detail:
       nextId === undefined
         ? t('ringLive.lastToGo')

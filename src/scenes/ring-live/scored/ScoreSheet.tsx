@@ -56,6 +56,8 @@ export function ScoreSheet({
   const nextTarget = findNextTarget(view, target);
   const name = getCompetitorName(view, target.competitorId);
   const shownEntry = findOwnEntry(target) ?? listTargetEntries(view, target)[0];
+  // An edit always starts from the saved score: a cancelled edit must not pass for it.
+  const draft = shownEntry ? undefined : drafts.get(targetKey);
   const storeDraft = useCallback(
     (state: KeypadState) => void drafts.set(targetKey, state),
     [drafts, targetKey],
@@ -98,11 +100,9 @@ export function ScoreSheet({
               )
         }
         hint={describeSuggestedScores(view, target)}
-        initialState={
-          drafts.get(targetKey) ?? createKeypadState(view.ring.judgeCount, shownEntry?.judgeScores)
-        }
+        initialState={draft ?? createKeypadState(view.ring.judgeCount, shownEntry?.judgeScores)}
         notice={notice && <SavedNotice toast={notice} />}
-        onChange={storeDraft}
+        onChange={shownEntry ? undefined : storeDraft}
         onSave={submitScores}
         onSaveAndNext={nextTarget && (scores => submitScores(scores, nextTarget))}
       />

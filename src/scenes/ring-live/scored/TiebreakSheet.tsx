@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {getActiveResults, haveSameIds, sumScores, type Tiebreak} from '@domain';
+import {sumScores, type Tiebreak} from '@domain';
 import {Button} from 'components/Button';
 import {Icon} from 'components/Icon';
 import {IconButton} from 'components/IconButton';
@@ -13,7 +13,7 @@ import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatScore, formatScores} from 'i18n/format';
 import {formatTiebreakTitle} from 'i18n/formatRing';
-import {listTargetEntries, type ScoreTarget} from './scoreTargets';
+import {listTargetEntries, listTiebreakEntries, type ScoreTarget} from './scoreTargets';
 import {styles} from './styles';
 import {useScoreActions} from './useScoreActions';
 
@@ -36,12 +36,8 @@ export function TiebreakSheet({
   const [method, setMethod] = useState<'scores' | 'pick'>(pickedId === null ? 'scores' : 'pick');
   const isEditable = canScore(view);
   const members = view.competitors.filter(({id}) => groupIds.includes(id));
-  const ownPick = getActiveResults(view.entries).find(
-    entry =>
-      entry.isPick &&
-      entry.authorId === authorId &&
-      entry.round === round &&
-      haveSameIds(entry.groupIds, groupIds),
+  const ownPick = listTiebreakEntries(view, {round, groupIds}).find(
+    entry => entry.isPick && entry.authorId === authorId,
   );
 
   function renderScoreRow({id, name}: {id: string; name: string}): ReactElement {
@@ -84,8 +80,9 @@ export function TiebreakSheet({
   function renderPickRow({id, name}: {id: string; name: string}): ReactElement {
     const message = t('ringLive.tiebreak.picked', {name});
     function pickCompetitor(): void {
-      if (savePick({competitorId: id, round, groupIds})) {
-        showToast({message});
+      const action = savePick({competitorId: id, round, groupIds});
+      if (action) {
+        showToast({message, action});
         onClose();
       }
     }

@@ -25,6 +25,16 @@ export function listTargetEntries({entries}: RingState, target: ScoreTarget): Sc
   );
 }
 
+/** The active scores and picks of every author in one tiebreak round. */
+export function listTiebreakEntries(
+  {entries}: RingState,
+  {round, groupIds}: Omit<ScoreTarget, 'competitorId'>,
+): ScoreEntry[] {
+  return getActiveResults(entries).filter(
+    entry => entry.round === round && haveSameIds(entry.groupIds, groupIds),
+  );
+}
+
 export function findTiebreak(
   {tiebreaks}: RingState,
   {round, groupIds}: Omit<ScoreTarget, 'competitorId'>,

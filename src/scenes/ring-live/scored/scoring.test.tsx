@@ -64,6 +64,28 @@ describe('entering scores', () => {
     expect(screen.getByRole('radio', {name: '0–9'})).toBeChecked();
   });
 
+  test('an edit opens in the notation of its score when the ring has both', async () => {
+    const ring = new ScriptedRing();
+    ring.enterScore('Ava', [9.5, 9.6, 9.4]);
+    ring.enterScore('Maya', [7, 8, 6]);
+    await openInOneTapMode(ring, '0–9');
+
+    await pressButtons(/^1st place, Ava/, 'Edit score');
+
+    expect(screen.getByRole('radio', {name: '9.0–9.9'})).toBeChecked();
+  });
+
+  test('a cancelled edit is not part of the next edit', async () => {
+    const ring = new ScriptedRing();
+    ring.enterScore('Ava', [9.5, 9.6, 9.4]);
+    await openInOneTapMode(ring);
+    await pressButtons(/^1st place, Ava/, 'Edit score', '9.9', 'Close');
+
+    await pressButtons(/^1st place, Ava/, 'Edit score');
+
+    expect(getButton('Judge 1, 9.5')).toBeOnTheScreen();
+  });
+
   test('Undo removes a new score', async () => {
     await openInOneTapMode();
     await pressButtons('Enter score for Ava', '9.5', '9.6', '9.4', 'Save');
@@ -186,6 +208,27 @@ describe('tiebreaks', () => {
     await chooseOption('Judges’ pick');
 
     await pressButtons('Judges picked Maya');
+
+    expect(getButton(/^1st place, Maya, 28.5, Judges’ pick/)).toBeOnTheScreen();
+  });
+
+  test('Undo after a pick reopens the tie', async () => {
+    await openRingScreen(createTiedRing(['Ava', 'Maya']));
+    await pressButtons(/^Run-off for 1st place/);
+    await chooseOption('Judges’ pick');
+
+    await pressButtons('Judges picked Maya', 'Undo');
+
+    expect(screen.getAllByText('Tied')).toHaveLength(2);
+  });
+
+  test('Undo after a changed pick restores the previous pick', async () => {
+    await openRingScreen(createTiedRing(['Ava', 'Maya']));
+    await pressButtons(/^Run-off for 1st place/);
+    await chooseOption('Judges’ pick');
+    await pressButtons('Judges picked Maya', /^1st place, Maya/, /^Run-off/);
+
+    await pressButtons('Judges picked Ava', 'Undo');
 
     expect(getButton(/^1st place, Maya, 28.5, Judges’ pick/)).toBeOnTheScreen();
   });

@@ -10,14 +10,15 @@ import {t} from 'i18n';
 import {formatScore} from 'i18n/format';
 import {getShortName} from 'i18n/formatRing';
 import {useServices} from 'services';
-import {listTargetEntries, type ScoreTarget} from './scoreTargets';
+import {listTargetEntries, listTiebreakEntries, type ScoreTarget} from './scoreTargets';
 
 interface ScoreActions {
   authorId: string;
   findOwnEntry: (target: ScoreTarget) => ScoreEntry | undefined;
   /** Returns the confirmation with its Undo, or null when the score is refused. */
   saveScore: (target: ScoreTarget, judgeScores: number[], onUndo: () => void) => Toast | null;
-  savePick: (target: ScoreTarget) => boolean;
+  /** Returns the Undo action, or null when the pick is refused. */
+  savePick: (target: ScoreTarget) => Toast['action'] | null;
   retractEntry: (entry: ScoreEntry) => void;
 }
 
@@ -76,7 +77,18 @@ export function useScoreActions(view: RingView): ScoreActions {
         action: {label: t('common.undo'), onPress: undoScore},
       };
     },
-    savePick: target => submitEntry(createEntryAction(target, [])),
+    savePick(target) {
+      const previousEntries = listTiebreakEntries(view, target).filter(
+        entry => entry.authorId === authorId,
+      );
+      const action = createEntryAction(target, []);
+      function undoPick(): void {
+        if (submitAction({type: 'retractEntry', entryId: action.id})) {
+          previousEntries.forEach(restoreEntry);
+        }
+      }
+      return submitEntry(action) ? {label: t('common.undo'), onPress: undoPick} : null;
+    },
     retractEntry(entry) {
       if (submitAction({type: 'retractEntry', entryId: entry.id})) {
         showToast({
