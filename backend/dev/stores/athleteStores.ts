@@ -49,6 +49,8 @@ export function createMemoryMarkStore(tables: MemoryTables): MarkStore {
   return {
     listByRing: async ringId => marks.list({ringId}),
     listByAthletes: async athleteIds => listDetails(athleteIds),
+    listInRings: async (athleteIds, ringIds) =>
+      listDetails(athleteIds).filter(mark => ringIds.includes(mark.ringId)),
     listRecent: async (athleteIds, firstDate) =>
       listDetails(athleteIds).filter(mark => mark.ringStatus === 'open' || mark.date >= firstDate),
     async insert(newMarks) {

@@ -23,6 +23,8 @@ export interface MarkStore {
   listByRing(ringId: string): Promise<AthleteMark[]>;
   /** In chronological order: by tournament date, then by closing time, open rings last. */
   listByAthletes(athleteIds: string[]): Promise<MarkDetails[]>;
+  /** Like `listByAthletes`, for the given rings. */
+  listInRings(athleteIds: string[], ringIds: string[]): Promise<MarkDetails[]>;
   /** Like `listByAthletes`, for open rings and tournaments on or after `firstDate`. */
   listRecent(athleteIds: string[], firstDate: string): Promise<MarkDetails[]>;
   /** Skips a mark whose athlete, or whose competitor and user, already has one in that ring. */
@@ -42,6 +44,8 @@ export function createMarkStore(knex: Knex): MarkStore {
   return {
     listByRing: ringId => knex<AthleteMark>('athleteMarks').where({ringId}),
     listByAthletes: athleteIds => queryDetails(athleteIds),
+    listInRings: (athleteIds, ringIds) =>
+      queryDetails(athleteIds).whereRaw('m.ring_id = any(:ringIds)', {ringIds}),
     listRecent: (athleteIds, firstDate) =>
       queryDetails(athleteIds).whereRaw("(r.status = 'open' or t.date >= ?)", [firstDate]),
     async insert(marks) {

@@ -47,6 +47,12 @@ export interface MarkSummaryStore {
 export const HAS_NAME_KEY_SQL =
   'exists (select from unnest(name_keys) name_key where name_key = any(:nameKeys))';
 
+/** A subquery, since the planner expects few marks per athlete and would run a join in quadratic time. */
+const IS_OUTDATED_SQL = `
+  r.sequence_number is distinct from (
+    select sequence_number from mark_summaries where athlete_id = m.athlete_id and ring_id = m.ring_id
+  )`;
+
 /** `skip locked` passes over a mark that is being deleted. `order by` prevents deadlocks between saves. */
 const SAVE_SQL = `
   insert into mark_summaries (athlete_id, ring_id, sequence_number, name_keys, result, participation)
@@ -68,9 +74,8 @@ export function createMarkSummaryStore(knex: Knex): MarkSummaryStore {
     listOutdatedMarks: athleteIds =>
       knex('athleteMarks as m')
         .join('rings as r', 'r.id', 'm.ringId')
-        .leftJoin('markSummaries as s', {'s.athleteId': 'm.athleteId', 's.ringId': 'm.ringId'})
         .whereIn('m.athleteId', athleteIds)
-        .whereRaw('s.sequence_number is distinct from r.sequence_number')
+        .whereRaw(IS_OUTDATED_SQL)
         .select<AthleteMark[]>('m.*'),
     async listResults(athleteId, ringIds) {
       const rows = await knex('markSummaries')

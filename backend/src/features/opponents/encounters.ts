@@ -35,7 +35,7 @@ export async function loadEncounters(
   await refreshMarkSummaries(stores, athleteIds);
   const participations = await stores.markSummaries.listParticipations(athleteIds, nameKeys);
   const participationsByRingId = groupBy(participations, ({ring}) => ring.id);
-  const marks = await stores.marks.listByAthletes(athleteIds);
+  const marks = await stores.marks.listInRings(athleteIds, [...participationsByRingId.keys()]);
   const exclusions = await stores.opponents.listExclusions(ownerId);
   const skippedByRingId = groupBy([...marks, ...exclusions], ({ringId}) => ringId);
   const selectedKeys = nameKeys && new Set(nameKeys);
