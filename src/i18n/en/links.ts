@@ -39,7 +39,7 @@ export const links = {
     inviteHint: 'They’ll see the athlete’s rings, History and clips, and can’t change anything.',
     askHint:
       'Enter the email of the person who has the athlete on their roster. They choose who you can follow.',
-    athlete: 'To follow',
+    athlete: 'Athlete to share',
     athleteRequired: 'Choose the athlete to share.',
     discardTitle: 'Close without sending?',
     email: 'Their email',

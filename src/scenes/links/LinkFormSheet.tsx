@@ -27,6 +27,26 @@ function LinkFields({athletes, viewModel, onDirtyChange}: LinkFieldsProps): Reac
   );
   return (
     <>
+      {isInvitation && (
+        <Section title={t('links.form.athlete')}>
+          <Controller
+            control={control}
+            name="athleteId"
+            render={({field, fieldState: {error}}) => (
+              <>
+                {' '}
+                <ChipGroup
+                  label={t('links.form.athlete')}
+                  options={athletes.map(({id, name}) => ({value: id, text: name}))}
+                  value={field.value}
+                  onChange={field.onChange}
+                />
+                <FieldError message={error?.message} />
+              </>
+            )}
+          />
+        </Section>
+      )}
       <Section title={t('links.form.email')}>
         <FormField
           control={control}
@@ -57,26 +77,6 @@ function LinkFields({athletes, viewModel, onDirtyChange}: LinkFieldsProps): Reac
           )}
         />
       </Section>
-      {isInvitation && (
-        <Section title={t('links.form.athlete')}>
-          <Controller
-            control={control}
-            name="athleteId"
-            render={({field, fieldState: {error}}) => (
-              <>
-                {' '}
-                <ChipGroup
-                  label={t('links.form.athlete')}
-                  options={athletes.map(({id, name}) => ({value: id, text: name}))}
-                  value={field.value}
-                  onChange={field.onChange}
-                />
-                <FieldError message={error?.message} />
-              </>
-            )}
-          />
-        </Section>
-      )}
       <Text variant="caption" color="textSecondary">
         {t(isInvitation ? 'links.form.inviteHint' : 'links.form.askHint')}
       </Text>
