@@ -20,10 +20,13 @@ async function openRosterItem(phone, ...labels) {
   await phone.pressButtons(...labels);
 }
 
-const SCREENS = {
+const TABS = {
   home: {url: /\/api\/rings$/, open: () => undefined},
   today: {url: /\/api\/rings\?date/, open: phone => openTab(phone, 'Today')},
   roster: {url: /\/api\/athletes$/, open: phone => openTab(phone, 'Roster')},
+};
+
+const DETAIL_SCREENS = {
   history: {url: /\/history\?/, open: phone => openAthlete(phone, ATHLETE_NAME)},
   clips: {
     url: /\/athletes\/.*\/clips/,
@@ -37,22 +40,27 @@ const SCREENS = {
   },
 };
 
-for (const [stateName, {answer, getMarker}] of Object.entries(STATES)) {
-  test(`screens in their ${stateName} state`, async ({server, openPhone}) => {
+async function captureScreens(phone, screens, stateName) {
+  const {answer, getMarker} = STATES[stateName];
+  await phone.addInitScript(() => localStorage.removeItem('persist:api'));
+  for (const [screenName, {url, open}] of Object.entries(screens)) {
+    await phone.route(url, answer);
+    await phone.reload();
+    await open(phone);
+    await getMarker(phone).first().waitFor();
+    await phone.capture(`state-${screenName}-${stateName}`);
+    await phone.unroute(url);
+  }
+}
+
+for (const stateName of Object.keys(STATES)) {
+  test(`tabs in their ${stateName} state`, async ({server, openPhone}) => {
+    await captureScreens(await openPhone(await server.createUser()), TABS, stateName);
+  });
+
+  test(`detail screens in their ${stateName} state`, async ({server, openPhone}) => {
     const {owner} = await createPastMeeting(server);
-    const phone = await openPhone(owner);
-    // Starts each screen with empty caches.
-    await phone.addInitScript(() =>
-      ['persist:api', 'persist:rings'].forEach(key => localStorage.removeItem(key)),
-    );
-    for (const [screenName, {url, open}] of Object.entries(SCREENS)) {
-      await phone.route(url, answer);
-      await phone.reload();
-      await open(phone);
-      await getMarker(phone).first().waitFor();
-      await phone.capture(`state-${screenName}-${stateName}`);
-      await phone.unroute(url);
-    }
+    await captureScreens(await openPhone(owner), DETAIL_SCREENS, stateName);
   });
 }
 

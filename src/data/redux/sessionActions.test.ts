@@ -131,3 +131,22 @@ test("a captive portal's page is not taken for the user when the stored user is 
 
   expect(app.getState().session.user).toBeNull();
 });
+
+test("a restart after failed writes does not send one account's entry with another's token", async () => {
+  app.enterScore(ring, 'Ava');
+  await runTimers(100);
+  const {setItem} = phone.services.storage;
+  phone.services.storage.setItem = () => Promise.reject(new Error('The disk is full.'));
+  phone.server.on(route, UNAUTHORIZED);
+  await runTimers(10_000);
+  await signIn(OTHER_USER, 'other-token');
+  app.kill();
+  phone.services.storage.setItem = setItem;
+  phone.server.on('GET /users/me', {body: OTHER_USER});
+
+  await startApp(phone);
+  await runTimers(1000);
+
+  const tokens = phone.server.listRequests(route).map(({headers}) => headers.Authorization);
+  expect(tokens).not.toContain('Bearer other-token');
+});

@@ -1,3 +1,4 @@
+import {KEY_PREFIX} from 'redux-persist';
 import {sendRequest} from 'data/api/client';
 import type {User} from 'data/api/types';
 import {selectUserId} from './selectors';
@@ -5,7 +6,9 @@ import {signedIn, signedOut} from './slices/session';
 import type {AppThunk} from './store';
 
 export function startSession(session: {token: string; user: User}): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {tokenStorage}) => {
+  return async (dispatch, _getState, {storage, tokenStorage}) => {
+    // After a failed write the previous user could still be stored, and their queue would get this token.
+    await storage.removeItem(`${KEY_PREFIX}session`);
     await tokenStorage.save(session.token);
     dispatch(signedIn(session));
   };
