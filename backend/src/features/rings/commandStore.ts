@@ -46,11 +46,12 @@ const INSERT_COMMAND = {
     values (:ringId, :lastSequenceNumber, :authorId, :commandId, :actionHash, :events, :createdAt)`,
 };
 
+/** With `events is not null`, the planner may scan the pruning index, which spans all rings. */
 const LIST_EVENTS_AFTER = {
   name: 'listEventsAfter',
   sql: `
     select events from ring_commands
-    where ring_id = :ringId and last_sequence_number > :sequenceNumber and events is not null
+    where ring_id = :ringId and last_sequence_number > :sequenceNumber
     order by last_sequence_number`,
 };
 
@@ -68,11 +69,11 @@ export function createCommandStore(knex: Knex): CommandStore {
       await runPrepared(knex, INSERT_COMMAND, {...command, events: JSON.stringify(command.events)});
     },
     async listEventsAfter(ringId, sequenceNumber) {
-      const rows = await runPrepared<{events: RingEvent[]}>(knex, LIST_EVENTS_AFTER, {
+      const rows = await runPrepared<Pick<AppliedCommand, 'events'>>(knex, LIST_EVENTS_AFTER, {
         ringId,
         sequenceNumber,
       });
-      return rows.map(row => row.events);
+      return rows.flatMap(({events}) => (events ? [events] : []));
     },
     async listCommandIds(ringId, authorId, sequenceNumber, limit) {
       const rows = await knex<AppliedCommand>('ringCommands')

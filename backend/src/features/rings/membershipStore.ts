@@ -66,16 +66,17 @@ const FIND_ACCESS_SQL = `
 
 const FIND_ACCESS = {name: 'findAccess', sql: FIND_ACCESS_SQL};
 const LOCK_ACCESS = {name: 'lockAccess', sql: `${FIND_ACCESS_SQL} for no key update of r`};
+/** Pruned commands are filtered in the aggregate, for the reason given at `LIST_EVENTS_AFTER`. */
 const FIND_REPLAY = {
   name: 'findReplay',
   sql: `
     select "sequenceNumber", role, "hasJoinCode", "isTournamentMember", "hasLinkedAthlete",
-      array_to_json(array(
-        select events from ring_commands
-        where ring_id = :ringId and last_sequence_number > :sequenceNumber and events is not null
+      (
+        select coalesce(json_agg(events order by last_sequence_number) filter (where events is not null), '[]')
+        from ring_commands
+        where ring_id = :ringId and last_sequence_number > :sequenceNumber
           and access."sequenceNumber" - :sequenceNumber <= :maxEventCount
-        order by last_sequence_number
-      )) as "eventBatches"
+      ) as "eventBatches"
     from (${FIND_ACCESS_SQL}) access`,
 };
 
