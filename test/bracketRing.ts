@@ -1,4 +1,3 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import {v4 as generateUuid} from 'uuid';
 import type {RingEvent} from '@domain';
 import {createFakePhone, TEST_USER, type FakePhone} from './fakeServices';
@@ -35,13 +34,6 @@ export async function openBracketRing(
   const app = await renderApp(phone, {name: 'RingLive', params: {ringId: ring.id}});
   await advanceTime(100);
   return {...app, phone};
-}
-
-export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', {name}));
-    await advanceTime();
-  }
 }
 
 export function listQueuedActions({store}: RenderedApp): unknown[] {

@@ -1,7 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import {summarizeRing} from '@domain';
 import type {FakePhone} from './fakeServices';
-import {advanceTime} from './render';
 import type {ScriptedRing} from './scriptedRing';
 
 /** Noon, in the phone's time zone, on the date of a ScriptedRing's tournament. */
@@ -13,9 +11,4 @@ export function serveRingList(phone: FakePhone, ...rings: ScriptedRing[]): void 
   phone.server.on('GET /rings', () => ({
     body: {rings: rings.map(({snapshot}) => summarizeRing(snapshot, snapshot.role))},
   }));
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime();
 }

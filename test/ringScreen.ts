@@ -1,6 +1,5 @@
-import {fireEvent, screen} from '@testing-library/react-native';
 import {createFakePhone, type FakePhone} from './fakeServices';
-import {advanceTime, renderApp, type RenderedApp} from './render';
+import {renderApp, type RenderedApp} from './render';
 import type {ScriptedRing} from './scriptedRing';
 
 /** Opens `ring` on a phone whose requests get no answer, so that every command stays in the queue. */
@@ -11,16 +10,4 @@ export async function openRingScreen(
   const phone = createFakePhone();
   ring.serve(phone);
   return {...(await renderApp(phone, {name, params: {ringId: ring.id}})), phone};
-}
-
-export async function pressButtons(...names: (string | RegExp)[]): Promise<void> {
-  for (const name of names) {
-    fireEvent.press(screen.getByLabelText(name));
-    await advanceTime();
-  }
-}
-
-export async function chooseOption(name: string | RegExp): Promise<void> {
-  fireEvent.press(screen.getByRole('radio', {name}));
-  await advanceTime();
 }

@@ -6,9 +6,9 @@ import {
   PREMIUM_USER,
   serveRoster,
 } from '../../../test/athletes';
+import {chooseOption, pressButtons} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {chooseOption, pressButtons} from '../../../test/ringScreen';
 
 const LOCKED_PREVIEW = {tournamentDayCount: 2, resultCount: 5, medalCount: 3, badgeCount: 1};
 

@@ -6,9 +6,9 @@ import {
   createBracketRing,
   listQueuedActions,
   openBracketRing,
-  pressButtons,
   scriptBout,
 } from '../../../test/bracketRing';
+import {pressButtons} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
 import {OTHER_SCORER_ID} from '../../../test/scriptedRing';

@@ -8,10 +8,10 @@ import {
   serveRoster,
 } from '../../../test/athletes';
 import {createClip, FakeClipServer} from '../../../test/clips';
+import {chooseOption, pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {chooseOption, pressButtons} from '../../../test/ringScreen';
 
 const result = createResult();
 const PLAY_LABEL = /^Play Traditional Forms/;

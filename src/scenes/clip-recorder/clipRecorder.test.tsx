@@ -8,9 +8,9 @@ import {
   serveRoster,
 } from '../../../test/athletes';
 import {FakeClipServer} from '../../../test/clips';
+import {pressButtons} from '../../../test/controls';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButtons} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 let phone, device, clipServer;

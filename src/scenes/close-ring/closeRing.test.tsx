@@ -1,5 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {submitRingAction} from 'data/redux/ringCommands';
+import {pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
@@ -18,13 +19,6 @@ async function openRing(ring) {
   ring.serve(phone);
   const app = await renderApp(phone, {name: 'RingLive', params: {ringId: ring.id}});
   return {...app, server: phone.server, closeRoute: `POST /rings/${ring.id}/close`};
-}
-
-async function pressButtons(...names) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', {name}));
-    await advanceTime(100);
-  }
 }
 
 describe('describeCloseBlocker', () => {

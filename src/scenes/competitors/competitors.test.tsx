@@ -1,6 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {selectRingView} from 'data/redux/selectors';
-import {openRingScreen, pressButtons} from '../../../test/ringScreen';
+import {pressButtons} from '../../../test/controls';
+import {openRingScreen} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 async function openCompetitors(names) {

@@ -1,12 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {selectRingViews} from 'data/redux/selectors';
+import {PREMIUM_USER} from '../../../test/athletes';
+import {chooseOption, pressButton} from '../../../test/controls';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
-import {chooseOption} from '../../../test/ringScreen';
+import {serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
 import {ScriptedRing} from '../../../test/scriptedRing';
-
-const PREMIUM_USER = {...TEST_USER, premiumUntil: '2028-01-01T00:00:00Z'};
 
 let app;
 

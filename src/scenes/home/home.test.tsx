@@ -1,10 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 import {createRing} from 'data/redux/ringCommands';
 import {createAthlete, serveRoster} from '../../../test/athletes';
+import {pressButton} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
+import {serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 let phone;

@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
 import {createRing} from 'data/redux/ringCommands';
+import {pressButton} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButton} from '../../../test/ringLists';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 async function openInvite(snapshot = new ScriptedRing().snapshot) {

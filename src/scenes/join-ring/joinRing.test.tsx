@@ -1,11 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {submitRingAction} from 'data/redux/ringCommands';
 import {signedIn, userReceived} from 'data/redux/slices/session';
+import {chooseOption, pressButton} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
-import {chooseOption} from '../../../test/ringScreen';
+import {serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 const JOIN_LINK = 'ringtally://join/K7M4QX';

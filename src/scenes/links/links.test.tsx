@@ -1,9 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {createAthlete, createLink, serveRoster} from '../../../test/athletes';
+import {chooseOption, pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {renderApp} from '../../../test/render';
-import {chooseOption, pressButtons} from '../../../test/ringScreen';
 
 async function openLinks(athletes, links = []) {
   const phone = createFakePhone();

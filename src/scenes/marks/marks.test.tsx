@@ -3,10 +3,10 @@ import {selectMarkedCompetitorIds} from 'data/redux/markSelectors';
 import {createRing, markAthlete, startNextEvent, submitRingAction} from 'data/redux/ringCommands';
 import {selectRingView} from 'data/redux/selectors';
 import {createAthlete, createRosterMark, serveRoster} from '../../../test/athletes';
+import {pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButtons} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 /** The fake server answers no command unless a test says so. */

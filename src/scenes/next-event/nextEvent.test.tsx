@@ -1,12 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
+import {pressControl} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
-import {advanceTime, renderApp} from '../../../test/render';
+import {renderApp} from '../../../test/render';
 import {OTHER_SCORER_ID, ScriptedRing} from '../../../test/scriptedRing';
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await advanceTime(100);
-}
 
 async function openPodium(ring, ...otherRings) {
   const phone = createFakePhone();

@@ -1,8 +1,8 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButtons} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 import {selectOwnCommands} from 'data/redux/selectors';
 

@@ -1,4 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {pressButton} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
@@ -10,11 +11,6 @@ const OWNED_RECEIPT = {store: 'app_store', receipt: 'fake.yearly.1'};
 
 function openPaywall(phone, reason = 'general') {
   return renderApp(phone, {name: 'Paywall', params: {reason}});
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime(100);
 }
 
 async function purchaseYearlyPlan(response) {

@@ -1,5 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {v4 as generateUuid} from 'uuid';
+import {pressButton} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
 import {ScriptedRing} from '../../../test/scriptedRing';
@@ -26,11 +27,6 @@ function listPlacements() {
     .getAllByLabelText(/ place, /)
     .map(element => element.props['aria-label'] ?? element.props.accessibilityLabel)
     .sort();
-}
-
-async function pressButton(name) {
-  fireEvent.press(screen.getByRole('button', {name}));
-  await advanceTime();
 }
 
 const getSummaryImage = () => screen.getByTestId('summary-image', {includeHiddenElements: true});

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
+import {pressButtons} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {renderApp} from '../../../test/render';
-import {pressButtons} from '../../../test/ringScreen';
 import {ScriptedRing} from '../../../test/scriptedRing';
 import {createSampleDraft} from './samples';
 

@@ -3,9 +3,9 @@ import {
   createBracketRing,
   listQueuedActions,
   openBracketRing,
-  pressButtons,
   scriptBout,
 } from '../../../test/bracketRing';
+import {pressButtons} from '../../../test/controls';
 import {advanceTime} from '../../../test/render';
 import {OTHER_SCORER_ID} from '../../../test/scriptedRing';
 import {REPORT_LIFETIME_MS} from './useRunningBout';

@@ -6,9 +6,9 @@ import {
   PREMIUM_USER,
   serveRoster,
 } from '../../../test/athletes';
+import {chooseOption, pressButtons} from '../../../test/controls';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {renderApp} from '../../../test/render';
-import {chooseOption, pressButtons} from '../../../test/ringScreen';
 
 async function openRoster(athletes, {user = TEST_USER, links = []} = {}) {
   const phone = createFakePhone(user);

@@ -1,7 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {submitReceipts} from 'data/redux/receipts';
 import {createRing} from 'data/redux/ringCommands';
 import {snapshotReceived} from 'data/redux/slices/rings';
+import {pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
@@ -44,18 +45,15 @@ async function openSettingsWithData(deletionResponse) {
   return phone;
 }
 
-async function pressButtons(names) {
-  for (const name of names) {
-    fireEvent.press(screen.getByRole('button', {name}));
-    await advanceTime(100);
-  }
+async function pressButtonsAndPersist(names) {
+  await pressButtons(...names);
   await advanceTime(CACHE_WRITE_DURATION_MS);
 }
 
 test('storage keeps the data while a sign-out with unsent changes waits for confirmation', async () => {
   const phone = await openSettingsWithData('network');
 
-  await pressButtons(['Sign out']);
+  await pressButtonsAndPersist(['Sign out']);
 
   expect(listStoredUserValues(phone)).toEqual(USER_VALUES);
 });
@@ -72,7 +70,7 @@ describe.each([
   let phone;
   beforeEach(async () => {
     phone = await openSettingsWithData(deletionResponse);
-    await pressButtons(buttonNames);
+    await pressButtonsAndPersist(buttonNames);
   });
 
   test('storage holds nothing of the user', () => {

@@ -1,15 +1,11 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {pressControl} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
 
 function openSettings(phone) {
   return renderApp(phone, {name: 'Tabs', params: {screen: 'Settings'}});
-}
-
-async function pressControl(role, name) {
-  fireEvent.press(screen.getByRole(role, {name}));
-  await advanceTime(100);
 }
 
 function createPhoneWithWritableUser() {

@@ -1,8 +1,9 @@
 /** @jest-environment ./test/losAngelesEnvironment.ts */
 import {screen} from '@testing-library/react-native';
+import {pressButton} from '../../../test/controls';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
+import {serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 const TODAY_TAB = {name: 'Tabs', params: {screen: 'Today'}};

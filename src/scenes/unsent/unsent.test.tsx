@@ -1,9 +1,10 @@
 import {act, screen} from '@testing-library/react-native';
 import {createRing, startNextEvent, submitRingAction} from 'data/redux/ringCommands';
+import {pressButton} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
-import {pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
+import {serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 let phone;

@@ -1,6 +1,7 @@
 import {act} from '@testing-library/react-native';
+import {pressByLabels} from '../../../../test/controls';
 import {advanceTime} from '../../../../test/render';
-import {openRingScreen, pressButtons} from '../../../../test/ringScreen';
+import {openRingScreen} from '../../../../test/ringScreen';
 import {ScriptedRing} from '../../../../test/scriptedRing';
 import * as announcements from './useRankingAnnouncements';
 import * as rankSlide from './useRankSlide';
@@ -19,10 +20,10 @@ function createRankedRing() {
 
 test('a key press renders neither the screen nor a row', async () => {
   await openRingScreen(createRankedRing());
-  await pressButtons('Enter score for Imani');
+  await pressByLabels('Enter score for Imani');
   jest.clearAllMocks();
 
-  await pressButtons('9', 'Point', '5');
+  await pressByLabels('9', 'Point', '5');
 
   expect([screenRenders.mock.calls, rowRenders.mock.calls]).toEqual([[], []]);
 });

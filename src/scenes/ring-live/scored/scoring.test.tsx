@@ -1,7 +1,8 @@
 import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
+import {chooseOption, pressByLabels} from '../../../../test/controls';
 import {advanceTime} from '../../../../test/render';
-import {chooseOption, openRingScreen, pressButtons} from '../../../../test/ringScreen';
+import {openRingScreen} from '../../../../test/ringScreen';
 import {OTHER_SCORER_ID, ScriptedRing} from '../../../../test/scriptedRing';
 
 const getButton = name => screen.getByRole('button', {name});
@@ -9,9 +10,9 @@ const queryButton = name => screen.queryByRole('button', {name});
 
 async function openInOneTapMode(ring = new ScriptedRing(), mode = '9.0–9.9') {
   const app = await openRingScreen(ring);
-  await pressButtons(/^Enter score for/);
+  await pressByLabels(/^Enter score for/);
   await chooseOption(mode);
-  await pressButtons('Close');
+  await pressByLabels('Close');
   return app;
 }
 
@@ -19,16 +20,16 @@ describe('entering scores', () => {
   test('a score takes five taps', async () => {
     await openInOneTapMode();
 
-    await pressButtons('Enter score for Ava', '9.5', '9.6', '9.4', 'Save');
+    await pressByLabels('Enter score for Ava', '9.5', '9.6', '9.4', 'Save');
 
     expect(getButton(/^1st place, Ava, 28.5/)).toBeOnTheScreen();
   });
 
   test('after Save and next a score takes four taps', async () => {
     await openInOneTapMode();
-    await pressButtons('Enter score for Ava', '9.5', '9.6', '9.4', 'Save and next');
+    await pressByLabels('Enter score for Ava', '9.5', '9.6', '9.4', 'Save and next');
 
-    await pressButtons('9.9', '9.9', '9.9', 'Save');
+    await pressByLabels('9.9', '9.9', '9.9', 'Save');
 
     expect(getButton(/^1st place, Maya, 29.7/)).toBeOnTheScreen();
   });
@@ -37,19 +38,19 @@ describe('entering scores', () => {
     await openInOneTapMode();
     await chooseOption('Priya');
 
-    await pressButtons('Enter score for Priya', '9.5', '9.6', '9.4', 'Save');
+    await pressByLabels('Enter score for Priya', '9.5', '9.6', '9.4', 'Save');
 
     expect(getButton('Enter score for Zoe')).toBeOnTheScreen();
   });
 
   test('a half-typed score survives switching competitors', async () => {
     await openInOneTapMode();
-    await pressButtons('Enter score for Ava', '9.5', 'Close');
+    await pressByLabels('Enter score for Ava', '9.5', 'Close');
     await chooseOption('Maya');
-    await pressButtons('Enter score for Maya', '9.1', 'Close');
+    await pressByLabels('Enter score for Maya', '9.1', 'Close');
 
     await chooseOption('Ava');
-    await pressButtons('Enter score for Ava');
+    await pressByLabels('Enter score for Ava');
 
     expect(getButton('Judge 1, 9.5')).toBeOnTheScreen();
   });
@@ -59,7 +60,7 @@ describe('entering scores', () => {
     ring.enterScore('Ava', [7, 8, 6]);
     await openInOneTapMode(ring);
 
-    await pressButtons('Enter score for Maya');
+    await pressByLabels('Enter score for Maya');
 
     expect(screen.getByRole('radio', {name: '0–9'})).toBeChecked();
   });
@@ -70,7 +71,7 @@ describe('entering scores', () => {
     ring.enterScore('Maya', [7, 8, 6]);
     await openInOneTapMode(ring, '0–9');
 
-    await pressButtons(/^1st place, Ava/, 'Edit score');
+    await pressByLabels(/^1st place, Ava/, 'Edit score');
 
     expect(screen.getByRole('radio', {name: '9.0–9.9'})).toBeChecked();
   });
@@ -79,18 +80,18 @@ describe('entering scores', () => {
     const ring = new ScriptedRing();
     ring.enterScore('Ava', [9.5, 9.6, 9.4]);
     await openInOneTapMode(ring);
-    await pressButtons(/^1st place, Ava/, 'Edit score', '9.9', 'Close');
+    await pressByLabels(/^1st place, Ava/, 'Edit score', '9.9', 'Close');
 
-    await pressButtons(/^1st place, Ava/, 'Edit score');
+    await pressByLabels(/^1st place, Ava/, 'Edit score');
 
     expect(getButton('Judge 1, 9.5')).toBeOnTheScreen();
   });
 
   test('Undo removes a new score', async () => {
     await openInOneTapMode();
-    await pressButtons('Enter score for Ava', '9.5', '9.6', '9.4', 'Save');
+    await pressByLabels('Enter score for Ava', '9.5', '9.6', '9.4', 'Save');
 
-    await pressButtons('Undo');
+    await pressByLabels('Undo');
 
     expect(getButton(/^Ava, Up now/)).toBeOnTheScreen();
   });
@@ -99,9 +100,9 @@ describe('entering scores', () => {
     const ring = new ScriptedRing();
     ring.enterScore('Ava', [9.5, 9.6, 9.4]);
     await openInOneTapMode(ring);
-    await pressButtons(/^1st place, Ava/, 'Edit score', '9.9', 'Save');
+    await pressByLabels(/^1st place, Ava/, 'Edit score', '9.9', 'Save');
 
-    await pressButtons('Undo');
+    await pressByLabels('Undo');
 
     expect(getButton(/^1st place, Ava, 28.5/)).toBeOnTheScreen();
   });
@@ -122,7 +123,7 @@ describe('watching', () => {
   test('a watcher cannot enter a score', async () => {
     await openRingScreen(new ScriptedRing({role: 'watcher'}));
 
-    await pressButtons(/^Ava, Up now/);
+    await pressByLabels(/^Ava, Up now/);
 
     expect(queryButton(/score|rename/i)).toBeNull();
   });
@@ -157,7 +158,7 @@ describe('conflicts', () => {
   test('the sheet names the differing judge', async () => {
     await openRingScreen(createConflictedRing());
 
-    await pressButtons(/^Scores differ for Ava/);
+    await pressByLabels(/^Scores differ for Ava/);
 
     expect(screen.getByText('The entries differ on Judge 2.')).toBeOnTheScreen();
   });
@@ -165,7 +166,7 @@ describe('conflicts', () => {
   test('a typed score replaces both entries', async () => {
     await openInOneTapMode(createConflictedRing());
 
-    await pressButtons(/^Scores differ/, 'Neither, type the score', '9.4', '9.6', '9.4', 'Save');
+    await pressByLabels(/^Scores differ/, 'Neither, type the score', '9.4', '9.6', '9.4', 'Save');
 
     expect(getButton(/^1st place, Ava, 28.4, Pending/)).toBeOnTheScreen();
   });
@@ -173,7 +174,7 @@ describe('conflicts', () => {
   test('the sheet closes when another scorer resolves first', async () => {
     const ring = createConflictedRing();
     const {phone} = await openRingScreen(ring);
-    await pressButtons(/^Scores differ/);
+    await pressByLabels(/^Scores differ/);
     const [{competitorId, entryIds}] = ring.state.conflicts;
 
     const events = ring.apply(
@@ -204,38 +205,38 @@ describe('tiebreaks', () => {
 
   test("the ranking shows that the judges' pick decided a tie", async () => {
     await openRingScreen(createTiedRing(['Ava', 'Maya']));
-    await pressButtons(/^Run-off for 1st place/);
+    await pressByLabels(/^Run-off for 1st place/);
     await chooseOption('Judges’ pick');
 
-    await pressButtons('Judges picked Maya');
+    await pressByLabels('Judges picked Maya');
 
     expect(getButton(/^1st place, Maya, 28.5, Judges’ pick/)).toBeOnTheScreen();
   });
 
   test('Undo after a pick reopens the tie', async () => {
     await openRingScreen(createTiedRing(['Ava', 'Maya']));
-    await pressButtons(/^Run-off for 1st place/);
+    await pressByLabels(/^Run-off for 1st place/);
     await chooseOption('Judges’ pick');
 
-    await pressButtons('Judges picked Maya', 'Undo');
+    await pressByLabels('Judges picked Maya', 'Undo');
 
     expect(screen.getAllByText('Tied')).toHaveLength(2);
   });
 
   test('Undo after a changed pick restores the previous pick', async () => {
     await openRingScreen(createTiedRing(['Ava', 'Maya']));
-    await pressButtons(/^Run-off for 1st place/);
+    await pressByLabels(/^Run-off for 1st place/);
     await chooseOption('Judges’ pick');
-    await pressButtons('Judges picked Maya', /^1st place, Maya/, /^Run-off/);
+    await pressByLabels('Judges picked Maya', /^1st place, Maya/, /^Run-off/);
 
-    await pressButtons('Judges picked Ava', 'Undo');
+    await pressByLabels('Judges picked Ava', 'Undo');
 
     expect(getButton(/^1st place, Maya, 28.5, Judges’ pick/)).toBeOnTheScreen();
   });
 
   test('a tied run-off opens the next round', async () => {
     await openInOneTapMode(createTiedRing(['Ava', 'Maya', 'Priya']));
-    await pressButtons(
+    await pressByLabels(
       'Enter score for Priya',
       '9.1',
       '9.1',
@@ -244,7 +245,7 @@ describe('tiebreaks', () => {
       /^Run-off for 1st place/,
     );
 
-    await pressButtons(
+    await pressByLabels(
       'Enter score for Ava',
       '9.5',
       '9.5',
