@@ -7,10 +7,7 @@ import {Touchable} from 'components/Touchable';
 import {useIsCramped, type ColorName} from 'theme';
 import {styles} from './styles';
 
-/** For `maintainVisibleContentPosition`: FlashList would follow the old first row and hide a new one. */
-export const KEEP_SCROLL_OFFSET = {disabled: true};
-
-/** A rounded panel of a few rows with dividers. A long list uses FlashList and `getListItemStyle`. */
+/** A rounded panel of a few rows with dividers. A long list uses VirtualList and `getListItemStyle`. */
 export function ListGroup({children}: {children: ReactNode}): ReactElement {
   return (
     <View style={styles.group}>

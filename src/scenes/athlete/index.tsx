@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Avatar} from 'components/Avatar';
@@ -8,7 +7,6 @@ import {EmptyState, ErrorState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {LapseBanner} from 'components/LapseBanner';
-import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Pill} from 'components/Pill';
 import {Row} from 'components/Row';
@@ -16,6 +14,7 @@ import {Screen} from 'components/Screen';
 import {SegmentedControl} from 'components/SegmentedControl';
 import {Skeleton} from 'components/Skeleton';
 import {Text} from 'components/Text';
+import {VirtualList} from 'components/VirtualList';
 import {useListAthletesQuery, type RosterAthlete} from 'data/api/athletes';
 import {getErrorCode} from 'data/api/client';
 import {t} from 'i18n';
@@ -143,11 +142,10 @@ function AthleteHistory({athlete}: {athlete: RosterAthlete}): ReactElement {
   }
   return (
     <Screen header={header} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={viewModel.segment === 'results' ? viewModel.resultGroups : []}
         keyExtractor={([result]) => result?.tournament.id ?? ''}
         renderItem={({item}) => <TournamentResults results={item} />}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.list}
         ListHeaderComponent={profile}
         ListFooterComponent={

@@ -1,11 +1,11 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {EmptyState, ErrorState} from 'components/EmptyState';
-import {getListItemStyle, KEEP_SCROLL_OFFSET} from 'components/List';
+import {getListItemStyle} from 'components/List';
 import {Section} from 'components/Section';
 import {Skeleton} from 'components/Skeleton';
 import {Text} from 'components/Text';
+import {VirtualList} from 'components/VirtualList';
 import type {RosterAthlete} from 'data/api/athletes';
 import {useGetClipUsageQuery} from 'data/api/clips';
 import {selectOwnClipUploads} from 'data/redux/clipSelectors';
@@ -75,7 +75,7 @@ export function ClipList({athlete: {id: athleteId, isOwner}, header}: ClipListPr
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={clips}
       keyExtractor={({id}) => id}
       renderItem={({item, index}) => (
@@ -85,7 +85,6 @@ export function ClipList({athlete: {id: athleteId, isOwner}, header}: ClipListPr
           style={getListItemStyle(index === 0, index === clipCount - 1)}
         />
       )}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.list}
       ListHeaderComponent={
         <View style={styles.header}>

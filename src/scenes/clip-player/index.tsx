@@ -1,5 +1,4 @@
 import {useIsFocused} from '@react-navigation/native';
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {EmptyState} from 'components/EmptyState';
@@ -8,6 +7,7 @@ import {IconButton} from 'components/IconButton';
 import {getListItemStyle} from 'components/List';
 import {Screen} from 'components/Screen';
 import {SectionLabel} from 'components/Section';
+import {VirtualList} from 'components/VirtualList';
 import {useListAthletesQuery} from 'data/api/athletes';
 import {useClipCaption} from 'data/hooks/useClipCaption';
 import {describeError, t} from 'i18n';
@@ -45,7 +45,7 @@ function ClipPlayer({route, navigation, isOwner}: PlayerProps): ReactElement {
       <PlayerPanel key={clipId} clipId={clipId} isPaused={!isFocused || isDeleting} />
       {clips.length > 1 && (
         <View style={styles.playlist}>
-          <FlashList
+          <VirtualList
             data={clips}
             extraData={clipId}
             keyExtractor={({id}) => id}

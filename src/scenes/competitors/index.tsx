@@ -1,16 +1,16 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import type {Competitor} from '@domain';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
-import {getListItemStyle, KEEP_SCROLL_OFFSET, ListRow} from 'components/List';
+import {getListItemStyle, ListRow} from 'components/List';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {RingLoader} from 'components/RingLoader';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
+import {VirtualList} from 'components/VirtualList';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import {canScore, type RingView} from 'data/redux/slices/rings';
@@ -111,12 +111,11 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
           message={t(isEditable ? 'ringLive.noCompetitorsScorer' : 'ringLive.noCompetitorsWatcher')}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={competitors}
           keyExtractor={({id}) => id}
           renderItem={renderCompetitor}
           ListHeaderComponent={isEditable ? hint : null}
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           contentContainerStyle={styles.list}
         />
       )}

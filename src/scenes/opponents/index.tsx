@@ -1,14 +1,14 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {Header} from 'components/Header';
-import {getListItemStyle, KEEP_SCROLL_OFFSET} from 'components/List';
+import {getListItemStyle} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Screen} from 'components/Screen';
 import {Skeleton} from 'components/Skeleton';
 import {TextField} from 'components/TextField';
+import {VirtualList} from 'components/VirtualList';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPlanStatus} from 'data/redux/selectors';
 import {t} from 'i18n';
@@ -72,7 +72,7 @@ export function OpponentsScreen({navigation}: ScreenProps<'Opponents'>): ReactEl
           enterKeyHint="search"
         />
       </View>
-      <FlashList
+      <VirtualList
         data={matches}
         keyExtractor={({id}) => id}
         renderItem={({item, index}) => (
@@ -95,7 +95,6 @@ export function OpponentsScreen({navigation}: ScreenProps<'Opponents'>): ReactEl
             message={t('opponents.noMatchMessage')}
           />
         }
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}

@@ -1,13 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Banner} from 'components/Banner';
 import {Button} from 'components/Button';
 import {Header} from 'components/Header';
-import {KEEP_SCROLL_OFFSET, ListGroup, ListRow} from 'components/List';
+import {ListGroup, ListRow} from 'components/List';
 import {Pill} from 'components/Pill';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
+import {VirtualList} from 'components/VirtualList';
 import {
   useIsTournamentMember,
   useMarkedCompetitorIds,
@@ -132,7 +132,7 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
         </SummaryCapture>
       )}
       <Screen header={header} footer={footer} isScrollable={false}>
-        <FlashList
+        <VirtualList
           data={listedRows}
           keyExtractor={row => row.competitorId}
           renderItem={({item, index}) => (
@@ -145,7 +145,6 @@ export function FinalResults({view}: {view: RingView}): ReactElement {
           ListHeaderComponent={listHeader}
           ListFooterComponent={listFooter}
           contentContainerStyle={styles.list}
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         />
       </Screen>
       {sheet === 'mark' && <CompetitorPickerSheet view={view} onClose={closeSheet} />}

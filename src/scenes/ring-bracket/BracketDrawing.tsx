@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Button} from 'components/Button';
 import {EmptyState} from 'components/EmptyState';
-import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
+import {VirtualList} from 'components/VirtualList';
 import {t} from 'i18n';
 import {findCurrentColumnIndex} from './bracketLayout';
 import type {BoutNode} from './bracketTree';
@@ -81,10 +80,9 @@ export function BracketDrawing({header, ...context}: BracketDrawingProps): React
   const hasSuggestions = columns.flat().some(node => node.kind === 'suggested') && lastIndex > 0;
 
   return (
-    <FlashList
+    <VirtualList
       data={nodes}
       extraData={context}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       renderItem={({item}) =>
         rightIndex === 0 ? (
           <View style={styles.onlyBout}>

@@ -1,13 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {hasCompetitor, type Bracket, type RankingRow} from '@domain';
-import {getListItemStyle, KEEP_SCROLL_OFFSET} from 'components/List';
+import {getListItemStyle} from 'components/List';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {SectionLabel} from 'components/Section';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
+import {VirtualList} from 'components/VirtualList';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
@@ -108,10 +108,9 @@ export function BracketRanking({view, model, header}: BracketRankingProps): Reac
     </View>
   );
   return (
-    <FlashList
+    <VirtualList
       data={listRankingItems(view)}
       keyExtractor={item => item.competitorId}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       renderItem={renderItem}
       ListHeaderComponent={header}
       contentContainerStyle={styles.rankingContent}

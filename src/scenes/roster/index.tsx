@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {AthleteRow} from 'components/AthleteRow';
@@ -8,11 +7,12 @@ import {EmptyState, ErrorState} from 'components/EmptyState';
 import {TabHeader} from 'components/Header';
 import {Icon} from 'components/Icon';
 import {LapseBanner} from 'components/LapseBanner';
-import {getListItemStyle, KEEP_SCROLL_OFFSET, ListGroup, ListRow} from 'components/List';
+import {getListItemStyle, ListGroup, ListRow} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Screen} from 'components/Screen';
 import {SectionLabel} from 'components/Section';
 import {Skeleton} from 'components/Skeleton';
+import {VirtualList} from 'components/VirtualList';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {styles} from './styles';
@@ -94,13 +94,12 @@ export function RosterScreen(): ReactElement {
   }
   return (
     <Screen header={header} footer={footer} hasFooterBorder={false} isScrollable={false}>
-      <FlashList
+      <VirtualList
         data={items}
         keyExtractor={({athlete}) => athlete.id}
         renderItem={({item}) => (
           <RosterRow item={item} onPress={() => viewModel.openAthlete(item.athlete.id)} />
         )}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         contentContainerStyle={styles.list}
         ListHeaderComponent={<Notices viewModel={viewModel} />}
         ListFooterComponent={

@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {RingCard} from 'components/RingCard';
 import {Section} from 'components/Section';
 import {SyncBanners} from 'components/SyncBanners';
 import {Text} from 'components/Text';
+import {VirtualList} from 'components/VirtualList';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {styles} from './styles';
@@ -35,12 +34,11 @@ function DayListItem({item}: {item: DayItem}): ReactElement {
 
 export function DayList({items}: {items: DayItem[]}): ReactElement {
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={({item}) => <DayListItem item={item} />}
       keyExtractor={({id}) => id}
       getItemType={({type}) => type}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       ListHeaderComponent={SyncBanners}
       ListHeaderComponentStyle={styles.banners}
       contentContainerStyle={styles.list}

@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import type {ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
-import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {Screen} from 'components/Screen';
+import {VirtualList} from 'components/VirtualList';
 import {t} from 'i18n';
 import {styles} from './styles';
 import {UnsentCard} from './UnsentCard';
@@ -30,7 +29,7 @@ export function UnsentScreen(): ReactElement {
           message={t('unsent.emptyMessage')}
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={items}
           keyExtractor={({id}) => id}
           renderItem={({item}) => (
@@ -40,7 +39,6 @@ export function UnsentScreen(): ReactElement {
               onDiscard={() => viewModel.requestDiscard(item.id)}
             />
           )}
-          maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
           contentContainerStyle={styles.list}
         />
       )}

@@ -1,9 +1,8 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
 import {View} from 'react-native';
 import type {Competitor} from '@domain';
 import {Chip} from 'components/Chip';
-import {KEEP_SCROLL_OFFSET} from 'components/List';
+import {VirtualList, type VirtualListRef} from 'components/VirtualList';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {t} from 'i18n';
 import {formatShortName} from 'i18n/format';
@@ -61,7 +60,7 @@ export const ChipBar = memo(function ChipBar({
   onSelect,
 }: ChipBarProps): ReactElement {
   const markedIds = useMarkedCompetitorIds(ringId);
-  const listRef = useRef<FlashListRef<Competitor>>(null);
+  const listRef = useRef<VirtualListRef<Competitor>>(null);
   const participants = competitors.filter(({status}) => status !== 'withdrawn');
   const focusedIndex = participants.findIndex(({id}) => id === focusedId);
 
@@ -75,7 +74,7 @@ export const ChipBar = memo(function ChipBar({
 
   return (
     <View role="radiogroup" aria-label={t('ringLive.competitors')} style={styles.chipBar}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         horizontal
         data={participants}
@@ -90,7 +89,6 @@ export const ChipBar = memo(function ChipBar({
           />
         )}
         onLoad={() => revealFocusedChip(false)}
-        maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
         showsHorizontalScrollIndicator={false}
         contentContainerStyle={styles.chips}
       />

@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
 import {ConnectionPill} from 'components/ConnectionPill';
-import {KEEP_SCROLL_OFFSET} from 'components/List';
 import {Section} from 'components/Section';
 import {Text} from 'components/Text';
+import {VirtualList} from 'components/VirtualList';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPendingRingCommands} from 'data/redux/selectors';
@@ -64,7 +63,7 @@ export function RankingList({view, focusedId, header, onSelect}: RankingListProp
   );
 
   return (
-    <FlashList
+    <VirtualList
       testID="ranking"
       drawDistance={DRAW_DISTANCE}
       data={items}
@@ -72,7 +71,6 @@ export function RankingList({view, focusedId, header, onSelect}: RankingListProp
       getItemType={({kind}) => kind}
       renderItem={renderItem}
       ListHeaderComponent={listHeader}
-      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
       contentContainerStyle={styles.list}
     />
   );

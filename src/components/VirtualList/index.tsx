@@ -1,0 +1,33 @@
+import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
+import {useLayoutEffect, useRef, type ReactElement, type Ref} from 'react';
+import {View, type ViewProps} from 'react-native';
+
+/** FlashList would otherwise scroll to follow the old first row, and hide a new one. */
+const KEEP_SCROLL_OFFSET = {disabled: true};
+
+export type VirtualListRef<Item> = FlashListRef<Item>;
+
+/** FlashList throws when a cell's layout event arrives after the list has shrunk below that cell's old index. */
+function Cell({onLayout, index: _index, ...props}: ViewProps & {index: number}): ReactElement {
+  const currentHandler = useRef(onLayout);
+  useLayoutEffect(() => {
+    currentHandler.current = onLayout;
+    return () => {
+      currentHandler.current = undefined;
+    };
+  }, [onLayout]);
+  return <View {...props} onLayout={event => currentHandler.current?.(event)} />;
+}
+
+/** Every long list of the app. */
+export function VirtualList<Item>(
+  props: FlashListProps<Item> & {ref?: Ref<VirtualListRef<Item>>},
+): ReactElement {
+  return (
+    <FlashList
+      CellRendererComponent={Cell}
+      maintainVisibleContentPosition={KEEP_SCROLL_OFFSET}
+      {...props}
+    />
+  );
+}
