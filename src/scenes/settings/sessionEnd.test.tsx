@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act} from '@testing-library/react-native';
 import {submitReceipts} from 'data/redux/receipts';
 import {createRing} from 'data/redux/ringCommands';
 import {snapshotReceived} from 'data/redux/slices/rings';
