@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
+import {pressButtons} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {renderApp} from '../../../test/render';
-import {pressButton, serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
+import {serveRingList, TOURNAMENT_NOON} from '../../../test/ringLists';
 import {ScriptedRing} from '../../../test/scriptedRing';
 
 beforeEach(async () => {
@@ -10,7 +11,7 @@ beforeEach(async () => {
   const watchedRing = new ScriptedRing({role: 'watcher', eventType: 'weapons_traditional'});
   serveRingList(phone, new ScriptedRing(), watchedRing);
   await renderApp(phone, {name: 'RingLive', params: {ringId: watchedRing.id}});
-  await pressButton('Score this ring');
+  await pressButtons('Score this ring');
 });
 
 test('names the event of the scored ring, since both rings have one label', () => {

@@ -23,7 +23,7 @@ async function createOwner(plan: PlanStatus = 'premium') {
   return {owner, athleteId, listStoredKinds, getGoldAward};
 }
 
-it('acceptance check 10: awards first gold when a ring closes with the athlete in 1st', async () => {
+it('awards first gold when a ring closes with the athlete in 1st', async () => {
   const {owner, athleteId} = await createOwner();
   const ring = await recordPlacement(owner, athleteId, 1);
   expect((await getHistory(owner, athleteId)).badges).toMatchObject([
