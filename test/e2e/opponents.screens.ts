@@ -56,7 +56,7 @@ test('an opponent in a bout', async ({server, openPhone, isSmallPhone}) => {
   await createRematch({eventType: 'point_sparring', names: [ATHLETE_NAME, name]});
   const phone = await openPhone(owner);
   await openRingFromHome(phone);
-  await phone.pressButtons('Pick the next pair', 'Start bout');
+  await phone.pressButtons('Score the final');
   await phone.getByText('Maya leads 1–0 in their past bouts').waitFor();
   await phone.capture('opponents-bout');
 });

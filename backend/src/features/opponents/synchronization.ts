@@ -20,7 +20,7 @@ export interface OpponentIndex {
   histories: OpponentHistory[];
 }
 
-export function indexByNameKey(opponents: Opponent[]): Map<string, Opponent> {
+function indexByNameKey(opponents: Opponent[]): Map<string, Opponent> {
   return new Map(opponents.flatMap(opponent => opponent.nameKeys.map(key => [key, opponent])));
 }
 
