@@ -26,6 +26,9 @@ export function getListItemStyle(isFirst: boolean, isLast: boolean): StyleProp<V
   return [styles.item, isFirst && styles.firstItem, isLast && styles.lastItem];
 }
 
+/** With large text on a small phone, a surname this long would break in the middle. */
+const LONG_WORD = /\p{L}{12}/u;
+
 interface ListRowProps {
   title: string;
   subtitle?: string;
@@ -53,8 +56,7 @@ export function ListRow({
   isDisabled,
   style,
 }: ListRowProps): ReactElement {
-  // Between two accessories, a long surname would break in the middle at the full scale.
-  const maxScale = useIsCramped() && leading ? 1.05 : undefined;
+  const maxScale = useIsCramped() && LONG_WORD.test(title) ? 1 : undefined;
   const content = (
     <>
       {icon ? <Icon name={icon} color={titleColor} /> : leading}

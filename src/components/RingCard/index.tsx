@@ -9,7 +9,7 @@ import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {isOpenRing, isScoredOpenRing, type ListedRing} from 'data/ringList';
-import {formatRingSubtitle, formatScore} from 'i18n/format';
+import {formatRingSubtitle, formatScore, formatShortName} from 'i18n/format';
 import {sizes, useIsCramped} from 'theme';
 import {styles} from './styles';
 
@@ -64,8 +64,8 @@ export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void
         <Row key={competitorId}>
           <PlaceBadge place={place} />
           <Row gap="xs" style={styles.fill}>
-            <Text variant="bodyStrong" maxScale={isCramped ? 1 : 1.3} style={styles.name}>
-              {name}
+            <Text variant="bodyStrong" maxScale={1.3} style={styles.name}>
+              {isCramped ? formatShortName(name, item.view?.competitors ?? item.leaders) : name}
             </Text>
             {markedIds.includes(competitorId) && (
               <Icon name="star" color="gold" size={sizes.smallIcon} />

@@ -5,7 +5,7 @@ import {spacing} from 'theme';
 interface RowProps extends ViewProps {
   gap?: keyof typeof spacing;
   /** `stretch` gives buttons side by side one height. */
-  align?: 'center' | 'stretch' | 'flex-start';
+  align?: 'center' | 'stretch' | 'flex-start' | 'flex-end';
 }
 
 export function Row({gap = 'md', align = 'center', style, ...props}: RowProps): ReactElement {

@@ -11,6 +11,7 @@ import {OpponentInsights} from 'scenes/notes/OpponentInsights';
 import {formatBoutRound} from 'scenes/ring-bracket/bracketText';
 import type {LiveBout} from 'scenes/ring-bracket/bracketTree';
 import {SIDES} from 'scenes/ring-bracket/runningBout';
+import {useIsCramped} from 'theme';
 import {SidePanel} from './SidePanel';
 import {styles} from './styles';
 
@@ -26,6 +27,8 @@ interface BoutFrameProps {
 
 export function BoutFrame({view, bout, onAward, footer, children}: BoutFrameProps): ReactElement {
   const {id, label, eventType} = view.ring;
+  const isCramped = useIsCramped();
+  const insights = <OpponentInsights view={view} competitorIds={[bout.redId, bout.blueId]} />;
   const header = (
     <Header
       title={formatBoutRound(view, bout)}
@@ -49,8 +52,10 @@ export function BoutFrame({view, bout, onAward, footer, children}: BoutFrameProp
           />
         ))}
       </Row>
-      <OpponentInsights view={view} competitorIds={[bout.redId, bout.blueId]} />
+      {!isCramped && insights}
       {children}
+      {/* Undo must stay in view on a small phone. */}
+      {isCramped && insights}
     </Screen>
   );
 }

@@ -14,24 +14,24 @@ interface CloseRingButtonProps {
   isFlexible?: boolean;
 }
 
-/** Disabled, with the reason below it, while something blocks closing. */
+/** Disabled, with the reason above it, while something blocks closing. */
 export function CloseRingButton({view, isFlexible}: CloseRingButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const hideSheet = useCallback(() => setIsConfirming(false), []);
   const blockerText = describeCloseBlocker(view);
   return (
     <View style={[styles.container, isFlexible && styles.flexible]}>
+      {blockerText !== null && (
+        <Text variant="caption" color="textSecondary" align="center" maxScale={1.3}>
+          {blockerText}
+        </Text>
+      )}
       <Button
         label={t('closing.closeRing')}
         icon="flag-checkered"
         isDisabled={blockerText !== null}
         onPress={() => setIsConfirming(true)}
       />
-      {blockerText !== null && (
-        <Text variant="caption" color="textSecondary" align="center" maxScale={1.3}>
-          {blockerText}
-        </Text>
-      )}
       {isConfirming && <CloseRingSheet view={view} onClose={hideSheet} />}
     </View>
   );

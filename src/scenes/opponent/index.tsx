@@ -19,6 +19,7 @@ import type {ScreenProps} from 'navigation/types';
 import {SavedNoteRow} from 'scenes/notes/SavedNoteRow';
 import {OpponentLapseBanner} from 'scenes/opponents/OpponentLapseBanner';
 import {formatLastSeen} from 'scenes/opponents/opponentText';
+import {useIsCramped} from 'theme';
 import {OpponentMenu} from './OpponentMenu';
 import {RecordCard} from './RecordCard';
 import {SharedResultRow} from './SharedResultRow';
@@ -27,6 +28,7 @@ import {styles} from './styles';
 export function OpponentScreen({route}: ScreenProps<'Opponent'>): ReactElement {
   const {currentData: details, error, refetch} = useGetOpponentQuery(route.params.opponentId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const isCramped = useIsCramped();
   if (!details) {
     return (
       <Screen header={<Header />}>
@@ -54,7 +56,7 @@ export function OpponentScreen({route}: ScreenProps<'Opponent'>): ReactElement {
       <Row gap="lg">
         <Avatar name={opponent.name} size={64} borderColor="inputBorder" />
         <View style={styles.fill}>
-          <Text role="heading" variant="total" maxScale={1}>
+          <Text role="heading" variant={isCramped ? 'title' : 'total'} maxScale={1}>
             {opponent.name}
           </Text>
           <Text variant="caption" color="textSecondary">

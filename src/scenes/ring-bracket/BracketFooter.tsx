@@ -18,7 +18,7 @@ export function BracketFooter({view, model}: BracketProps): ReactElement {
   }
   const isFinalNext = bracket.unbeatenIds.length === 2;
   return (
-    <Row align="flex-start">
+    <Row align="flex-end">
       <IconButton
         icon="account-plus"
         label={t('competitors.add')}

@@ -9,6 +9,7 @@ import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatPlace, formatScore, formatScores} from 'i18n/format';
 import {formatPosition, getCompetitorName} from 'i18n/formatRing';
+import {useIsCramped} from 'theme';
 import {findNextWaitingId} from './scoreTargets';
 import {styles} from './styles';
 
@@ -60,7 +61,7 @@ export function FocusCard({view, competitor, onPress}: FocusCardProps): ReactEle
       style={styles.focusCard}>
       <View style={styles.focusTexts}>
         <SectionLabel color="accentText">{heading}</SectionLabel>
-        <Text variant="total" numberOfLines={2} maxScale={1.1}>
+        <Text variant={useIsCramped() ? 'title' : 'total'} numberOfLines={3} maxScale={1.1}>
           {competitor.name}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

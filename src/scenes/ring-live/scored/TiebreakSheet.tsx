@@ -11,8 +11,9 @@ import {Text} from 'components/Text';
 import {useToast} from 'components/Toast';
 import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {formatScore, formatScores} from 'i18n/format';
+import {formatScore, formatScores, formatShortName} from 'i18n/format';
 import {formatTiebreakTitle} from 'i18n/formatRing';
+import {useIsCramped} from 'theme';
 import {listTargetEntries, listTiebreakEntries, type ScoreTarget} from './scoreTargets';
 import {styles} from './styles';
 import {useScoreActions} from './useScoreActions';
@@ -34,6 +35,7 @@ export function TiebreakSheet({
   const showToast = useToast();
   const {authorId, findOwnEntry, savePick, retractEntry} = useScoreActions(view);
   const [method, setMethod] = useState<'scores' | 'pick'>(pickedId === null ? 'scores' : 'pick');
+  const isCramped = useIsCramped();
   const isEditable = canScore(view);
   const members = view.competitors.filter(({id}) => groupIds.includes(id));
   const ownPick = listTiebreakEntries(view, {round, groupIds}).find(
@@ -52,7 +54,7 @@ export function TiebreakSheet({
     return (
       <Row key={id} gap="xs">
         <ListRow
-          title={name}
+          title={isCramped ? formatShortName(name, members) : name}
           subtitle={entry && formatScores(entry.judgeScores)}
           label={t(entry ? 'ringLive.editScoreFor' : 'ringLive.enterScoreFor', {name})}
           trailing={
