@@ -151,3 +151,21 @@ test('switching competitors keeps the scroll position', async ({server, openPhon
   await phone.getButton('Enter score for Girl22').waitFor();
   expect(await list.evaluate(element => element.scrollTop)).toBe(400);
 });
+
+test('the chip of the competitor who is up is in view', async ({server, openPhone}) => {
+  const {phone} = await openLongRanking({server, openPhone});
+
+  await expect(phone.getByRole('radio', {name: 'Girl21'})).toBeInViewport({ratio: 1});
+});
+
+test('the chip of the competitor who is up is in view when the ring opens', async ({
+  server,
+  openPhone,
+}) => {
+  const {phone} = await openLongRanking({server, openPhone});
+
+  await phone.pressButtons('Back');
+  await openRingFromHome(phone);
+
+  await expect(phone.getByRole('radio', {name: 'Girl21'})).toBeInViewport({ratio: 1});
+});

@@ -1,5 +1,5 @@
 import {NavigationContext} from '@react-navigation/native';
-import {use, useEffect, type ReactElement, type ReactNode} from 'react';
+import {use, useEffect, useLayoutEffect, type ReactElement, type ReactNode} from 'react';
 import {
   BackHandler,
   KeyboardAvoidingView,
@@ -113,7 +113,8 @@ export function Sheet(props: SheetProps): ReactElement {
   const navigation = use(NavigationContext);
   const registerSheet = use(RegisterSheetContext);
   const showToast = useToast();
-  useEffect(registerSheet, [registerSheet]);
+  // A layout effect, so that the double-tap guard is in place in the frame that shows the sheet.
+  useLayoutEffect(registerSheet, [registerSheet]);
   // An earlier toast would cover the sheet's controls.
   useEffect(() => showToast(null), [showToast]);
   // A sheet would otherwise stay above the next screen.

@@ -1,12 +1,12 @@
-import {memo, useEffect, useEffectEvent, useRef, type ReactElement} from 'react';
-import {View} from 'react-native';
+import {memo, useMemo, type ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
 import type {Competitor} from '@domain';
 import {Chip} from 'components/Chip';
-import {VirtualList, type VirtualListRef} from 'components/VirtualList';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {t} from 'i18n';
 import {formatShortName} from 'i18n/format';
 import {styles} from './styles';
+import {useChipCentering} from './useChipCentering';
 
 interface ChipBarProps {
   ringId: string;
@@ -20,6 +20,7 @@ interface CompetitorChipProps {
   text: string;
   isFocused: boolean;
   isOwnAthlete: boolean;
+  onMeasure: (competitorId: string, width: number) => void;
   onSelect: (competitorId: string) => void;
 }
 
@@ -28,11 +29,12 @@ const CompetitorChip = memo(function CompetitorChip({
   text,
   isFocused,
   isOwnAthlete,
+  onMeasure,
   onSelect,
 }: CompetitorChipProps): ReactElement {
   const isScored = status !== 'waiting';
   return (
-    <View style={styles.chip}>
+    <View style={styles.chip} onLayout={event => onMeasure(id, event.nativeEvent.layout.width)}>
       <Chip
         text={text}
         label={[
@@ -60,38 +62,39 @@ export const ChipBar = memo(function ChipBar({
   onSelect,
 }: ChipBarProps): ReactElement {
   const markedIds = useMarkedCompetitorIds(ringId);
-  const listRef = useRef<VirtualListRef<Competitor>>(null);
-  const participants = competitors.filter(({status}) => status !== 'withdrawn');
-  const focusedIndex = participants.findIndex(({id}) => id === focusedId);
+  const chips = useMemo(() => {
+    const participants = competitors.filter(({status}) => status !== 'withdrawn');
+    return participants.map(competitor => ({
+      competitor,
+      text: formatShortName(competitor.name, participants),
+    }));
+  }, [competitors]);
+  const {scrollViewRef, storeWidth, centerFocusedChip} = useChipCentering(
+    chips.map(({competitor}) => competitor.id),
+    focusedId,
+  );
 
-  function revealFocusedChip(animated: boolean): void {
-    if (focusedIndex >= 0) {
-      void listRef.current?.scrollToIndex({index: focusedIndex, viewPosition: 0.5, animated});
-    }
-  }
-  const onFocusChange = useEffectEvent(() => revealFocusedChip(true));
-  useEffect(() => onFocusChange(), [focusedIndex]);
-
+  // Not virtualized: FlashList's scrollToIndex can stop short when the focus changes during a scroll.
   return (
     <View role="radiogroup" aria-label={t('ringLive.competitors')} style={styles.chipBar}>
-      <VirtualList
-        ref={listRef}
+      <ScrollView
+        ref={scrollViewRef}
         horizontal
-        data={participants}
-        keyExtractor={({id}) => id}
-        renderItem={({item}) => (
+        onContentSizeChange={centerFocusedChip}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.chips}>
+        {chips.map(({competitor, text}) => (
           <CompetitorChip
-            competitor={item}
-            text={formatShortName(item.name, participants)}
-            isFocused={item.id === focusedId}
-            isOwnAthlete={markedIds.includes(item.id)}
+            key={competitor.id}
+            competitor={competitor}
+            text={text}
+            isFocused={competitor.id === focusedId}
+            isOwnAthlete={markedIds.includes(competitor.id)}
+            onMeasure={storeWidth}
             onSelect={onSelect}
           />
-        )}
-        onLoad={() => revealFocusedChip(false)}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}
-      />
+        ))}
+      </ScrollView>
     </View>
   );
 });
