@@ -35,7 +35,8 @@ export function createPreviewServices(): AppServices {
     ...serverServices,
     ...clipServices,
     // A hidden tab stays in the foreground, so that two phones can be previewed side by side.
-    appState: {onChange: () => doNothing},
+    // A reload passes through the background, as closing the app does, which writes the caches.
+    appState: {onChange: listener => listenToWindow(['pagehide'], () => listener(false))},
     billing,
     crashReporter: {
       recordError: (error, source) => console.error(`Non-fatal error in ${source}`, error),
