@@ -54,6 +54,16 @@ export function useTypography(variant: TextVariant, scaleLimit = Infinity): Typo
   };
 }
 
+/** The mean width of a letter in the font, with a margin for wide letters. */
+const LETTER_WIDTH_EM = 0.6;
+const MIN_FONT_SIZE = 11;
+
+/** The largest text scale at which a word of `wordLength` letters fits in `width` points. */
+export function getFittingScale(variant: TextVariant, wordLength: number, width: number): number {
+  const fontSize = Math.max(MIN_FONT_SIZE, Math.floor(width / (wordLength * LETTER_WIDTH_EM)));
+  return fontSize / TEXT_VARIANTS[variant].size;
+}
+
 const MIN_UNSCALED_ROW_WIDTH = 290;
 
 /** True when the text is so large for the screen that a name needs a line of its own. */

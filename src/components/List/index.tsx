@@ -1,10 +1,10 @@
 import {Children, Fragment, isValidElement, type ReactElement, type ReactNode} from 'react';
 import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {Divider} from 'react-native-paper';
+import {FittedText} from 'components/FittedText';
 import {Icon, type IconName} from 'components/Icon';
-import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {useIsCramped, type ColorName} from 'theme';
+import type {ColorName} from 'theme';
 import {styles} from './styles';
 
 /** A rounded panel of a few rows with dividers. A long list uses VirtualList and `getListItemStyle`. */
@@ -25,9 +25,6 @@ export function ListGroup({children}: {children: ReactNode}): ReactElement {
 export function getListItemStyle(isFirst: boolean, isLast: boolean): StyleProp<ViewStyle> {
   return [styles.item, isFirst && styles.firstItem, isLast && styles.lastItem];
 }
-
-/** With large text on a small phone, a surname this long would break in the middle. */
-const LONG_WORD = /\p{L}{12}/u;
 
 interface ListRowProps {
   title: string;
@@ -56,19 +53,12 @@ export function ListRow({
   isDisabled,
   style,
 }: ListRowProps): ReactElement {
-  const maxScale = useIsCramped() && LONG_WORD.test(title) ? 1 : undefined;
   const content = (
     <>
       {icon ? <Icon name={icon} color={titleColor} /> : leading}
       <View style={styles.texts}>
-        <Text variant="bodyStrong" maxScale={maxScale} color={titleColor}>
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" maxScale={maxScale} color="textSecondary">
-            {subtitle}
-          </Text>
-        ) : null}
+        <FittedText text={title} variant="bodyStrong" color={titleColor} />
+        {subtitle ? <FittedText text={subtitle} variant="caption" color="textSecondary" /> : null}
       </View>
       {trailing === undefined && onPress ? (
         <Icon name="chevron-right" color="textSecondary" />

@@ -4,6 +4,7 @@ import {Avatar} from 'components/Avatar';
 import {Banner} from 'components/Banner';
 import {ChipGroup} from 'components/Chip';
 import {EmptyState, ErrorState} from 'components/EmptyState';
+import {FittedText} from 'components/FittedText';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {LapseBanner} from 'components/LapseBanner';
@@ -32,8 +33,6 @@ import {styles} from './styles';
 import {TournamentResults} from './TournamentResults';
 import {useAthleteViewModel, type AthleteViewModel} from './useAthleteViewModel';
 
-const LONG_NAME_LENGTH = 20;
-
 interface ContentProps {
   athlete: RosterAthlete;
   viewModel: AthleteViewModel;
@@ -46,12 +45,7 @@ function Profile({athlete, viewModel}: ContentProps): ReactElement {
       <Row>
         <Avatar name={athlete.name} size={64} />
         <View style={styles.fill}>
-          <Text
-            role="heading"
-            variant={athlete.name.length > LONG_NAME_LENGTH ? 'title' : 'total'}
-            maxScale={1.1}>
-            {athlete.name}
-          </Text>
+          <FittedText role="heading" text={athlete.name} variant="total" maxScale={1} />
           <Text color="textSecondary" maxScale={1.15}>
             {formatAthleteSubtitle(athlete)}
           </Text>

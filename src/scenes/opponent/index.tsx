@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {Avatar} from 'components/Avatar';
 import {ErrorState} from 'components/EmptyState';
+import {FittedText} from 'components/FittedText';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {ListGroup} from 'components/List';
@@ -19,7 +20,6 @@ import type {ScreenProps} from 'navigation/types';
 import {SavedNoteRow} from 'scenes/notes/SavedNoteRow';
 import {OpponentLapseBanner} from 'scenes/opponents/OpponentLapseBanner';
 import {formatLastSeen} from 'scenes/opponents/opponentText';
-import {useIsCramped} from 'theme';
 import {OpponentMenu} from './OpponentMenu';
 import {RecordCard} from './RecordCard';
 import {SharedResultRow} from './SharedResultRow';
@@ -28,7 +28,6 @@ import {styles} from './styles';
 export function OpponentScreen({route}: ScreenProps<'Opponent'>): ReactElement {
   const {currentData: details, error, refetch} = useGetOpponentQuery(route.params.opponentId);
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isCramped = useIsCramped();
   if (!details) {
     return (
       <Screen header={<Header />}>
@@ -56,9 +55,7 @@ export function OpponentScreen({route}: ScreenProps<'Opponent'>): ReactElement {
       <Row gap="lg">
         <Avatar name={opponent.name} size={64} borderColor="inputBorder" />
         <View style={styles.fill}>
-          <Text role="heading" variant={isCramped ? 'title' : 'total'} maxScale={1}>
-            {opponent.name}
-          </Text>
+          <FittedText role="heading" text={opponent.name} variant="total" maxScale={1} />
           <Text variant="caption" color="textSecondary">
             {joinDetails(opponent.rank, formatLastSeen(opponent))}
           </Text>

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
+import {FittedText} from 'components/FittedText';
 import {getListItemStyle} from 'components/List';
 import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
-import {useIsCramped} from 'theme';
 import {describePlacement, type PlacementRow} from './placements';
 import {styles} from './styles';
 
@@ -26,10 +26,9 @@ export function PlacementListItem({row, isFirst, isLast}: PlacementListItemProps
         row.isOwnAthlete && ownAthleteStyles.row,
       ]}>
       <PlaceBadge place={row.place} />
-      <Text variant="bodyStrong" maxScale={useIsCramped() ? 1 : undefined} style={styles.name}>
-        {row.name}
+      <FittedText text={row.name} variant="bodyStrong" style={styles.name}>
         {row.isOwnAthlete && <OwnAthleteStar />}
-      </Text>
+      </FittedText>
       {row.totalText !== undefined && <Text variant="total">{row.totalText}</Text>}
     </Row>
   );

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {isPlaceholderName} from '@domain';
 import {Avatar} from 'components/Avatar';
+import {FittedText} from 'components/FittedText';
 import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {Text} from 'components/Text';
 import type {ColorName} from 'theme';
@@ -40,10 +41,13 @@ export function Medalists({
       </View>
       {rows.map(row => (
         <View key={row.competitorId} accessible aria-label={describePlacement(row)}>
-          <Text variant="captionStrong" align="center" maxScale={maxTextScale}>
-            {fitsPodiumStep(row) ? row.name : abbreviateName(row.name)}
+          <FittedText
+            text={fitsPodiumStep(row) ? row.name : abbreviateName(row.name)}
+            variant="captionStrong"
+            align="center"
+            maxScale={maxTextScale}>
             {row.isOwnAthlete && <OwnAthleteStar />}
-          </Text>
+          </FittedText>
           <View style={styles.details}>
             {row.totalText !== undefined && (
               <Text variant="caption" color="textSecondary" maxScale={maxTextScale}>

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {getCountedEntries, getTotalForTopThree, type Competitor} from '@domain';
 import {Card} from 'components/Card';
+import {FittedText} from 'components/FittedText';
 import {Pill} from 'components/Pill';
 import {SectionLabel} from 'components/Section';
 import {Text} from 'components/Text';
@@ -9,7 +10,6 @@ import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatPlace, formatScore, formatScores} from 'i18n/format';
 import {formatPosition, getCompetitorName} from 'i18n/formatRing';
-import {useIsCramped} from 'theme';
 import {findNextWaitingId} from './scoreTargets';
 import {styles} from './styles';
 
@@ -61,9 +61,7 @@ export function FocusCard({view, competitor, onPress}: FocusCardProps): ReactEle
       style={styles.focusCard}>
       <View style={styles.focusTexts}>
         <SectionLabel color="accentText">{heading}</SectionLabel>
-        <Text variant={useIsCramped() ? 'title' : 'total'} numberOfLines={3} maxScale={1.1}>
-          {competitor.name}
-        </Text>
+        <FittedText text={competitor.name} variant="total" numberOfLines={3} maxScale={1} />
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
           {detail}
         </Text>

@@ -1,0 +1,34 @@
+import {useState, type ReactElement} from 'react';
+import {Text, type TextProps} from 'components/Text';
+import {getFittingScale, type TextVariant} from 'theme';
+
+interface FittedTextProps extends Omit<TextProps, 'onLayout'> {
+  text: string;
+  variant: TextVariant;
+}
+
+/**
+ * Shrinks until the longest word of `text` fits on one line, so that a name wraps only between
+ * words. The parent must set the width. `children` follow the text.
+ */
+export function FittedText({
+  text,
+  variant,
+  maxScale = Infinity,
+  children,
+  ...props
+}: FittedTextProps): ReactElement {
+  const [width, setWidth] = useState<number>();
+  const wordLength = Math.max(...text.split(/[\s-]/).map(word => word.length));
+  const fittingScale = width ? getFittingScale(variant, wordLength, width) : Infinity;
+  return (
+    <Text
+      variant={variant}
+      maxScale={Math.min(maxScale, fittingScale)}
+      onLayout={({nativeEvent}) => setWidth(nativeEvent.layout.width)}
+      {...props}>
+      {text}
+      {children}
+    </Text>
+  );
+}
