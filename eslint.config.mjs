@@ -28,6 +28,13 @@ const DATE_FNS_INDEX = {
   message: 'Metro would bundle every function. Import from date-fns/<function>.',
 };
 
+const STRING_OUTSIDE_TEXT = {
+  selector:
+    ':matches(JSXFragment, JSXElement[openingElement.name.name!="Text"]) > JSXExpressionContainer > Literal',
+  message:
+    'React Native rejects a string outside <Text>, even a space. The preview and Jest accept it.',
+};
+
 const restrictImports = (...patterns) => ({
   'no-restricted-imports': ['error', {paths: [DATE_FNS_INDEX], patterns}],
 });
@@ -65,6 +72,7 @@ export default defineConfig(
       'react-hooks/rules-of-hooks': 'error',
       'react-hooks/exhaustive-deps': 'error',
       '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'no-restricted-syntax': ['error', STRING_OUTSIDE_TEXT],
     },
   },
   {files: ['src/**'], ignores: TESTS, rules: restrictImports(TOOLING, SERVER, NATIVE, SCENES)},

@@ -34,7 +34,6 @@ function LinkFields({athletes, viewModel, onDirtyChange}: LinkFieldsProps): Reac
             name="athleteId"
             render={({field, fieldState: {error}}) => (
               <>
-                {' '}
                 <ChipGroup
                   label={t('links.form.athlete')}
                   options={athletes.map(({id, name}) => ({value: id, text: name}))}
