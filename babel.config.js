@@ -24,7 +24,10 @@ const config = {
       test: fileName => fileName !== undefined && !fileName.includes('node_modules'),
       plugins: [
         ['module-resolver', importPaths],
-        ['transform-inline-environment-variables', {include: ['RINGTALLY_SERVER_URL']}],
+        [
+          'transform-inline-environment-variables',
+          {include: ['RINGTALLY_SERVER_URL', 'RINGTALLY_TERMS_URL', 'RINGTALLY_PRIVACY_URL']},
+        ],
       ],
     },
   ],

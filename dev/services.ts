@@ -1,3 +1,4 @@
+import {Linking} from 'react-native';
 import type {AppServices} from 'services';
 import {createServerServices} from 'services/server';
 import type {KeyValueStorage, Unsubscribe} from 'services/types';
@@ -46,11 +47,16 @@ export function createPreviewServices(): AppServices {
     haptics: {confirmKey: doNothing, confirmSave: doNothing, signalError: doNothing},
     imageSharing,
     keepAwake: {activate: doNothing, deactivate: doNothing},
+    legalUrls: {
+      terms: 'https://ringtally.example/terms',
+      privacy: 'https://ringtally.example/privacy',
+    },
     network: {onChange: listener => listenToWindow(['online', 'offline'], listener)},
     qrScanner,
     notificationCenter: createMockNotificationCenter(),
     pushGateway,
     openSettings: doNothing,
+    openUrl: url => Linking.openURL(url),
     storage,
     textSharing,
     tokenStorage: {

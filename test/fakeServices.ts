@@ -70,6 +70,10 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
       http: server.http,
       imageSharing: {shareView: jest.fn()},
       keepAwake: {activate: jest.fn(), deactivate: jest.fn()},
+      legalUrls: {
+        terms: 'https://ringtally.example/terms',
+        privacy: 'https://ringtally.example/privacy',
+      },
       network: {
         onChange(listener) {
           phone.reportNetworkChange = listener;
@@ -79,6 +83,7 @@ export function createFakePhone(user: User | null = TEST_USER): FakePhone {
       notificationCenter,
       openSettings: jest.fn(),
       openSocket: socketServer.openSocket,
+      openUrl: jest.fn(async () => undefined),
       pushGateway,
       storage: {
         getItem: async key => storedItems.get(key) ?? null,

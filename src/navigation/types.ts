@@ -45,7 +45,11 @@ export type StackParams = {
   ClipUploads: undefined;
   ClipPlayer: {athleteId: string; clipId: string};
 
-  Paywall: {reason: PaywallReason};
+  Paywall: {
+    reason: PaywallReason;
+    /** The screen that the free plan blocked. Done opens it once the user has Premium. */
+    nextRoute?: {name: 'AthleteForm'; params: StackParams['AthleteForm']};
+  };
 };
 
 export type StackNavigation = NativeStackNavigationProp<StackParams>;

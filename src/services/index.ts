@@ -12,6 +12,7 @@ import type {
   ImageSharing,
   KeepAwake,
   KeyValueStorage,
+  LegalUrls,
   NetworkMonitor,
   OpenSocket,
   TokenStorage,
@@ -29,11 +30,14 @@ export interface AppServices extends ClipServices {
   http: AxiosInstance;
   imageSharing: ImageSharing;
   keepAwake: KeepAwake;
+  legalUrls: LegalUrls;
   network: NetworkMonitor;
   notificationCenter: NotificationCenter;
   /** Opens this app's page in the system settings. */
   openSettings: () => void;
   openSocket: OpenSocket;
+  /** Opens `url` in the browser, and rejects when no app can open it. */
+  openUrl: (url: string) => Promise<void>;
   pushGateway: PushGateway;
   qrScanner: QrScanner;
   storage: KeyValueStorage;

@@ -53,3 +53,9 @@ export interface ImageSharing {
   /** Opens the share sheet with a picture of the view. Resolves when the user shares or cancels. */
   shareView(viewRef: RefObject<View | null>): Promise<void>;
 }
+
+/** The publisher's web pages. The app shows no link for a URL that is undefined or empty. */
+export interface LegalUrls {
+  terms?: string;
+  privacy?: string;
+}

@@ -16,7 +16,10 @@ export function useAddAthlete(): (params?: StackParams['AthleteForm']) => void {
   const blocker = findRosterBlocker(planStatus, athletes.filter(({isOwner}) => isOwner).length);
   return params => {
     if (blocker === 'athlete_limit') {
-      navigation.navigate('Paywall', {reason: 'athletes'});
+      navigation.navigate('Paywall', {
+        reason: 'athletes',
+        nextRoute: {name: 'AthleteForm', params},
+      });
     } else if (blocker) {
       showToast({message: describeError(blocker)});
     } else {

@@ -40,5 +40,11 @@ export const settings = {
   keepAccount: 'Keep my account',
   accountDeleted: 'Your account was deleted',
   deletionUnconfirmed: 'You were signed out. Sign in again to check that your account is gone.',
+  about: 'About',
+  legal: {
+    titles: {terms: 'Terms of use', privacy: 'Privacy policy'},
+    shortTitles: {terms: 'Terms', privacy: 'Privacy'},
+    openFailed: 'This phone couldn’t open %{url}',
+  },
   version: 'RingTally %{version}',
 };

@@ -6,16 +6,17 @@ import {FieldError} from 'components/TextField';
 import {t} from 'i18n';
 import type {PaywallViewModel} from './usePaywallViewModel';
 
-interface PaywallFooterProps {
+interface MainActionProps {
   viewModel: PaywallViewModel;
   onClose: () => void;
+  onDone: () => void;
 }
 
-export function PaywallFooter({viewModel, onClose}: PaywallFooterProps): ReactElement {
+export function MainAction({viewModel, onClose, onDone}: MainActionProps): ReactElement {
   const {stage, selectedOffer, runningOperation} = viewModel;
   switch (stage) {
     case 'premium':
-      return <Button label={t('common.done')} onPress={onClose} />;
+      return <Button label={t('common.done')} onPress={onDone} />;
     case 'pending':
       return (
         <>
@@ -65,19 +66,13 @@ export function PaywallFooter({viewModel, onClose}: PaywallFooterProps): ReactEl
             label={t(`paywall.continueWith.${selectedOffer?.id ?? 'yearly'}`)}
             isDisabled={!selectedOffer}
             isLoading={runningOperation === 'purchase'}
-            onPress={() => selectedOffer && viewModel.purchase(selectedOffer.id)}
+            onPress={() => selectedOffer && viewModel.purchasePlan(selectedOffer.id)}
           />
           {selectedOffer && (
             <Text variant="caption" color="textSecondary" align="center" maxScale={1.1}>
               {selectedOffer.terms}
             </Text>
           )}
-          <Button
-            label={t('paywall.restore')}
-            variant="text"
-            isLoading={runningOperation === 'restore'}
-            onPress={viewModel.restore}
-          />
         </>
       );
   }

@@ -10,7 +10,8 @@ import {Text} from 'components/Text';
 import {t} from 'i18n';
 import type {PaywallReason, ScreenProps} from 'navigation/types';
 import {FeatureList} from './FeatureList';
-import {PaywallFooter} from './PaywallFooter';
+import {FooterLinks} from './FooterLinks';
+import {MainAction} from './MainAction';
 import {PlanChoice, PlanChoiceSkeleton} from './PlanChoice';
 import {styles} from './styles';
 import {usePaywallViewModel, type PaywallViewModel} from './usePaywallViewModel';
@@ -58,8 +59,11 @@ export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): Reac
   const isShortScreen = useWindowDimensions().height < MIN_HEIGHT_FOR_FEATURES_FIRST;
   const {stage} = viewModel;
   const title = t(stage === 'premium' ? 'paywall.activeTitle' : 'paywall.title');
-  const showsPlans = stage === 'loading' || stage === 'ready';
-  const close = (): void => navigation.goBack();
+  const arePlansShown = stage === 'loading' || stage === 'ready';
+  const {reason, nextRoute} = route.params;
+  const closePaywall = (): void => navigation.goBack();
+  const finishUpgrade = (): void =>
+    nextRoute ? navigation.replace(nextRoute.name, nextRoute.params) : closePaywall();
   return (
     <Screen
       hasFooterBorder={isShortScreen}
@@ -67,18 +71,23 @@ export function PaywallScreen({navigation, route}: ScreenProps<'Paywall'>): Reac
       header={
         <View style={styles.header}>
           <SectionLabel color="gold">{t('paywall.product')}</SectionLabel>
-          <IconButton icon="close" label={t('common.close')} onPress={close} />
+          <IconButton icon="close" label={t('common.close')} onPress={closePaywall} />
         </View>
       }
-      footer={<PaywallFooter viewModel={viewModel} onClose={close} />}>
+      footer={
+        <>
+          <MainAction viewModel={viewModel} onClose={closePaywall} onDone={finishUpgrade} />
+          <FooterLinks viewModel={viewModel} />
+        </>
+      }>
       <Text role="heading" variant={isShortScreen ? 'title' : 'score'} maxScale={1.2}>
         {isShortScreen ? title.replace('\n', ' ') : title}
       </Text>
-      <PlanSummary viewModel={viewModel} reason={route.params.reason} />
+      <PlanSummary viewModel={viewModel} reason={reason} />
       {!isShortScreen && <FeatureList />}
       {stage === 'loading' && <PlanChoiceSkeleton />}
       {stage === 'ready' && <PlanChoice viewModel={viewModel} />}
-      {!isShortScreen && !showsPlans && (
+      {!isShortScreen && !arePlansShown && (
         <View style={styles.illustration}>
           <Illustration name={stage === 'premium' ? 'podium' : 'kick'} size={148} />
         </View>

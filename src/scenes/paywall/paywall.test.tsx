@@ -1,5 +1,5 @@
 import {fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../../../test/controls';
+import {pressButton, pressControl} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
@@ -195,4 +195,25 @@ test('a premium user is offered no plan', async () => {
   await openPaywall(createFakePhone(PREMIUM_USER));
 
   expect(screen.queryByRole('radio')).toBeNull();
+});
+
+test.each([
+  ['Terms of use', 'https://ringtally.example/terms'],
+  ['Privacy policy', 'https://ringtally.example/privacy'],
+])('the link %j opens %s', async (name, expectedUrl) => {
+  const phone = createFakePhone();
+  await openPaywall(phone);
+
+  await pressControl('link', name);
+
+  expect(phone.services.openUrl).toHaveBeenCalledWith(expectedUrl);
+});
+
+test('a build without legal URLs shows no link', async () => {
+  const phone = createFakePhone();
+  phone.services.legalUrls = {};
+
+  await openPaywall(phone);
+
+  expect(screen.queryByRole('link')).toBeNull();
 });

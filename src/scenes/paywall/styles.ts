@@ -35,6 +35,16 @@ export const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: spacing.xs,
   },
+  footerLinks: {flexWrap: 'wrap', justifyContent: 'center', rowGap: 0},
+  footerLink: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    borderRadius: radii.button,
+    overflow: 'hidden',
+  },
   skeletonLine: {
     width: '50%',
     height: spacing.lg,

@@ -30,14 +30,14 @@ export interface PaywallViewModel {
   pendingMessage: string;
   selectPlan: (planId: PlanId) => void;
   reloadOffers: () => void;
-  purchase: (planId: PlanId) => void;
-  restore: () => void;
+  purchasePlan: (planId: PlanId) => void;
+  restorePurchases: () => void;
   confirmReceipts: () => void;
 }
 
 export function usePaywallViewModel(): PaywallViewModel {
   const dispatch = useAppDispatch();
-  const {status: offerStatus, offers, reload} = usePlanOffers(useServices().billing);
+  const {status: offerStatus, offers, reloadOffers} = usePlanOffers(useServices().billing);
   const planStatus = useAppSelector(selectPlanStatus);
   const [pendingReceipt] = useAppSelector(selectPendingReceipts);
   const refusalCode = useAppSelector(selectReceiptRefusalCode);
@@ -77,9 +77,9 @@ export function usePaywallViewModel(): PaywallViewModel {
         : 'paywall.pendingMessage',
     ),
     selectPlan,
-    reloadOffers: reload,
-    purchase: planId => void runOperation('purchase', purchasePlan(planId)),
-    restore: () => void runOperation('restore', restorePurchases()),
+    reloadOffers,
+    purchasePlan: planId => void runOperation('purchase', purchasePlan(planId)),
+    restorePurchases: () => void runOperation('restore', restorePurchases()),
     confirmReceipts: () => void runOperation('confirm', confirmPendingReceipts()),
   };
 }

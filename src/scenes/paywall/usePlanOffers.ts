@@ -7,7 +7,7 @@ export type OfferStatus = 'loading' | 'failed' | 'unavailable' | 'ready';
 interface PlanOffers {
   status: OfferStatus;
   offers: PlanOffer[];
-  reload: () => void;
+  reloadOffers: () => void;
 }
 
 export function usePlanOffers(billing: Billing | null): PlanOffers {
@@ -24,5 +24,5 @@ export function usePlanOffers(billing: Billing | null): PlanOffers {
       );
     }
   }, [billing, status]);
-  return {status, offers, reload: () => setStatus('loading')};
+  return {status, offers, reloadOffers: () => setStatus('loading')};
 }

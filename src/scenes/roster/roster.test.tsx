@@ -121,3 +121,12 @@ test('leaving a changed form asks first', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('a purchase that started from Add athlete continues to the form', async () => {
+  const {phone, navigation} = await openRoster([createAthlete()]);
+  phone.server.on('POST /purchases', {body: PREMIUM_USER});
+
+  await pressButtons('Add athlete', 'Continue with yearly', 'Done');
+
+  expect(navigation.getRootState().routes.map(({name}) => name)).toEqual(['Tabs', 'AthleteForm']);
+});

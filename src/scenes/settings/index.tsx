@@ -9,6 +9,7 @@ import {SwitchRow} from 'components/SwitchRow';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {version} from '../../../package.json';
+import {AboutSection} from './AboutSection';
 import {DeleteAccountSheet} from './DeleteAccountSheet';
 import {NameSheet} from './NameSheet';
 import {NotificationSection} from './NotificationSection';
@@ -56,6 +57,7 @@ export function SettingsScreen(): ReactElement | null {
           />
         </ListGroup>
       </Section>
+      <AboutSection />
       <View>
         <Text variant="captionStrong" color="textSecondary" align="center">
           {t('settings.version', {version})}

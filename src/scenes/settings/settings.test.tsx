@@ -128,3 +128,31 @@ test.each([
   expect(screen.getByRole('alert')).toBeOnTheScreen();
   expect(store.getState().session.status).toBe('signedIn');
 });
+
+test('Privacy policy opens its URL', async () => {
+  const phone = createFakePhone();
+  await openSettings(phone);
+
+  await pressControl('button', 'Privacy policy');
+
+  expect(phone.services.openUrl).toHaveBeenCalledWith('https://ringtally.example/privacy');
+});
+
+test('a page that cannot be opened is reported with its URL', async () => {
+  const phone = createFakePhone();
+  phone.services.openUrl.mockRejectedValue(new Error('No activity handles the URL.'));
+  await openSettings(phone);
+
+  await pressControl('button', 'Terms of use');
+
+  expect(screen.getByText(/couldn’t open https:\/\/ringtally.example\/terms/)).toBeOnTheScreen();
+});
+
+test('a page whose URL is empty has no row', async () => {
+  const phone = createFakePhone();
+  phone.services.legalUrls.terms = '';
+
+  await openSettings(phone);
+
+  expect(screen.queryByText('Terms of use')).toBeNull();
+});

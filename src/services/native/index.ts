@@ -32,8 +32,11 @@ export function createNativeServices(): AppServices {
     haptics,
     imageSharing,
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
+    // babel.config.js inlines both variables.
+    legalUrls: {terms: process.env.RINGTALLY_TERMS_URL, privacy: process.env.RINGTALLY_PRIVACY_URL},
     network: createNetworkMonitor(serverUrl),
     openSettings: () => void Linking.openSettings(),
+    openUrl: url => Linking.openURL(url),
     qrScanner,
     notificationCenter: createNotificationCenter(),
     storage: createAsyncStorage('ringtally'),
