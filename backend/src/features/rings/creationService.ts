@@ -90,6 +90,11 @@ export class RingCreationService {
     });
   }
 
+  /**
+   * The event type of the group's first ring is accepted from a later ring, and makes a second ring
+   * of that type. The phone has already addressed its queued scores to the derived ring id, so a
+   * refusal or a redirect to the first ring would leave them undeliverable.
+   */
   async startNextEvent(
     origin: CommandOrigin,
     choice: NextEventChoice,
@@ -108,6 +113,9 @@ export class RingCreationService {
 
       if (!(await this.ringCommands.findEarlierEvents(stores, origin, linkAction))) {
         requireScorer(access);
+        if (choice.eventType === sourceState.ring.eventType) {
+          throw new Problem(409, 'duplicate_id', 'eventType must differ from that of ringId.');
+        }
         const now = this.dependencies.getNow();
         const nextState = await this.ensureNextRing(stores, draft, origin);
         await stores.memberships.copyAsWatchers(ringId, draft.id, now.toISOString());
@@ -140,7 +148,7 @@ export class RingCreationService {
     if (!existingState) {
       return newState;
     }
-    if (existingState.ring.firstRingId !== draft.firstRingId || draft.id === origin.ringId) {
+    if (existingState.ring.firstRingId !== draft.firstRingId) {
       throw createRefusalProblem('duplicate_id');
     }
     const competitors = draft.competitors.filter(({originId}) =>

@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {v5 as deriveUuid} from 'uuid';
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {
   createSharedRing,
   describeResponse,
@@ -8,20 +8,22 @@ import {
   sendAction,
 } from '../../../test/ringRequests.ts';
 import {createRing, enterScore, finishRing, joinRing, toTestRing} from '../../../test/rings.ts';
-import {createNextRingDraft} from '../../domain/index.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
+import {createNextRingDraft} from '../../domain/index.ts';
 
 const server = await useTestServer();
+const FORMS = {eventType: 'forms_traditional', withdrawnIds: []};
 const WEAPONS = {eventType: 'weapons_traditional', withdrawnIds: []};
 
+const startNextEvent = (user, ring, choice) => user.post(`/rings/${ring.id}/next-events`, choice);
 const startWeapons = (user, ring, fields) =>
-  user.post(`/rings/${ring.id}/next-events`, {...WEAPONS, ...fields}).expect(200);
+  startNextEvent(user, ring, {...WEAPONS, ...fields}).expect(200);
 
 /** The next ring as a phone derives it without the server. */
-async function deriveWeaponsRing(user, ring) {
+async function deriveNextRing(user, ring, choice) {
   const {id, competitors} = createNextRingDraft(
     await getSnapshot(user, ring.id),
-    WEAPONS,
+    choice,
     deriveUuid,
   );
   return toTestRing({ring: {id}, competitors});
@@ -42,7 +44,7 @@ test('two scorers who start the same event at once get one ring and both score i
 
 test('scores that two scorers queued offline for the same next event meet in one ring', async () => {
   const {ring, creator, scorer} = await createSharedRing(server);
-  const nextRing = await deriveWeaponsRing(creator, ring);
+  const nextRing = await deriveNextRing(creator, ring, WEAPONS);
 
   await startWeapons(creator, ring);
   await enterScore(creator, nextRing, 'Ava', [9, 9, 9]).expect(200);
@@ -54,7 +56,7 @@ test('scores that two scorers queued offline for the same next event meet in one
 
 test("a free user's close is refused over a conflict, and the next event's scores still arrive", async () => {
   const {ring, creator, scorer} = await createSharedRing(server, {names: ['Ava']});
-  const nextRing = await deriveWeaponsRing(creator, ring);
+  const nextRing = await deriveNextRing(creator, ring, WEAPONS);
   await enterScore(scorer, ring, 'Ava', [8, 8, 8]).expect(200);
 
   const responses = [
@@ -123,4 +125,53 @@ test('a repeat succeeds after it made a free user a watcher of the open source r
   const second = await startWeapons(creator, ring).set('Idempotency-Key', commandId);
 
   expect(second.body).toEqual(first.body);
+});
+
+test("the source ring's own event type is refused", async () => {
+  const {ring, creator} = await createSharedRing(server);
+
+  const response = await startNextEvent(creator, ring, FORMS);
+
+  expect(describeResponse(response)).toBe('409 duplicate_id');
+});
+
+test('an event whose ring was deleted can be started again', async () => {
+  const {ring, creator} = await createSharedRing(server);
+  await finishRing(creator, ring);
+  const {body} = await startWeapons(creator, ring);
+  await creator.delete(`/rings/${body.ring.id}`).expect(204);
+
+  await startWeapons(creator, ring);
+
+  await creator.get(`/rings/${body.ring.id}`).expect(200);
+});
+
+describe("the first ring's event type, chosen by a scorer who knows only a later ring", () => {
+  async function joinSecondRing() {
+    const [creator, lateScorer] = [await server.createUser(), await server.createUser()];
+    const firstRing = await createRing(creator, {eventType: FORMS.eventType});
+    await finishRing(creator, firstRing);
+    const secondRing = toTestRing((await startWeapons(creator, firstRing)).body);
+    await joinRing(lateScorer, secondRing, 'scorer').expect(200);
+    return {lateScorer, firstRing, secondRing};
+  }
+
+  test('is accepted with the scores that were queued behind it', async () => {
+    const {lateScorer, secondRing} = await joinSecondRing();
+    const nextRing = await deriveNextRing(lateScorer, secondRing, FORMS);
+
+    await startNextEvent(lateScorer, secondRing, FORMS).expect(200);
+    await enterScore(lateScorer, nextRing, 'Ava', [9, 9, 9]).expect(200);
+
+    expect((await getSnapshot(lateScorer, nextRing.id)).ranking).toMatchObject([{total: 27}]);
+  });
+
+  test('leaves the first ring unchanged', async () => {
+    const {lateScorer, firstRing, secondRing} = await joinSecondRing();
+    const snapshot = await getSnapshot(lateScorer, firstRing.id);
+
+    await startNextEvent(lateScorer, secondRing, FORMS).expect(200);
+
+    expect(await getSnapshot(lateScorer, firstRing.id)).toEqual(snapshot);
+  });
 });
