@@ -1,4 +1,4 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {pressControl} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {renderApp} from '../../../test/render';
@@ -10,7 +10,7 @@ async function openPodium(ring, ...otherRings) {
   const {navigation} = await renderApp(phone, {name: 'Podium', params: {ringId: ring.id}});
   const listChoices = () =>
     phone.server.listRequests(`POST /rings/${ring.id}/next-events`).map(({body}) => body);
-  return {navigation, listChoices};
+  return {phone, navigation, listChoices};
 }
 
 /** Ava and Maya placed, and Zoe withdrew. */
@@ -92,4 +92,31 @@ test('another member is offered the next ring and watches it', async () => {
   await pressControl('button', /^Next: Traditional Weapons.*Watch$/);
 
   expect(screen.getByRole('button', {name: 'Score this ring'})).toBeOnTheScreen();
+});
+
+describe('after the next ring was deleted', () => {
+  async function openPodiumWithDeletedNextRing() {
+    const ring = createClosedRing();
+    const {id} = linkWeaponsRing(ring);
+    const podium = await openPodium(ring);
+    await act(async () =>
+      podium.phone.socketServer.push({type: 'error', code: 'ring_not_found', ringId: id}),
+    );
+    return podium;
+  }
+
+  test('it is no longer offered', async () => {
+    await openPodiumWithDeletedNextRing();
+
+    expect(screen.queryByRole('button', {name: /^Next: Traditional Weapons/})).toBeNull();
+  });
+
+  test('its event can be started again', async () => {
+    await openPodiumWithDeletedNextRing();
+
+    await pressControl('button', 'Next event');
+    await pressControl('button', 'Start Traditional Weapons');
+
+    expect(screen.getByRole('button', {name: 'Enter score for Ava'})).toBeOnTheScreen();
+  });
 });

@@ -31,9 +31,14 @@ function useGroupRingIds({ring}: RingView): RingIdsByEventType {
     ring.isPractice ? state.practice.rings : selectRingViews(state),
   );
   const {data: summaries = []} = useListRingsQuery(undefined, {skip: ring.isPractice});
-  return getGroupRingIds(
+  const unavailableIds = useAppSelector(state => state.rings.unavailableIds);
+  const ringIds = getGroupRingIds(
     ring,
     [...summaries, ...Object.values(views)].map(known => known.ring),
+  );
+  // `nextRings` still lists a deleted ring, whose event can be started again.
+  return Object.fromEntries(
+    Object.entries(ringIds).filter(([, id]) => id in views || !unavailableIds.includes(id)),
   );
 }
 
