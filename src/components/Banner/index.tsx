@@ -58,7 +58,7 @@ export function Banner({
   );
   return action ? (
     <Touchable
-      label={[title, message, action.label].filter(Boolean).join('. ')}
+      label={[title, message?.replace(/\.$/, ''), action.label].filter(Boolean).join('. ')}
       aria-live="polite"
       onPress={action.onPress}
       style={style}>
