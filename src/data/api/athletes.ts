@@ -1,4 +1,4 @@
-import {api} from 'data/api';
+import {api, invalidateOnSuccess} from 'data/api';
 import {evictRemovedAthletes} from 'data/redux/athleteEviction';
 import {ringMarksReceived, rosterReceived} from 'data/redux/slices/marks';
 import type {AppDispatch} from 'data/redux/store';
@@ -44,15 +44,15 @@ export const athletesApi = api.injectEndpoints({
     }),
     createAthlete: build.mutation<Schemas['Athlete'], RequestBody<'createAthlete'>>({
       query: data => ({method: 'post', url: '/athletes', data}),
-      invalidatesTags: (_result, error) => (error ? [] : ['athletes']),
+      invalidatesTags: invalidateOnSuccess('athletes'),
     }),
     updateAthlete: build.mutation<Schemas['Athlete'], {id: string} & RequestBody<'updateAthlete'>>({
       query: ({id, ...data}) => ({method: 'patch', url: `/athletes/${id}`, data}),
-      invalidatesTags: (_result, error) => (error ? [] : ['athletes']),
+      invalidatesTags: invalidateOnSuccess('athletes'),
     }),
     deleteAthlete: build.mutation<void, string>({
       query: id => ({method: 'delete', url: `/athletes/${id}`}),
-      invalidatesTags: (_result, error) => (error ? [] : ['athletes', 'links']),
+      invalidatesTags: invalidateOnSuccess('athletes', 'links'),
     }),
   }),
 });

@@ -36,3 +36,10 @@ export const api = createApi({
     action.type === REHYDRATE && action.key === 'api' ? (action.payload as never) : undefined,
   endpoints: () => ({}),
 });
+
+/** For `invalidatesTags`. RTK Query would also invalidate after an error, and so drop cached data offline. */
+export function invalidateOnSuccess(
+  ...topics: Schemas['UserTopic'][]
+): (result: unknown, error: unknown) => Schemas['UserTopic'][] {
+  return (_result, error) => (error ? [] : topics);
+}

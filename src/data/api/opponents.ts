@@ -1,4 +1,4 @@
-import {api} from 'data/api';
+import {api, invalidateOnSuccess} from 'data/api';
 import type {AppThunk} from 'data/redux/store';
 import type {ResponseBody, Schemas} from './types';
 
@@ -9,9 +9,6 @@ export type Note = Schemas['Note'];
 export type NoteAction =
   | {type: 'saveNote'; noteId: string; competitorId: string; text: string}
   | {type: 'deleteNote'; noteId: string; competitorId: string};
-
-const invalidateOnSuccess = (_result: unknown, error: unknown): 'opponents'[] =>
-  error ? [] : ['opponents'];
 
 export const opponentsApi = api.injectEndpoints({
   endpoints: build => ({
@@ -31,7 +28,7 @@ export const opponentsApi = api.injectEndpoints({
     }),
     renameOpponent: build.mutation<OpponentDetails, {id: string; name: string}>({
       query: ({id, name}) => ({method: 'patch', url: `/opponents/${id}`, data: {name}}),
-      invalidatesTags: invalidateOnSuccess,
+      invalidatesTags: invalidateOnSuccess('opponents'),
     }),
     mergeOpponent: build.mutation<OpponentDetails, {id: string; duplicateId: string}>({
       query: ({id, duplicateId}) => ({
@@ -39,16 +36,16 @@ export const opponentsApi = api.injectEndpoints({
         url: `/opponents/${id}/merge`,
         data: {duplicateId},
       }),
-      invalidatesTags: invalidateOnSuccess,
+      invalidatesTags: invalidateOnSuccess('opponents'),
     }),
     deleteOpponent: build.mutation<void, string>({
       query: id => ({method: 'delete', url: `/opponents/${id}`}),
-      invalidatesTags: invalidateOnSuccess,
+      invalidatesTags: invalidateOnSuccess('opponents'),
     }),
     /** For a note whose ring may not be on this phone. In a ring, notes go through the queue. */
     deleteNote: build.mutation<void, string>({
       query: id => ({method: 'delete', url: `/notes/${id}`}),
-      invalidatesTags: invalidateOnSuccess,
+      invalidatesTags: invalidateOnSuccess('opponents'),
     }),
   }),
 });

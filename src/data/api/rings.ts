@@ -1,5 +1,5 @@
 import type {RingSummary} from '@domain';
-import {api} from 'data/api';
+import {api, invalidateOnSuccess} from 'data/api';
 import {ringRemoved, rolesReceived, snapshotReceived} from 'data/redux/slices/rings';
 import {ignoreError} from './client';
 import type {RequestBody, ResponseBody, RingSnapshot} from './types';
@@ -21,7 +21,7 @@ export const ringsApi = api.injectEndpoints({
     }),
     joinRing: build.mutation<RingSnapshot, RequestBody<'joinRing'>>({
       query: data => ({method: 'post', url: '/memberships', data}),
-      invalidatesTags: result => (result ? ['rings'] : []),
+      invalidatesTags: invalidateOnSuccess('rings'),
       onQueryStarted: (_body, {dispatch, queryFulfilled}) =>
         queryFulfilled.then(({data}) => void dispatch(snapshotReceived(data)), ignoreError),
     }),
