@@ -43,18 +43,18 @@ export class FakeHttpServer {
       headers: config.headers.toJSON(),
     };
     this.requests.push(request);
-    const answer = (await this.responders.get(request.route)?.(request)) ?? 'network';
-    if (typeof answer === 'string') {
+    const outcome = (await this.responders.get(request.route)?.(request)) ?? 'network';
+    if (typeof outcome === 'string') {
       throw new AxiosError(
-        answer,
-        answer === 'timeout' ? AxiosError.ETIMEDOUT : AxiosError.ERR_NETWORK,
+        outcome,
+        outcome === 'timeout' ? AxiosError.ETIMEDOUT : AxiosError.ERR_NETWORK,
         config,
       );
     }
     const response = {
-      status: answer.status ?? 200,
+      status: outcome.status ?? 200,
       statusText: '',
-      data: answer.body ?? '',
+      data: outcome.body ?? '',
       headers: {},
       config,
     };

@@ -74,7 +74,6 @@ export function RootStack(): ReactElement {
         <Stack.Screen name="RingLive" component={RingLiveScreen} />
         <Stack.Screen name="Bout" component={BoutScreen} />
         <Stack.Screen name="Competitors" component={CompetitorsScreen} />
-
         <Stack.Screen name="Practice" component={PracticeScreen} />
         <Stack.Screen name="Podium" component={PodiumScreen} />
       </Stack.Group>

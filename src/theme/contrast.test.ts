@@ -13,19 +13,19 @@ function getContrast(foreground, background) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-const combine = (foregrounds, backgrounds) =>
+const listColorPairs = (foregrounds, backgrounds) =>
   foregrounds.flatMap(foreground => backgrounds.map(background => [foreground, background]));
 const SURFACES = ['background', 'surface', 'surfaceRaised', 'accentSurface', 'warningSurface'];
 
 test.each([
-  ...combine(['text'], [...SURFACES, 'redSide', 'blueSide']),
-  ...combine(['textInverse'], ['text', 'gold', 'silver', 'bronze']),
+  ...listColorPairs(['text'], [...SURFACES, 'redSide', 'blueSide']),
+  ...listColorPairs(['textInverse'], ['text', 'gold', 'silver', 'bronze']),
 ])('scores and names in %s on %s have a contrast of 7', (foreground, background) => {
   expect(getContrast(foreground, background)).toBeGreaterThanOrEqual(7);
 });
 
 test.each([
-  ...combine(
+  ...listColorPairs(
     ['textSecondary', 'accentText', 'warning', 'success', 'gold', 'silver', 'bronze'],
     SURFACES,
   ),

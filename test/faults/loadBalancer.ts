@@ -67,14 +67,16 @@ export class LoadBalancer {
     this.idempotencyKeys.add(key);
 
     const port = this.selectPort();
-    const upstream = request({host: '127.0.0.1', port, method, path, headers}, answer => {
-      answer.on('error', () => response.destroy());
+    const upstream = request({host: '127.0.0.1', port, method, path, headers}, upstreamResponse => {
+      upstreamResponse.on('error', () => response.destroy());
       if (this.isDroppingResponses && this.random.getInteger(2) === 0) {
         this.droppedResponseCount += 1;
-        answer.resume();
+        upstreamResponse.resume();
         response.destroy();
       } else {
-        answer.pipe(response.writeHead(answer.statusCode ?? 502, answer.headers));
+        upstreamResponse.pipe(
+          response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers),
+        );
       }
     });
     upstream.on('error', () =>

@@ -39,7 +39,7 @@ export function useScoringLimit(): ScoringLimit {
   const scoredRings = useRingList().rings.filter(isScoredOpenRing);
   const [choices, setChoices] = useState<ScoringChoices>();
 
-  const closeBefore = (action?: () => void) => (): void => {
+  const createChoiceHandler = (action?: () => void) => (): void => {
     setChoices(undefined);
     action?.();
   };
@@ -58,10 +58,10 @@ export function useScoringLimit(): ScoringLimit {
             t('scoringLimit.ringName', {event: formatEventType(ring.eventType), label: ring.label}),
           )
           .join(', ') || t('scoringLimit.anotherRing'),
-      onSwitch: closeBefore(choices.onScore),
-      onWatch: choices.onWatch && closeBefore(choices.onWatch),
-      onUpgrade: closeBefore(() => navigation.navigate('Paywall', {reason: 'scoring'})),
-      onClose: closeBefore(),
+      onSwitch: createChoiceHandler(choices.onScore),
+      onWatch: choices.onWatch && createChoiceHandler(choices.onWatch),
+      onUpgrade: createChoiceHandler(() => navigation.navigate('Paywall', {reason: 'scoring'})),
+      onClose: createChoiceHandler(),
     },
   };
 }

@@ -2,8 +2,8 @@ import {useFocusEffect} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {useServices} from 'services';
 
-/** A pushed screen gains focus before the one below loses it, so two can hold the display at once. */
-let holderCount = 0;
+/** A pushed screen gains focus before the one below loses it, so activations can overlap. */
+let referenceCount = 0;
 
 /** Keeps the display on while the calling screen is focused and `isEnabled`. */
 export function useKeepAwake(isEnabled: boolean): void {
@@ -13,11 +13,11 @@ export function useKeepAwake(isEnabled: boolean): void {
       if (!isEnabled) {
         return undefined;
       }
-      holderCount += 1;
+      referenceCount += 1;
       keepAwake.activate();
       return () => {
-        holderCount -= 1;
-        if (holderCount === 0) {
+        referenceCount -= 1;
+        if (referenceCount === 0) {
           keepAwake.deactivate();
         }
       };

@@ -12,12 +12,12 @@ import {describeError} from 'i18n';
 /** Keeps the rings live on this phone while the calling component is mounted. */
 export function useRingSubscriptions(ringIds: string[]): void {
   const dispatch = useAppDispatch();
-  const joinedIds = ringIds.join();
+  const serializedIds = ringIds.join();
   useEffect(() => {
-    const ids = joinedIds.split(',').filter(Boolean);
+    const ids = serializedIds.split(',').filter(Boolean);
     dispatch(ringsSubscribed(ids));
     return () => void dispatch(ringsUnsubscribed(ids));
-  }, [dispatch, joinedIds]);
+  }, [dispatch, serializedIds]);
 }
 
 /** A real or practice ring, live, with this phone's pending commands applied. Undefined until it has loaded. */

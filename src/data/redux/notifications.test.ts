@@ -1,18 +1,12 @@
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
+import {runTimers, startApp} from '../../../test/runningApp';
 import {ScriptedRing} from '../../../test/scriptedRing';
 import {snapshotReceived} from './slices/rings';
-import {createAppStore} from './store';
-
-async function startStore(phone) {
-  const runningStore = createAppStore(phone.services);
-  await jest.advanceTimersByTimeAsync(100);
-  return runningStore;
-}
 
 test('a push token that the server lacks is registered', async () => {
   const phone = createFakePhone({...TEST_USER, pushToken: null});
 
-  await startStore(phone);
+  await startApp(phone);
 
   expect(phone.server.listRequests('PATCH /users/me')).toMatchObject([
     {body: {pushToken: 'fake-push-token'}},
@@ -21,10 +15,10 @@ test('a push token that the server lacks is registered', async () => {
 
 test('a failed registration is repeated on the next connection', async () => {
   const phone = createFakePhone({...TEST_USER, pushToken: null});
-  await startStore(phone);
+  await startApp(phone);
 
   phone.socketServer.disconnect();
-  await jest.advanceTimersByTimeAsync(1000);
+  await runTimers(1000);
 
   expect(phone.server.listRequests('PATCH /users/me')).toHaveLength(2);
 });
@@ -35,7 +29,7 @@ test.each([
   ['link_requested', 'New link request', 'Chris T. asked to follow one of your athletes.'],
 ])('%s is displayed as %j', async (kind, title, body) => {
   const phone = createFakePhone();
-  await startStore(phone);
+  await startApp(phone);
 
   await phone.pushGateway.trigger(kind);
 
@@ -44,11 +38,11 @@ test.each([
 
 test('a message that arrives again after a restart is displayed once', async () => {
   const phone = createFakePhone();
-  const {stop} = await startStore(phone);
+  const {kill} = await startApp(phone);
   await phone.pushGateway.trigger('ring_closed', {id: 'repeated'});
-  await jest.advanceTimersByTimeAsync(100);
-  stop();
-  await startStore(phone);
+  await runTimers(100);
+  kill();
+  await startApp(phone);
 
   await phone.pushGateway.trigger('ring_closed', {id: 'repeated'});
 
@@ -58,18 +52,18 @@ test('a message that arrives again after a restart is displayed once', async () 
 test('the permission is not requested at launch', async () => {
   const phone = createFakePhone();
 
-  await startStore(phone);
+  await startApp(phone);
 
   expect(phone.notificationCenter.requestPermission).not.toHaveBeenCalled();
 });
 
 test('the permission is requested for the first ring only', async () => {
   const phone = createFakePhone();
-  const {store} = await startStore(phone);
+  const {dispatch} = await startApp(phone);
 
   for (const ring of [new ScriptedRing(), new ScriptedRing()]) {
-    store.dispatch(snapshotReceived(ring.snapshot));
-    await jest.advanceTimersByTimeAsync(10);
+    dispatch(snapshotReceived(ring.snapshot));
+    await runTimers(10);
   }
 
   expect(phone.notificationCenter.requestPermission).toHaveBeenCalledTimes(1);
@@ -78,7 +72,7 @@ test('the permission is requested for the first ring only', async () => {
 test('a first notification is displayed once the prompt grants the permission', async () => {
   const phone = createFakePhone();
   phone.notificationCenter.isPermitted = false;
-  await startStore(phone);
+  await startApp(phone);
 
   await phone.pushGateway.trigger('link_requested');
 

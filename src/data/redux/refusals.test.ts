@@ -1,4 +1,3 @@
-import {v4 as generateUuid} from 'uuid';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone} from '../../../test/fakeServices';
 import {acceptEntries, getEntriesRoute, runTimers, startApp} from '../../../test/runningApp';
@@ -77,14 +76,14 @@ describe('a refused entry', () => {
     expect(app.listCommands()).toEqual([]);
   });
 
-  test('does not hold a later entry of its ring', async () => {
+  test('does not block a later entry of its ring', async () => {
     app.enterScore(ring, 'Maya', 9.2);
     await runTimers();
 
     expect(ring.state.entries).toMatchObject([{competitorId: ring.ids.Maya}]);
   });
 
-  test('holds the close of its ring until it is discarded', async () => {
+  test('blocks the close of its ring until it is discarded', async () => {
     const closeRoute = `POST /rings/${ring.id}/close`;
     app.enterScore(ring, 'Ava', 9.3);
     app.enterScore(ring, 'Maya', 9.2);
@@ -103,18 +102,16 @@ describe('a refused ring creation', () => {
   let newRing;
 
   beforeEach(async () => {
-    const competitors = [{id: generateUuid(), name: 'Ava'}];
-    newRing = new ScriptedRing({competitors});
-    const {id, tournament, label, eventType, division, judgeCount} = newRing.state.ring;
+    newRing = new ScriptedRing({names: ['Ava']});
     phone.server.on('POST /rings', createProblem(403, 'not_tournament_member'));
     acceptEntries(phone, newRing);
-    app.dispatch(createRing({id, tournament, label, eventType, division, judgeCount, competitors}));
+    app.dispatch(createRing(newRing.draft));
     app.enterScore(newRing, 'Ava');
     app.enterScore(otherRing, 'Zoe');
     await runTimers();
   });
 
-  test('holds the entries of that ring only', () => {
+  test('blocks the entries of that ring only', () => {
     expect(listRefusalCodes()).toEqual(['not_tournament_member', null]);
     expect([newRing.state.entries.length, otherRing.state.entries.length]).toEqual([0, 1]);
   });

@@ -47,7 +47,7 @@ const selectScoredRingIds = createSelector(
 );
 
 /**
- * The commands to send, in order. A refusal holds back only what depends on it: the close of its
+ * The commands to send, in order. A refusal blocks only what depends on it: the close of its
  * ring, and everything in a ring that it would have created, unless the user has joined that
  * ring since. No placement depends on a mark or a note.
  */
@@ -61,14 +61,14 @@ export const selectPendingCommands = createSelector(
     );
     const missingRingIds = new Set<string | undefined>();
     return commands.filter(command => {
-      const isHeld =
+      const isBlocked =
         command.refusalCode !== null ||
         (missingRingIds.has(command.ringId) && !scoredRingIds.includes(command.ringId)) ||
         (command.action.type === 'closeRing' && refusedRingIds.has(command.ringId));
-      if (isHeld) {
+      if (isBlocked) {
         missingRingIds.add(getCreatedRingId(command));
       }
-      return !isHeld;
+      return !isBlocked;
     });
   },
 );

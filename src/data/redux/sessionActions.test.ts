@@ -32,11 +32,14 @@ describe('when the session expires with a pending entry', () => {
     acceptEntries(phone, ring);
   });
 
-  test('the token is deleted and nothing more is sent', async () => {
-    await runTimers(60_000);
-
+  test('the session ends and its token is deleted', async () => {
     expect(getSessionStatus()).toBe('expired');
     expect(await phone.services.tokenStorage.load()).toBeNull();
+  });
+
+  test('nothing more is sent', async () => {
+    await runTimers(60_000);
+
     expect(phone.server.listRequests(route)).toHaveLength(1);
     expect(phone.socketServer.isConnected).toBe(false);
   });

@@ -32,7 +32,7 @@ beforeEach(() => {
 });
 
 /** Leaves a confirmed entry, a refused entry and several kinds of pending command. */
-async function playScenario() {
+async function createStoredState() {
   const ring = new ScriptedRing({names: ['Ava', 'Maya']}).serve(phone);
   ring.enterScore('Ava', [9.5, 9.6, 9.4]);
   const app = await startApp(phone);
@@ -54,7 +54,7 @@ async function playScenario() {
 }
 
 test('the app writes the queue, the rings and the session in version 1', async () => {
-  await playScenario();
+  await createStoredState();
 
   for (const [key, expectedSlice] of Object.entries(STORED_VERSION_1)) {
     expect(decodeSlice(phone.storedItems.get(key))).toEqual(expectedSlice);

@@ -13,7 +13,7 @@ export function getBackoffDelayMs(failureCount: number): number {
 
 export function* waitForRetry(
   failureCount: number,
-  wakeUpPattern: ActionPattern,
+  triggerPattern: ActionPattern,
 ): SagaGenerator<void> {
-  yield* race([delay(getBackoffDelayMs(failureCount)), take(wakeUpPattern)]);
+  yield* race([delay(getBackoffDelayMs(failureCount)), take(triggerPattern)]);
 }

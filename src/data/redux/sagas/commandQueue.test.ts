@@ -148,7 +148,7 @@ describe('a lost response', () => {
   test.each([
     ['events', () => ({type: 'ring.events', ringId: ring.id, events: ring.events})],
     ['snapshot', () => ({type: 'ring.snapshot', ringId: ring.id, snapshot: ring.snapshot})],
-  ])("is made up for by the socket's %s", async (_description, createMessage) => {
+  ])("is replaced by the socket's %s", async (_description, createMessage) => {
     dropResponses();
     app.enterScore(ring, 'Ava');
     await runTimers();

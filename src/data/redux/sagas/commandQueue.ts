@@ -27,7 +27,7 @@ import {waitForRetry} from './backoff';
 
 type CommandResponse = RingSnapshot | {events: RingEvent[]};
 
-const WAKE_UP_TYPES = [retryRequested.type, socketOpened.type, appForegrounded.type];
+const RETRY_TRIGGER_TYPES = [retryRequested.type, socketOpened.type, appForegrounded.type];
 
 function requireField<Data>(result: ApiResult<Data>, ...fieldNames: string[]): ApiResult<Data> {
   return requireBody(result, body => fieldNames.some(name => name in Object(body)));
@@ -113,7 +113,7 @@ export function* runCommandQueue(dispatch: AppDispatch): SagaGenerator<void> {
     if (error && isTransientError(error)) {
       failureCount += 1;
       yield* put(queueStallChanged(true));
-      yield* waitForRetry(failureCount, WAKE_UP_TYPES);
+      yield* waitForRetry(failureCount, RETRY_TRIGGER_TYPES);
       continue;
     }
     failureCount = 0;

@@ -10,7 +10,10 @@ import {connectSocket} from './socketTransport';
 /** Only a connection that lasted this long resets the backoff: a failing server may close each one at its join. */
 const STABLE_CONNECTION_MS = 10_000;
 
-function* stayConnected({openSocket}: AppServices, dispatch: AppDispatch): SagaGenerator<void> {
+function* maintainConnection(
+  {openSocket}: AppServices,
+  dispatch: AppDispatch,
+): SagaGenerator<void> {
   const token = (yield* select((state: RootState) => state.session.token)) ?? '';
   let failureCount = 0;
   while (true) {
@@ -37,7 +40,7 @@ function* stayConnected({openSocket}: AppServices, dispatch: AppDispatch): SagaG
 /** Keeps one socket open while the app is in the foreground. */
 export function* runSocket(services: AppServices, dispatch: AppDispatch): SagaGenerator<void> {
   while (true) {
-    yield* race([call(stayConnected, services, dispatch), take(appBackgrounded)]);
+    yield* race([call(maintainConnection, services, dispatch), take(appBackgrounded)]);
     yield* put(socketClosed({isExpected: true}));
     yield* take(appForegrounded);
   }

@@ -3,8 +3,8 @@ import type {Schemas} from 'data/api/types';
 import type {OpenSocket, Socket} from 'services/types';
 
 const PING_INTERVAL_MS = 20_000;
-/** For the handshake and for the answer to a ping. */
-const ANSWER_TIMEOUT_MS = 10_000;
+/** For the handshake and for the response to a ping. */
+const RESPONSE_TIMEOUT_MS = 10_000;
 
 export interface SocketConnection {
   /** Emits `open`, then the server's messages. It ends when the socket closes or stops answering. */
@@ -17,21 +17,21 @@ export function connectSocket(openSocket: OpenSocket, token: string): SocketConn
   const send: SocketConnection['send'] = message => socket.send(message);
 
   const messages: SocketConnection['messages'] = eventChannel(emit => {
-    let timer = setTimeout(() => emit(END), ANSWER_TIMEOUT_MS);
+    let timer = setTimeout(() => emit(END), RESPONSE_TIMEOUT_MS);
     let isClosed = false;
 
-    // A phone gets no close event when its signal fades, so silence is tested with a ping.
-    function restartSilenceTimer(): void {
+    // A phone gets no close event when its signal fades, so an idle socket is tested with a ping.
+    function restartIdleTimer(): void {
       clearTimeout(timer);
       timer = setTimeout(() => {
         send({type: 'ping'});
-        timer = setTimeout(() => emit(END), ANSWER_TIMEOUT_MS);
+        timer = setTimeout(() => emit(END), RESPONSE_TIMEOUT_MS);
       }, PING_INTERVAL_MS);
     }
 
     function receive(message: Schemas['ServerMessage'] | {type: 'open'}): void {
       if (!isClosed) {
-        restartSilenceTimer();
+        restartIdleTimer();
         emit(message);
       }
     }
