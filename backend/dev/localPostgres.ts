@@ -20,7 +20,7 @@ function getDatabaseName(databaseUrl: string): string {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 }
 
-async function withMaintenanceClient(
+async function runWithMaintenanceClient(
   databaseUrl: string,
   work: (client: pg.Client) => Promise<unknown>,
 ): Promise<void> {
@@ -45,7 +45,7 @@ async function withMaintenanceClient(
 
 export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
   const name = getDatabaseName(databaseUrl);
-  return withMaintenanceClient(databaseUrl, async client => {
+  return runWithMaintenanceClient(databaseUrl, async client => {
     const {rowCount} = await client.query('select from pg_database where datname = $1', [name]);
     if (rowCount === 0) {
       await client.query(`create database ${client.escapeIdentifier(name)}`);
@@ -54,7 +54,7 @@ export function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
 }
 
 export function dropDatabase(databaseUrl: string): Promise<void> {
-  return withMaintenanceClient(databaseUrl, client =>
+  return runWithMaintenanceClient(databaseUrl, client =>
     client.query(
       `drop database ${client.escapeIdentifier(getDatabaseName(databaseUrl))} with (force)`,
     ),

@@ -23,7 +23,7 @@ const SERVER_VARIABLES = {
   ...DATABASE_VARIABLES,
   HOST: host({default: '127.0.0.1'}),
   PORT: port({default: 3000}),
-  TRUST_PROXY: proxyAddresses({default: '', desc: 'Proxies whose X-Forwarded-For is believed'}),
+  TRUST_PROXY: proxyAddresses({default: '', desc: 'Proxies whose X-Forwarded-For is trusted'}),
   SMTP_URL: url({desc: 'smtp:// or smtps:// URL of the mail server'}),
   MAIL_FROM: str({desc: 'Sender address of sign-in codes'}),
   AUTH_SECRET: secret({desc: 'Key of the hashes of sign-in codes and addresses'}),

@@ -1,12 +1,12 @@
-import type {RingState} from '../../src/domain/index.ts';
 import type {AthleteMark} from '../../src/features/athletes/markStore.ts';
 import type {MarkSummary, MarkSummaryStore} from '../../src/features/markSummaries/store.ts';
+import type {RingRow} from './ringStore.ts';
 import type {MemoryTables} from './tables.ts';
 
 export function createMemoryMarkSummaryStore(tables: MemoryTables): MarkSummaryStore {
   const summaries = tables.getTable<MarkSummary>('markSummaries');
   const marks = tables.getTable<AthleteMark>('athleteMarks');
-  const rings = tables.getTable<{ringId: string; state: RingState}>('rings');
+  const rings = tables.getTable<RingRow>('rings');
 
   const listMarks = (athleteIds: string[]): AthleteMark[] =>
     marks.list(({athleteId}) => athleteIds.includes(athleteId));

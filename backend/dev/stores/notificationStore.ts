@@ -15,7 +15,7 @@ export function createMemoryNotificationStore(tables: MemoryTables): Notificatio
     async insert(rows) {
       for (const row of rows) {
         const {athleteId, ringId, userId} = row;
-        notifications.insertUnless(athleteId ? {athleteId, ringId, userId} : {id: row.id}, row);
+        notifications.insertIfAbsent(athleteId ? {athleteId, ringId, userId} : {id: row.id}, row);
       }
     },
     listUnacknowledged: async (recipient, limit) =>

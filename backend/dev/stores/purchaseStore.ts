@@ -8,7 +8,7 @@ export function createMemoryPurchaseStore(tables: MemoryTables): PurchaseStore {
     listByUser: async userId => purchases.list({userId}),
     async insertIfAbsent(purchase) {
       const {store, subscriptionId} = purchase;
-      purchases.insertUnless({store, subscriptionId}, purchase);
+      purchases.insertIfAbsent({store, subscriptionId}, purchase);
     },
     update: async (id, fields) => purchases.update({id}, fields),
     deleteByUser: async userId => purchases.delete({userId}),

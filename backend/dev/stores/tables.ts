@@ -25,7 +25,7 @@ export class MemoryTables {
 
 type Filter<Row> = Partial<Row> | ((row: Row) => boolean);
 
-function matchRow<Row extends object>(row: Row, filter: Filter<Row>): boolean {
+function isMatchingRow<Row extends object>(row: Row, filter: Filter<Row>): boolean {
   return typeof filter === 'function'
     ? filter(row)
     : Object.entries(filter).every(([column, value]) => row[column as keyof Row] === value);
@@ -38,11 +38,15 @@ export class MemoryTable<Row extends object> {
   ) {}
 
   list(filter: Filter<Row>): Row[] {
-    return this.readRows().filter(row => matchRow(row, filter));
+    return this.readRows().filter(row => isMatchingRow(row, filter));
   }
 
   find(filter: Filter<Row>): Row | undefined {
-    return this.readRows().find(row => matchRow(row, filter));
+    return this.readRows().find(row => isMatchingRow(row, filter));
+  }
+
+  has(filter: Filter<Row>): boolean {
+    return this.find(filter) !== undefined;
   }
 
   insert(row: Row): void {
@@ -50,8 +54,8 @@ export class MemoryTable<Row extends object> {
   }
 
   /** Returns false, and inserts nothing, when a row matches `filter`. */
-  insertUnless(filter: Filter<Row>, row: Row): boolean {
-    const isNew = !this.find(filter);
+  insertIfAbsent(filter: Filter<Row>, row: Row): boolean {
+    const isNew = !this.has(filter);
     if (isNew) {
       this.insert(row);
     }
@@ -59,10 +63,12 @@ export class MemoryTable<Row extends object> {
   }
 
   update(filter: Filter<Row>, fields: Partial<Row>): void {
-    this.writeRows(this.readRows().map(row => (matchRow(row, filter) ? {...row, ...fields} : row)));
+    this.writeRows(
+      this.readRows().map(row => (isMatchingRow(row, filter) ? {...row, ...fields} : row)),
+    );
   }
 
   delete(filter: Filter<Row>): void {
-    this.writeRows(this.readRows().filter(row => !matchRow(row, filter)));
+    this.writeRows(this.readRows().filter(row => !isMatchingRow(row, filter)));
   }
 }

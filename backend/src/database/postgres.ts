@@ -9,7 +9,7 @@ import {createStores} from './stores.ts';
 
 /** Migrations run without these timeouts. */
 const CLIENT_CONFIG: pg.ClientConfig = {
-  // Sends a transaction's concurrent queries without waiting for each answer.
+  // Sends a transaction's concurrent queries without waiting for each response.
   pipeline: true,
   // Compiling a large query takes longer than running it.
   options: '-c jit=off',
@@ -17,7 +17,7 @@ const CLIENT_CONFIG: pg.ClientConfig = {
   idle_in_transaction_session_timeout: 10_000,
   // Above the previous timeout, so that a command waiting for such a lock still succeeds.
   statement_timeout: 15_000,
-  // In pipeline mode this destroys a connection on which PostgreSQL no longer answers.
+  // In pipeline mode this destroys a connection on which PostgreSQL no longer responds.
   query_timeout: 20_000,
   connectionTimeoutMillis: 10_000,
 };

@@ -14,7 +14,7 @@ import {sendProblem} from './errors.ts';
 const MAX_JSON_BYTES = 64 * 1024;
 
 export interface AppOptions {
-  /** Comma-separated addresses or subnets of the proxies whose X-Forwarded-For is believed. */
+  /** Comma-separated addresses or subnets of the proxies whose X-Forwarded-For is trusted. */
   trustProxy?: string;
   /** Also checks each response against openapi.yaml. For tests. */
   validateResponses?: boolean;

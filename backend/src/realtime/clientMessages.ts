@@ -18,7 +18,7 @@ function parseJson(text: string): unknown {
   }
 }
 
-/** The returned function answers a refusal with an `error` message and throws on any other failure. */
+/** The returned function sends an `error` message for a Problem and rethrows any other error. */
 export function createMessageHandler(
   {rings, ringChannels}: Services,
   apiDocument: ApiDocument,

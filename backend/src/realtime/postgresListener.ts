@@ -20,7 +20,7 @@ export async function listenToPostgres(
   const stopController = new AbortController();
   const {signal: stopSignal} = stopController;
 
-  async function connect(): Promise<pg.Client> {
+  async function connectClient(): Promise<pg.Client> {
     const client = new pg.Client({
       connectionString: databaseUrl,
       application_name: 'ringtally-listener',
@@ -41,7 +41,7 @@ export async function listenToPostgres(
 
   /** Resolves when the connection has ended, or the listener is stopped. */
   async function monitorConnection(client: pg.Client): Promise<void> {
-    // A connection that only listens would never notice a peer that vanished without closing it.
+    // A connection that only listens sends nothing, so it would never detect that it is half-open.
     const checkTimer = setInterval(() => {
       client.query('select 1').catch(() => client.end());
     }, CHECK_INTERVAL_MS);
@@ -50,12 +50,12 @@ export async function listenToPostgres(
     await client.end();
   }
 
-  async function keepListening(firstClient: pg.Client): Promise<void> {
+  async function maintainConnection(firstClient: pg.Client): Promise<void> {
     await monitorConnection(firstClient);
     while (!stopSignal.aborted) {
       try {
         await sleep(RECONNECT_DELAY_MS, undefined, {signal: stopSignal});
-        const client = await connect();
+        const client = await connectClient();
         listener.onResume();
         await monitorConnection(client);
       } catch (error) {
@@ -64,7 +64,7 @@ export async function listenToPostgres(
     }
   }
 
-  const listening = keepListening(await connect());
+  const listening = maintainConnection(await connectClient());
   return () => {
     stopController.abort();
     return listening;

@@ -31,7 +31,7 @@ export class RingChannels {
       channel = {subscribers: new Map(), sequenceNumber, isReading: false, hasUnreadEvents: false};
       this.channels.set(ringId, channel);
       // A command may have committed since the caller read `sequenceNumber`.
-      this.catchUp(ringId);
+      this.broadcastStoredEvents(ringId);
     }
     if (channel.sequenceNumber > sequenceNumber) {
       return false;
@@ -50,8 +50,8 @@ export class RingChannels {
     }
   }
 
-  /** Unsubscribes a connection whose ring is gone or no longer open to it, and tells it so. */
-  evict(connection: Connection, ringId: string): void {
+  /** Unsubscribes a connection whose ring is deleted or no longer readable, and sends it `ring_not_found`. */
+  evictConnection(connection: Connection, ringId: string): void {
     this.unsubscribe(connection, ringId);
     sendMessage(connection, {type: 'error', code: 'ring_not_found', ringId});
   }
@@ -64,7 +64,7 @@ export class RingChannels {
       return;
     }
     if (firstSequenceNumber > channel.sequenceNumber + 1) {
-      this.catchUp(ringId);
+      this.broadcastStoredEvents(ringId);
       return;
     }
     channel.sequenceNumber += events.length;
@@ -86,11 +86,13 @@ export class RingChannels {
   closeChannel(ringId: string): void {
     this.channels
       .get(ringId)
-      ?.subscribers.forEach((_sequenceNumber, connection) => this.evict(connection, ringId));
+      ?.subscribers.forEach((_sequenceNumber, connection) =>
+        this.evictConnection(connection, ringId),
+      );
   }
 
   /** Reads and broadcasts the stored events that the channel has not broadcast yet. */
-  catchUp(ringId: string): void {
+  broadcastStoredEvents(ringId: string): void {
     const channel = this.channels.get(ringId);
     if (channel) {
       channel.hasUnreadEvents = true;
@@ -100,8 +102,8 @@ export class RingChannels {
     }
   }
 
-  catchUpAll(): void {
-    this.channels.forEach((_channel, ringId) => this.catchUp(ringId));
+  broadcastAllStoredEvents(): void {
+    this.channels.forEach((_channel, ringId) => this.broadcastStoredEvents(ringId));
   }
 
   private async readUnreadEvents(ringId: string, channel: Channel): Promise<void> {

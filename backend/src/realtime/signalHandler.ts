@@ -14,7 +14,7 @@ export function createSignalHandler(
       switch (signal.type) {
         case 'ring.changed':
           if (signal.publisherId !== ringChannels.publisherId) {
-            ringChannels.catchUp(signal.ringId);
+            ringChannels.broadcastStoredEvents(signal.ringId);
           }
           break;
         case 'ring.deleted':
@@ -46,7 +46,7 @@ export function createSignalHandler(
       }
     },
     onResume() {
-      ringChannels.catchUpAll();
+      ringChannels.broadcastAllStoredEvents();
       access.invalidateLookups();
       void access.recheckConnections(connections.listAll());
     },

@@ -21,7 +21,7 @@ const USER_TOPICS: {[Topic in Schemas['UserTopic']]: Topic} = {
   clips: 'clips',
 };
 
-/** Covers the two moments at which a socket can miss a revocation: its handshake, and a signal outage. */
+/** Covers the two cases in which a socket can miss a revocation: its handshake, and a signal outage. */
 export class SocketAccess {
   private invalidationCount = 0;
 
@@ -42,7 +42,7 @@ export class SocketAccess {
     return initialCount === this.invalidationCount ? session : this.findSession(token);
   }
 
-  /** Makes up for missed signals, one connection at a time so that scores are not delayed. */
+  /** Compensates for missed signals, one connection at a time so that scores are not delayed. */
   async recheckConnections(connections: Connection[]): Promise<void> {
     for (const connection of connections) {
       try {
@@ -65,7 +65,7 @@ export class SocketAccess {
     }
     for (const ringId of [...connection.ringIds]) {
       if (!canReadRing(await stores.memberships.findAccess(ringId, userId))) {
-        this.services.ringChannels.evict(connection, ringId);
+        this.services.ringChannels.evictConnection(connection, ringId);
       }
     }
     for (const topic of Object.values(USER_TOPICS)) {

@@ -62,7 +62,7 @@ export async function startSocketServer(
   function acceptSocket(socket: WebSocket, session: Session): void {
     const connection: Connection = {socket, session, ringIds: new Set(), isAlive: true};
     const removeConnection = connections.add(connection);
-    // Messages are handled one at a time, so that a leave never overtakes its join.
+    // Messages are handled one at a time, so that a `ring.leave` never runs before its `ring.join`.
     let lastHandling = Promise.resolve();
     let unhandledMessageCount = 0;
 

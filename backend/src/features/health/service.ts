@@ -8,7 +8,7 @@ export class HealthService {
     try {
       await this.dependencies.database.checkHealth();
     } catch {
-      throw new Problem(503, 'database_unavailable', 'The database does not answer.');
+      throw new Problem(503, 'database_unavailable', 'The database does not respond.');
     }
     return {status: 'ok'};
   }

@@ -1,7 +1,13 @@
 import {randomUUID} from 'node:crypto';
 import type {Stores} from '../../database/stores.ts';
 import type {Dependencies} from '../../dependencies.ts';
-import {groupBy, LAST_MEDAL_PLACE, type RingEvent, type RingState} from '../../domain/index.ts';
+import {
+  DAY_MS,
+  groupBy,
+  LAST_MEDAL_PLACE,
+  type RingEvent,
+  type RingState,
+} from '../../domain/index.ts';
 import type {AthleteMark} from '../athletes/markStore.ts';
 import type {AthleteObserver} from '../athletes/observer.ts';
 import type {Link} from '../links/store.ts';
@@ -10,13 +16,13 @@ import type {Notification} from './store.ts';
 import {isKindEnabled} from './toggles.ts';
 
 /** A mark set later than this after closing fills in history and notifies nobody. */
-const MAX_MARK_DELAY_MS = 24 * 3_600_000;
+const MAX_MARK_DELAY_MS = DAY_MS;
 
 type Subject = Pick<Notification, 'kind'> &
   Partial<Pick<Notification, 'ringId' | 'athleteId' | 'linkId'>>;
 type Draft = Subject & {userId: string};
 
-async function draftPlacements(
+async function createPlacementDrafts(
   stores: Stores,
   {ring, ranking}: RingState,
   marks: AthleteMark[],
@@ -54,7 +60,7 @@ export class NotificationObserver implements RingObserver, AthleteObserver {
     const members = await stores.memberships.listByRing(ringId);
     await this.notifyUsers(stores, [
       ...members.map(({userId}): Draft => ({kind: 'ring_closed', userId, ringId})),
-      ...(await draftPlacements(stores, state, await stores.marks.listByRing(ringId))),
+      ...(await createPlacementDrafts(stores, state, await stores.marks.listByRing(ringId))),
     ]);
   }
 
@@ -65,7 +71,7 @@ export class NotificationObserver implements RingObserver, AthleteObserver {
     if (closedAt === null || nowMs - Date.parse(closedAt) > MAX_MARK_DELAY_MS) {
       return;
     }
-    const drafts = await draftPlacements(stores, state, [mark]);
+    const drafts = await createPlacementDrafts(stores, state, [mark]);
     await this.notifyUsers(
       stores,
       drafts.filter(({userId}) => userId !== mark.userId),

@@ -1,5 +1,6 @@
 import type {Stores} from '../../database/stores.ts';
 import type {Dependencies} from '../../dependencies.ts';
+import {DAY_MS} from '../../domain/index.ts';
 import type {ResponseBody} from '../../http/api.ts';
 import type {Link} from '../links/store.ts';
 import type {UserService} from '../users/service.ts';
@@ -8,7 +9,7 @@ import {describeNotification, loadSubjects} from './subjects.ts';
 import {isKindEnabled} from './toggles.ts';
 
 const MAX_LISTED_COUNT = 100;
-const RETENTION_MS = 30 * 24 * 3_600_000;
+const RETENTION_MS = 30 * DAY_MS;
 
 async function listPendingLinks(stores: Stores, {id, email}: User): Promise<Link[]> {
   const links = await stores.links.listByParty(id, email);
@@ -28,7 +29,7 @@ export class NotificationService {
     const recipient = {userId, linkIds: pendingLinks.map(({id}) => id)};
     const rows = await stores.notifications.listUnacknowledged(recipient, MAX_LISTED_COUNT);
     const enabledRows = rows.filter(({kind}) => isKindEnabled(user, kind)).reverse();
-    // Every socket connection asks, and usually nothing is waiting.
+    // This runs on every socket connection, and the list is usually empty.
     if (enabledRows.length === 0) {
       return {notifications: []};
     }

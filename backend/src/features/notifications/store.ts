@@ -33,7 +33,7 @@ export interface NotificationStore {
   deleteByUser(userId: string): Promise<void>;
 }
 
-/** The rows travel as one JSON parameter, since a statement takes at most 65,535 parameters. */
+/** The rows are passed as one JSON parameter, since a statement takes at most 65,535 parameters. */
 const INSERT_SQL = `
   insert into notifications (id, kind, user_id, ring_id, athlete_id, link_id, created_at, is_acknowledged)
   select * from json_to_recordset(?) as row (

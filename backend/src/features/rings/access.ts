@@ -6,12 +6,12 @@ import type {RingAccess} from './membershipStore.ts';
 
 const APPLIED_COMMAND_ID_COUNT = 100;
 
-/** The one answer for a ring that does not exist and for one that the caller may not know of. */
+/** One response for a missing ring and for a forbidden one, so that it does not reveal which ids exist. */
 export function createRingNotFoundProblem(): Problem {
   return new Problem(
     404,
     'ring_not_found',
-    'The ring does not exist or is not open to the caller.',
+    'The ring does not exist or the caller has no access to it.',
   );
 }
 

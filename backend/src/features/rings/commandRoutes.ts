@@ -24,29 +24,37 @@ export function getCommandOrigin({session, params, request}: CommandRequest): Co
 }
 
 export function createRingCommandRoutes({ringCommands}: Services): Routes<CommandOperationId> {
-  function execute(call: CommandRequest, action: RingAction): Promise<{events: RingEvent[]}> {
+  function executeAction(call: CommandRequest, action: RingAction): Promise<{events: RingEvent[]}> {
     return ringCommands.executeCommand(getCommandOrigin(call), action);
   }
   return {
-    addCompetitors: call => execute(call, {type: 'addCompetitors', ...call.body}),
+    addCompetitors: call => executeAction(call, {type: 'addCompetitors', ...call.body}),
     renameCompetitor: call =>
-      execute(call, {
+      executeAction(call, {
         type: 'renameCompetitor',
         competitorId: call.params.competitorId,
         ...call.body,
       }),
     moveCompetitor: call =>
-      execute(call, {type: 'moveCompetitor', competitorId: call.params.competitorId, ...call.body}),
+      executeAction(call, {
+        type: 'moveCompetitor',
+        competitorId: call.params.competitorId,
+        ...call.body,
+      }),
     setWithdrawal: call =>
-      execute(call, {type: 'setWithdrawal', competitorId: call.params.competitorId, ...call.body}),
+      executeAction(call, {
+        type: 'setWithdrawal',
+        competitorId: call.params.competitorId,
+        ...call.body,
+      }),
     removeCompetitor: call =>
-      execute(call, {type: 'removeCompetitor', competitorId: call.params.competitorId}),
-    addEntry: call => execute(call, {type: 'addEntry', ...call.body}),
-    addPick: call => execute(call, {type: 'addPick', ...call.body}),
-    retractEntry: call => execute(call, {type: 'retractEntry', entryId: call.params.entryId}),
-    recordBout: call => execute(call, {type: 'recordBout', ...call.body}),
-    retractBout: call => execute(call, {type: 'retractBout', boutId: call.params.boutId}),
-    resolveConflict: call => execute(call, {type: 'resolveConflict', ...call.body}),
-    closeRing: call => execute(call, {type: 'closeRing', ...call.body}),
+      executeAction(call, {type: 'removeCompetitor', competitorId: call.params.competitorId}),
+    addEntry: call => executeAction(call, {type: 'addEntry', ...call.body}),
+    addPick: call => executeAction(call, {type: 'addPick', ...call.body}),
+    retractEntry: call => executeAction(call, {type: 'retractEntry', entryId: call.params.entryId}),
+    recordBout: call => executeAction(call, {type: 'recordBout', ...call.body}),
+    retractBout: call => executeAction(call, {type: 'retractBout', boutId: call.params.boutId}),
+    resolveConflict: call => executeAction(call, {type: 'resolveConflict', ...call.body}),
+    closeRing: call => executeAction(call, {type: 'closeRing', ...call.body}),
   };
 }

@@ -2,6 +2,7 @@ import type {Stores} from '../../database/stores.ts';
 import type {Dependencies} from '../../dependencies.ts';
 import {
   applyRingCommand,
+  DAY_MS,
   type CommandOutcome,
   type RingAction,
   type RingEvent,
@@ -13,7 +14,7 @@ import type {RingChannels} from '../../realtime/ringChannels.ts';
 import {loadRingState, lockReadableRing, requireScorer} from './access.ts';
 import type {RingObserver} from './observer.ts';
 
-const EVENT_RETENTION_MS = 30 * 24 * 3_600_000;
+const EVENT_RETENTION_MS = 30 * DAY_MS;
 const PRUNE_BATCH_SIZE = 2000;
 
 export interface CommandOrigin {
@@ -36,7 +37,7 @@ export class RingCommandService {
 
   async executeCommand(origin: CommandOrigin, action: RingAction): Promise<{events: RingEvent[]}> {
     const {ringId, authorId} = origin;
-    const events = await this.transact(ringId, async stores => {
+    const events = await this.runRingTransaction(ringId, async stores => {
       const access = await lockReadableRing(stores, ringId, authorId);
       const [earlierEvents, state] = await Promise.all([
         this.findEarlierEvents(stores, origin, action),
@@ -116,7 +117,7 @@ export class RingCommandService {
   }
 
   /** A transaction that fails with its connection may still have committed, so the ring's log is read again. */
-  private async transact<Result>(
+  private async runRingTransaction<Result>(
     ringId: string,
     work: (stores: Stores) => Promise<Result>,
   ): Promise<Result> {
@@ -124,7 +125,7 @@ export class RingCommandService {
       return await this.dependencies.database.transact(work);
     } catch (error) {
       if (!(error instanceof Problem)) {
-        this.ringChannels.catchUp(ringId);
+        this.ringChannels.broadcastStoredEvents(ringId);
       }
       throw error;
     }

@@ -50,7 +50,7 @@ async function ensureTournament(
 ): Promise<void> {
   if (await stores.tournaments.insert(tournament, userId)) {
     await stores.tournaments.addMember(tournament.id, userId);
-  } else if (!(await stores.tournaments.findForMember(tournament.id, userId))) {
+  } else if (!(await stores.tournaments.hasMember(tournament.id, userId))) {
     throw new Problem(
       403,
       'not_tournament_member',
@@ -132,12 +132,12 @@ export class RingCreationService {
       }
       return loadSnapshot(stores, draft.id, authorId);
     });
-    this.ringChannels.catchUp(ringId);
-    this.ringChannels.catchUp(snapshot.ring.id);
+    this.ringChannels.broadcastStoredEvents(ringId);
+    this.ringChannels.broadcastStoredEvents(snapshot.ring.id);
     return snapshot;
   }
 
-  /** When another scorer created the ring first, adds the competitors that only this scorer knew of. */
+  /** When the ring already exists, adds the competitors of `draft` that it lacks. */
   private async ensureNextRing(
     stores: Stores,
     draft: RingDraft,

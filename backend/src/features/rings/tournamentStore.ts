@@ -4,7 +4,7 @@ import type {Tournament} from '../../domain/index.ts';
 export interface TournamentStore {
   /** Returns false when the id exists. */
   insert(tournament: Tournament, createdBy: string): Promise<boolean>;
-  findForMember(tournamentId: string, userId: string): Promise<Tournament | undefined>;
+  hasMember(tournamentId: string, userId: string): Promise<boolean>;
   addMember(tournamentId: string, userId: string): Promise<void>;
 }
 
@@ -18,11 +18,10 @@ export function createTournamentStore(knex: Knex): TournamentStore {
         .returning('id');
       return rows.length > 0;
     },
-    findForMember: (tournamentId, userId) =>
-      knex('tournaments')
-        .join('tournamentMembers', 'tournamentId', 'id')
-        .where({tournamentId, userId})
-        .first<Tournament>('id', 'name', 'date'),
+    async hasMember(tournamentId, userId) {
+      const rows = await knex('tournamentMembers').where({tournamentId, userId});
+      return rows.length > 0;
+    },
     async addMember(tournamentId, userId) {
       await knex('tournamentMembers').insert({tournamentId, userId}).onConflict().ignore();
     },
