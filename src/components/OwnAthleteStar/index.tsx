@@ -6,6 +6,7 @@ import {sizes} from 'theme';
 export function OwnAthleteStar(): ReactElement {
   return (
     <>
+      {/* eslint-disable-next-line no-restricted-syntax -- The caller supplies the enclosing Text. */}
       {'\u00A0'}
       <Icon name="star" color="gold" size={sizes.smallIcon} />
     </>
