@@ -5,6 +5,7 @@ export * from './clips.ts';
 export * from './collections.ts';
 export * from './divisions.ts';
 export * from './durations.ts';
+export * from './emails.ts';
 export * from './eventTypes.ts';
 export * from './joinCodes.ts';
 export * from './limits.ts';
