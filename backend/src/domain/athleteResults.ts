@@ -1,10 +1,10 @@
 import type {Division} from './divisions.ts';
 import type {EventType} from './eventTypes.ts';
 import {
-  getCountedBouts,
+  getBracket,
   getCountedEntries,
   getPoints,
-  hasCompetitor,
+  listCompetitorBouts,
   type BoutDecision,
   type RingState,
   type Tournament,
@@ -70,24 +70,21 @@ function getAthleteScore(state: RingState, competitorId: string): AthleteScore |
 }
 
 function listAthleteBouts(state: RingState, competitorId: string): AthleteBout[] {
-  const bouts = getCountedBouts(state.bouts);
-  const eliminationBouts = bouts.filter(bout => !bout.isThirdPlace);
-  const final = eliminationBouts[eliminationBouts.length - 1];
-  return [...eliminationBouts, ...bouts.filter(bout => bout.isThirdPlace)]
-    .filter(bout => hasCompetitor(bout, competitorId))
-    .map(bout => {
-      const opponentId = bout.redId === competitorId ? bout.blueId : bout.redId;
-      return {
-        roundNo: bout.roundNo,
-        isFinal: bout === final,
-        isThirdPlace: bout.isThirdPlace,
-        opponentName: state.competitors.find(({id}) => id === opponentId)?.name ?? '',
-        points: getPoints(bout, competitorId),
-        opponentPoints: getPoints(bout, opponentId),
-        isWin: bout.winnerId === competitorId,
-        decision: bout.decision,
-      };
-    });
+  const bracket = getBracket(state);
+  const final = bracket.bouts.at(-1);
+  return listCompetitorBouts(bracket, competitorId).map(bout => {
+    const opponentId = bout.redId === competitorId ? bout.blueId : bout.redId;
+    return {
+      roundNo: bout.roundNo,
+      isFinal: bout === final,
+      isThirdPlace: bout.isThirdPlace,
+      opponentName: state.competitors.find(({id}) => id === opponentId)?.name ?? '',
+      points: getPoints(bout, competitorId),
+      opponentPoints: getPoints(bout, opponentId),
+      isWin: bout.winnerId === competitorId,
+      decision: bout.decision,
+    };
+  });
 }
 
 /** Returns null while the ring is open, and for a competitor without a placement. */

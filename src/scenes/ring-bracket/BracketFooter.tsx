@@ -7,7 +7,7 @@ import {CloseRingButton} from 'scenes/close-ring';
 import type {BracketProps} from './useBracketViewModel';
 
 export function BracketFooter({view, model}: BracketProps): ReactElement {
-  const {bracket, runningBout, nextPairing, openSheet} = model;
+  const {bracket, runningBout, nextPairing, isFinalNext, openSheet} = model;
   const openAddSheet = (): void => openSheet({kind: 'add'});
 
   if (runningBout) {
@@ -16,7 +16,6 @@ export function BracketFooter({view, model}: BracketProps): ReactElement {
   if (bracket.participantIds.length === 0) {
     return <Button icon="account-plus" label={t('competitors.add')} onPress={openAddSheet} />;
   }
-  const isFinalNext = bracket.unbeatenIds.length === 2;
   return (
     <Row align="flex-end">
       <IconButton

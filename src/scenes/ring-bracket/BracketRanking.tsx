@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {hasCompetitor, type Bracket, type RankingRow} from '@domain';
+import {listCompetitorBouts, type Bracket, type RankingRow} from '@domain';
 import {getListItemStyle} from 'components/List';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PlaceBadge} from 'components/PlaceBadge';
@@ -58,9 +58,7 @@ function listRankingItems({ranking, competitors}: RingView): RankingItem[] {
 }
 
 function formatRecord(bracket: Bracket, {competitorId, placement}: RankingItem): string {
-  const bouts = [...bracket.bouts, ...bracket.thirdPlaceBouts].filter(bout =>
-    hasCompetitor(bout, competitorId),
-  );
+  const bouts = listCompetitorBouts(bracket, competitorId);
   if (bouts.length === 0) {
     return t('bracket.ranking.noBout');
   }

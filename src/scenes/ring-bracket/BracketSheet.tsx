@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {hasCompetitor} from '@domain';
+import {listCompetitorBouts} from '@domain';
 import {t} from 'i18n';
 import {AddCompetitorsSheet} from 'scenes/competitors/AddCompetitorsSheet';
 import {CompetitorSheet} from 'scenes/competitors/CompetitorSheet';
@@ -33,12 +33,9 @@ export function BracketSheet({view, model}: BracketProps): ReactElement | null {
       return <BoutConflictSheet view={view} openedConflict={sheet.conflict} onClose={closeSheet} />;
     case 'competitor': {
       const competitor = view.competitors.find(({id}) => id === sheet.competitorId);
-      const bouts = [...bracket.bouts, ...bracket.thirdPlaceBouts].filter(bout =>
-        hasCompetitor(bout, sheet.competitorId),
-      );
       return competitor ? (
         <CompetitorSheet view={view} competitor={competitor} onClose={closeSheet}>
-          <BoutList view={view} bouts={bouts} />
+          <BoutList view={view} bouts={listCompetitorBouts(bracket, competitor.id)} />
         </CompetitorSheet>
       ) : null;
     }

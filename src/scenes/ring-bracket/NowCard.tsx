@@ -17,7 +17,7 @@ import type {BracketProps} from './useBracketViewModel';
 
 /** The running bout with its points, else what comes next, else the winner. */
 export function NowCard({view, model}: BracketProps): ReactElement | null {
-  const {bracket, runningBout, nextPairing} = model;
+  const {bracket, runningBout, nextPairing, isFinalNext} = model;
   const isOffline = useAppSelector(selectIsOffline);
   const [winnerId] = bracket.unbeatenIds;
 
@@ -43,7 +43,6 @@ export function NowCard({view, model}: BracketProps): ReactElement | null {
     );
   }
   if (nextPairing) {
-    const isFinalNext = bracket.unbeatenIds.length === 2;
     return (
       <Card style={styles.nowCard}>
         <View style={styles.fill}>

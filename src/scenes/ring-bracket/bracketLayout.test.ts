@@ -1,4 +1,4 @@
-import {getBracket, suggestPair, suggestRoundNo} from '@domain';
+import {getBracket, suggestPair} from '@domain';
 import {createBracketRing, scriptBout} from '../../../test/bracketRing';
 import {findCurrentColumnIndex, findThirdPlacePairing, layOutColumns} from './bracketLayout';
 import {formatBoutRound, formatColumn} from './bracketText';
@@ -6,6 +6,11 @@ import {buildBracketTree, getAdvancingId} from './bracketTree';
 
 function createRing(count) {
   return createBracketRing({names: Array.from({length: count}, (_, index) => `${index + 1}`)});
+}
+
+function addLateArrival(ring) {
+  ring.ids.Late = 'late';
+  ring.apply({type: 'addCompetitors', competitors: [{id: ring.ids.Late, name: 'Late'}]});
 }
 
 function getColumns(ring, runningBout?) {
@@ -36,18 +41,39 @@ test.each([0, 1])('%i competitors have no bracket', count => {
   expect(getColumns(createRing(count))).toEqual([]);
 });
 
+/** Records the suggested bout as a win for red. `columns` is the drawing before that. */
+function recordSuggestedBout(ring) {
+  const {roundNo, redId, blueId} = suggestPair(getBracket(ring.state));
+  const [red, blue] = [getName(ring, redId), getName(ring, blueId)];
+  const columns = describeColumns(ring);
+  scriptBout(ring, roundNo, [red, 5], [blue, 0]);
+  return {pair: `${red}-${blue}`, roundNo, columns};
+}
+
 test.each([3, 6, 11, 16])(
   'the drawing of %i competitors shows each pair that is suggested',
   count => {
     const ring = createRing(count);
     for (let boutIndex = 1; boutIndex < count; boutIndex++) {
-      const bracket = getBracket(ring.state);
-      const {redId, blueId} = suggestPair(bracket);
-      const roundNo = suggestRoundNo(bracket, [redId, blueId]);
-      const [red, blue] = [getName(ring, redId), getName(ring, blueId)];
+      const {pair, roundNo, columns} = recordSuggestedBout(ring);
 
-      expect(describeColumns(ring)[roundNo - 1]).toContain(`${red}-${blue}`);
-      scriptBout(ring, roundNo, [red, 5], [blue, 0]);
+      expect(columns[roundNo - 1]).toContain(pair);
+    }
+  },
+);
+
+test.each([3, 4, 5, 6, 8, 11])(
+  'the drawing of %i competitors shows each suggested pair after a late arrival',
+  count => {
+    for (let earlierBoutCount = 1; earlierBoutCount < count; earlierBoutCount++) {
+      const ring = createRing(count);
+      Array.from({length: earlierBoutCount}).forEach(() => recordSuggestedBout(ring));
+      addLateArrival(ring);
+      for (let boutIndex = earlierBoutCount; boutIndex < count; boutIndex++) {
+        const {pair, columns} = recordSuggestedBout(ring);
+
+        expect(columns.flat()).toContain(pair);
+      }
     }
   },
 );
@@ -77,18 +103,39 @@ test('a recorded bout is drawn above the suggested ones', () => {
 test('a late arrival adds a round', () => {
   const ring = createRing(2);
   scriptBout(ring, 1, ['1', 5], ['2', 0]);
-  ring.apply({type: 'addCompetitors', competitors: [{id: 'late', name: 'Late'}]});
+  addLateArrival(ring);
 
   expect(describeColumns(ring)).toEqual([['1-2'], ['1-Late']]);
 });
 
-test('wrong round numbers leave no empty column', () => {
+test('a late arrival gets no bye to the final', () => {
+  const ring = createRing(4);
+  scriptBout(ring, 1, ['1', 5], ['2', 0]);
+  scriptBout(ring, 1, ['3', 5], ['4', 0]);
+  addLateArrival(ring);
+
+  expect(describeColumns(ring)).toEqual([['3-4'], ['1-2', '3-Late'], ['1-?']]);
+});
+
+test('the only first-round bout is drawn in the top branch', () => {
+  expect(describeColumns(createRing(9))[1][0]).toBe('7-?');
+});
+
+function createMisnumberedRing() {
   const ring = createRing(4);
   scriptBout(ring, 1, ['1', 5], ['2', 0]);
   scriptBout(ring, 4, ['3', 5], ['4', 0]);
   scriptBout(ring, 128, ['1', 5], ['3', 0]);
+  return ring;
+}
 
-  expect(describeColumns(ring)).toEqual([['1-2', '3-4'], ['1-3']]);
+test('wrong round numbers leave no empty column', () => {
+  expect(describeColumns(createMisnumberedRing())).toEqual([['1-2', '3-4'], ['1-3']]);
+});
+
+test('a recorded bout is named after its column, not its round number', () => {
+  const ring = createMisnumberedRing();
+
   expect(formatBoutRound(ring.state, ring.state.bouts[0])).toBe('Semifinal');
 });
 

@@ -1,10 +1,11 @@
-import {getLoserId, type Bout, type Bracket} from '@domain';
+import {getFinalRoundNo, getLoserId, suggestRoundPairs, type Bout, type Bracket} from '@domain';
 import type {Schemas} from 'data/api/types';
 
 export type LiveBout = Schemas['LiveBout'];
 
-export interface EntrantNode {
+interface EntrantNode {
   kind: 'entrant';
+  roundNo: 0;
   competitorId: string;
 }
 
@@ -29,18 +30,18 @@ export function getAdvancingId(node: TreeNode): string | undefined {
   return node.kind === 'finished' ? node.bout.winnerId : undefined;
 }
 
-function getNodeRoundNo(node: TreeNode): number {
-  return node.kind === 'entrant' ? 0 : node.roundNo;
+function createEntrantNode(competitorId: string): EntrantNode {
+  return {kind: 'entrant', roundNo: 0, competitorId};
 }
 
 /** Returns one subtree per unbeaten competitor, except that the running pair shares one. */
 function buildRecordedSubtrees(bracket: Bracket, runningBout: LiveBout | undefined): TreeNode[] {
   const subtrees = new Map<string, TreeNode>(
-    bracket.participantIds.map(competitorId => [competitorId, {kind: 'entrant', competitorId}]),
+    bracket.participantIds.map(id => [id, createEntrantNode(id)]),
   );
   const getSources = ({redId, blueId}: LiveBout): BranchNode['sources'] => [
-    subtrees.get(redId) ?? {kind: 'entrant', competitorId: redId},
-    subtrees.get(blueId) ?? {kind: 'entrant', competitorId: blueId},
+    subtrees.get(redId) ?? createEntrantNode(redId),
+    subtrees.get(blueId) ?? createEntrantNode(blueId),
   ];
 
   for (const bout of bracket.bouts) {
@@ -50,45 +51,42 @@ function buildRecordedSubtrees(bracket: Bracket, runningBout: LiveBout | undefin
   }
   if (runningBout && !runningBout.isThirdPlace) {
     const sources = getSources(runningBout);
-    const roundNo = Math.max(runningBout.roundNo, ...sources.map(node => getNodeRoundNo(node) + 1));
+    const roundNo = Math.max(runningBout.roundNo, ...sources.map(node => node.roundNo + 1));
     subtrees.set(runningBout.redId, {kind: 'running', bout: runningBout, roundNo, sources});
     subtrees.delete(runningBout.blueId);
   }
   return [...subtrees.values()];
 }
 
-/** A subtree that ends in round r occupies 2^r first-round slots. */
-function countSlots(subtrees: TreeNode[]): number {
-  return subtrees.reduce((sum, node) => sum + 2 ** getNodeRoundNo(node), 0);
-}
-
 function hasRecordedBout(node: TreeNode): boolean {
   return node.kind === 'suggested' ? node.sources.some(hasRecordedBout) : node.kind !== 'entrant';
 }
 
-/** Puts recorded bouts above mere suggestions, so that they are seen without scrolling. */
+function getDepth(node: TreeNode): number {
+  return node.kind === 'entrant' ? 0 : 1 + Math.max(...node.sources.map(getDepth));
+}
+
+/** Puts recorded bouts, then earlier rounds, on top, so that they are seen without scrolling. */
 function orderSources(first: TreeNode, second: TreeNode): BranchNode['sources'] {
   const isSwapped =
-    first.kind === 'suggested' && !hasRecordedBout(first) && hasRecordedBout(second);
+    first.kind === 'suggested' &&
+    !hasRecordedBout(first) &&
+    (hasRecordedBout(second) || getDepth(second) > getDepth(first));
   return isSwapped ? [second, first] : [first, second];
 }
 
-/** Adds the fewest bouts to round `roundNo` with which the bracket still fits into `slotCount`. */
-function suggestRound(subtrees: TreeNode[], roundNo: number, slotCount: number): TreeNode[] {
-  const laterSubtrees = subtrees.filter(node => getNodeRoundNo(node) > roundNo);
-  const advancingCount = Math.floor((slotCount - countSlots(laterSubtrees)) / 2 ** roundNo);
-  const boutCount = subtrees.length - laterSubtrees.length - advancingCount;
-  const freeSubtrees = subtrees.filter(node => getNodeRoundNo(node) < roundNo);
-
+/** Replaces each suggested pair of `subtrees` in `roundNo` by its bout. */
+function addSuggestedBouts(
+  subtrees: TreeNode[],
+  roundNo: number,
+  finalRoundNo: number,
+): TreeNode[] {
   let pairedSubtrees = subtrees;
-  for (let index = 0; index < boutCount; index++) {
-    const [red, blue] = freeSubtrees.slice(2 * index);
-    if (red && blue) {
-      const bout: BoutNode = {kind: 'suggested', roundNo, sources: orderSources(red, blue)};
-      pairedSubtrees = pairedSubtrees
-        .filter(node => node !== blue)
-        .map(node => (node === red ? bout : node));
-    }
+  for (const [red, blue] of suggestRoundPairs(subtrees, roundNo, finalRoundNo)) {
+    const bout: BoutNode = {kind: 'suggested', roundNo, sources: orderSources(red, blue)};
+    pairedSubtrees = pairedSubtrees
+      .filter(node => node !== blue)
+      .map(node => (node === red ? bout : node));
   }
   return pairedSubtrees;
 }
@@ -99,9 +97,9 @@ function suggestRound(subtrees: TreeNode[], roundNo: number, slotCount: number):
  */
 export function buildBracketTree(bracket: Bracket, runningBout?: LiveBout): BoutNode | undefined {
   let subtrees = buildRecordedSubtrees(bracket, runningBout);
-  const finalRoundNo = Math.ceil(Math.log2(countSlots(subtrees)));
+  const finalRoundNo = getFinalRoundNo(subtrees);
   for (let roundNo = 1; subtrees.length > 1; roundNo++) {
-    subtrees = suggestRound(subtrees, roundNo, 2 ** finalRoundNo);
+    subtrees = addSuggestedBouts(subtrees, roundNo, finalRoundNo);
   }
   const [root] = subtrees;
   return root?.kind === 'entrant' ? undefined : root;

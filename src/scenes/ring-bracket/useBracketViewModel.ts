@@ -5,7 +5,6 @@ import {
   hasResult,
   isPlaceholderName,
   suggestPair,
-  suggestRoundNo,
   type Bracket,
   type Conflict,
   type Pairing,
@@ -39,6 +38,7 @@ export interface BracketViewModel {
   runningBout: LiveBout | undefined;
   /** The suggested next bout. Undefined once the bracket is decided. */
   nextPairing: Pairing | undefined;
+  isFinalNext: boolean;
   /** Defined while this scorer can start a third-place bout. */
   thirdPlacePairing: Pairing | undefined;
   unusedPlaceholderIds: string[];
@@ -59,13 +59,6 @@ function findUnusedPlaceholderIds(view: RingView, bracket: Bracket): string[] {
   return isOtherwiseDecided && unusedIds.length <= bracket.bouts.length ? unusedIds : [];
 }
 
-function suggestPairing(bracket: Bracket): Pairing | undefined {
-  const pair = suggestPair(bracket);
-  return pair
-    ? {...pair, roundNo: suggestRoundNo(bracket, [pair.redId, pair.blueId]), isThirdPlace: false}
-    : undefined;
-}
-
 export function useBracketViewModel(view: RingView): BracketViewModel {
   const ringId = view.ring.id;
   const dispatch = useAppDispatch();
@@ -79,7 +72,7 @@ export function useBracketViewModel(view: RingView): BracketViewModel {
   const {bout: runningBout, isOwn} = useRunningBout(view, bracket);
   const final = useMemo(() => buildBracketTree(bracket, runningBout), [bracket, runningBout]);
   const columns = useMemo(() => layOutColumns(final), [final]);
-  const nextPairing = useMemo(() => suggestPairing(bracket), [bracket]);
+  const nextPairing = useMemo(() => suggestPair(bracket) ?? undefined, [bracket]);
 
   const bronzePairing = findThirdPlacePairing(final);
   const canStartThirdPlace =
@@ -108,6 +101,7 @@ export function useBracketViewModel(view: RingView): BracketViewModel {
     isScorer,
     runningBout,
     nextPairing,
+    isFinalNext: bracket.unbeatenIds.length === 2,
     thirdPlacePairing: canStartThirdPlace ? bronzePairing : undefined,
     unusedPlaceholderIds: isScorer && !runningBout ? findUnusedPlaceholderIds(view, bracket) : [],
     sheet,

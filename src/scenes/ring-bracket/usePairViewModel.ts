@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {
   getBracket,
-  hasCompetitor,
+  getLastRoundNo,
   isSamePair,
   suggestRoundNo,
   type Pairing,
@@ -46,8 +46,7 @@ export function usePairViewModel(
   const blue = candidateIds.find(id => id === pickedIds.blue);
   const pairIds = [red, blue].filter(id => id !== undefined);
 
-  const earlierBouts = bracket.bouts.filter(bout => pairIds.some(id => hasCompetitor(bout, id)));
-  const minRoundNo = isCorrection ? 1 : Math.max(0, ...earlierBouts.map(bout => bout.roundNo)) + 1;
+  const minRoundNo = isCorrection ? 1 : getLastRoundNo(bracket.bouts, pairIds) + 1;
   const finalRoundNo = buildBracketTree(bracket)?.roundNo ?? 1;
   const keepsInitialRound =
     isCorrection ||

@@ -26,27 +26,12 @@ export function getBracket(state: RingState): Bracket {
   };
 }
 
-export function getRoundCount(competitorCount: number): number {
-  return Math.ceil(Math.log2(Math.max(competitorCount, 1)));
-}
-
-/** The round that the field is in, or the first later round in which all of `competitorIds` are free. */
-export function suggestRoundNo(
-  {bouts, participantIds, unbeatenIds}: Bracket,
-  competitorIds: readonly string[],
-): number {
-  const fieldRoundNo = getRoundCount(participantIds.length) - getRoundCount(unbeatenIds.length) + 1;
-  const foughtBouts = bouts.filter(bout => competitorIds.some(id => hasCompetitor(bout, id)));
-  return Math.max(fieldRoundNo, ...foughtBouts.map(bout => bout.roundNo + 1));
-}
-
-/** Suggests the first two unbeaten competitors among those who are free earliest. */
-export function suggestPair(bracket: Bracket): {redId: string; blueId: string} | null {
-  const [redId, blueId] = groupDescending(
-    bracket.unbeatenIds,
-    id => -suggestRoundNo(bracket, [id]),
-  ).flat();
-  return redId && blueId ? {redId, blueId} : null;
+/** The counted bouts of `competitorId`, sorted by round, with a third-place bout last. */
+export function listCompetitorBouts(
+  {bouts, thirdPlaceBouts}: Bracket,
+  competitorId: string,
+): Bout[] {
+  return [...bouts, ...thirdPlaceBouts].filter(bout => hasCompetitor(bout, competitorId));
 }
 
 /** Returns the semifinal losers, or null while the bracket is undecided. */
@@ -68,21 +53,21 @@ export function canFightForThirdPlace(bracket: Bracket, pairIds: readonly string
 /** Until the bracket is decided, only beaten competitors are ranked, provisionally, by the round they lost in. */
 export function rankBracketRing(state: RingState): Standings {
   const bracket = getBracket(state);
-  const {bouts, thirdPlaceBouts, unbeatenIds} = bracket;
+  const {bouts, unbeatenIds} = bracket;
   const isDecided = unbeatenIds.length === 1;
   const tiers = isDecided
     ? getFinalTiers(bracket)
     : groupDescending(bouts, bout => bout.roundNo).map(round => round.map(getLoserId));
   const isProvisional = !isDecided || state.conflicts.some(conflict => conflict.status === 'open');
-  const allBouts = [...bouts, ...thirdPlaceBouts];
 
   const ranking: RankingRow[] = [];
   for (const tier of tiers) {
     const place = (isDecided ? 0 : unbeatenIds.length) + ranking.length + 1;
     for (const competitorId of tier) {
-      const total = allBouts
-        .filter(bout => hasCompetitor(bout, competitorId))
-        .reduce((sum, bout) => sum + getPoints(bout, competitorId), 0);
+      const total = listCompetitorBouts(bracket, competitorId).reduce(
+        (sum, bout) => sum + getPoints(bout, competitorId),
+        0,
+      );
       ranking.push({competitorId, place, total, isProvisional});
     }
   }

@@ -12,4 +12,5 @@ export * from './refusals.ts';
 export {getActiveResults, getParticipantIds, hasResult} from './results.ts';
 export {getCountedEntries, getRingNotation, getTotalForTopThree} from './scoredRanking.ts';
 export type * from './state.ts';
+export * from './suggestions.ts';
 export * from './summary.ts';

@@ -49,7 +49,7 @@ function getBracketPosition(
 ): AthletePosition | undefined {
   const bracket = getBracket(state);
   const values = {ring: state.ring.label};
-  const isInPair = (pair: {redId: string; blueId: string} | null | undefined): boolean =>
+  const isInPair = (pair: Pairing | null | undefined): boolean =>
     pair?.redId === competitorId || pair?.blueId === competitorId;
   const runningBout = reportedBouts.find(bout => isStillToFinish(bracket, bout));
   if (isInPair(runningBout)) {
@@ -58,11 +58,8 @@ function getBracketPosition(
   if (!bracket.unbeatenIds.includes(competitorId) || bracket.unbeatenIds.length === 1) {
     return undefined;
   }
-  const freeIds = bracket.unbeatenIds.filter(
-    id => id !== runningBout?.redId && id !== runningBout?.blueId,
-  );
   // Pairs are called by the judges, so the suggestion is worded as a likelihood.
-  return isInPair(suggestPair({...bracket, unbeatenIds: freeIds}))
+  return isInPair(suggestPair(bracket, runningBout))
     ? {stage: 'next', text: t('athletes.positions.likelyNext', values)}
     : {stage: 'waiting', text: t('athletes.positions.unbeaten', values)};
 }
