@@ -6,6 +6,7 @@ import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {t} from 'i18n';
 import {formatSideResult} from './bracketText';
+import type {LiveBout} from './bracketTree';
 import {CompetitorName} from './CompetitorName';
 import {drawingStyles as styles} from './drawingStyles';
 import {SIDES, type Side} from './runningBout';
@@ -81,25 +82,31 @@ export function BoutSide({
 
 interface BoutSidesProps {
   view: RingState;
-  bout: BoutResult;
+  /** A finished bout, or a running one, which has no winner yet. */
+  bout: BoutResult | LiveBout;
   isShort?: boolean;
 }
 
-/** The two rows of a finished bout. */
 export function BoutSides({view, bout, isShort}: BoutSidesProps): ReactElement {
+  const isFinished = 'winnerId' in bout;
   return (
     <>
-      {SIDES.map(side => (
-        <BoutSide
-          key={side}
-          view={view}
-          side={side}
-          competitorId={bout[`${side}Id`]}
-          result={formatSideResult(bout, bout[`${side}Id`])}
-          isBeaten={bout[`${side}Id`] !== bout.winnerId}
-          isShort={isShort}
-        />
-      ))}
+      {SIDES.map(side => {
+        const competitorId = bout[`${side}Id`];
+        return (
+          <BoutSide
+            key={side}
+            view={view}
+            side={side}
+            competitorId={competitorId}
+            result={
+              isFinished ? formatSideResult(bout, competitorId) : String(bout[`${side}Points`])
+            }
+            isBeaten={isFinished && competitorId !== bout.winnerId}
+            isShort={isShort}
+          />
+        );
+      })}
     </>
   );
 }

@@ -56,16 +56,7 @@ export function RunningBoutCard({bout, context}: CardProps<LiveBout>): ReactElem
       label={joinDetails(formatPair(view, bout), t('bracket.now'))}
       onPress={model.openRunningBout}
       style={[styles.card, styles.runningCard]}>
-      {SIDES.map(side => (
-        <BoutSide
-          key={side}
-          view={view}
-          side={side}
-          competitorId={bout[`${side}Id`]}
-          result={String(bout[`${side}Points`])}
-          isShort
-        />
-      ))}
+      <BoutSides view={view} bout={bout} isShort />
     </Touchable>
   );
 }
