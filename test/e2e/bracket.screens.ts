@@ -60,7 +60,7 @@ test('bracket of six', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('bracket-ranking');
 
   await phone.choose('Bracket');
-  await phone.pressButtons('Hana beat Ava 5–4');
+  await phone.pressButtons('Hana beat Ava (5–4)');
   await phone.capture('bracket-result');
   await phone.pressButtons('Correct this result', 'Add a point for Ava', 'Add a point for Ava');
   await phone.capture('bracket-correction');

@@ -25,7 +25,7 @@ async function openSemifinalCorrection({server, openPhone}, {hasFinal}) {
     await recordBout(scorer, ring, 2, ['Maya', 5], ['Priya', 1]).expect(200);
   }
   const phone = await openRing(openPhone, scorer);
-  await phone.pressButtons('Maya beat Ava 5–3', 'Correct this result');
+  await phone.pressButtons('Maya beat Ava (5–3)', 'Correct this result');
   return {scorer, ring, phone};
 }
 
@@ -55,7 +55,7 @@ test('a bracket is scored on one phone and watched live on another', async ({
   await phone.pressButtons('+2 for Zoe');
   await expect(watcher.getByLabel('Zoe: 5 points')).toBeVisible();
   await phone.pressButtons('Finish: Zoe wins 5–2');
-  await expect(watcher.getByText('Last bout: Zoe beat Ava 5–2.')).toBeVisible();
+  await expect(watcher.getByText('Last bout: Zoe beat Ava (5–2).')).toBeVisible();
   await watcher.pressButtons('Back to the bracket');
 
   await phone.pressButtons('Pick the next pair', 'Start bout', '+1 for Maya', /^Finish/);
@@ -85,14 +85,14 @@ test('a bout entered offline conflicts, and the picked result counts', async ({
   await phone.getButton('Pick the next pair').waitFor();
   await phone.setAirplaneMode(true);
   await phone.pressButtons('Pick the next pair', 'Start bout', '+3 for Ava', /^Finish/);
-  await expect(phone.getButton('Ava beat Maya 3–0 · Pending')).toBeVisible();
+  await expect(phone.getButton('Ava beat Maya (3–0) · Pending')).toBeVisible();
   await recordBout(other, ring, 1, ['Ava', 0], ['Maya', 3]).expect(200);
   await phone.setAirplaneMode(false);
 
-  await otherPhone.pressButtons(/^Results differ for Ava/, 'Use: Ava beat Maya 3–0');
+  await otherPhone.pressButtons(/^Results differ for Ava/, 'Use: Ava beat Maya (3–0)');
 
   for (const device of [otherPhone, phone]) {
-    await expect(device.getButton('Ava beat Maya 3–0')).toBeVisible();
+    await expect(device.getButton('Ava beat Maya (3–0)')).toBeVisible();
     await expect(device.getButton(/^Results differ/)).toBeHidden();
   }
 });
@@ -114,10 +114,10 @@ test('regression case 4: a changed winner clears the final', async ({server, ope
   );
 
   await reverseSemifinal(phone);
-  await expect(phone.getByRole('dialog')).toContainText('Maya beat Priya 5–1');
+  await expect(phone.getByRole('dialog')).toContainText('Maya beat Priya (5–1)');
   await phone.pressButtons('Save and remove them');
 
-  await expect(phone.getButton('Ava beat Maya 5–3')).toBeVisible();
+  await expect(phone.getButton('Ava beat Maya (5–3)')).toBeVisible();
   await expect(phone.getButton('Score the final')).toBeVisible();
   const response = await scorer.post(`/rings/${ring.id}/close`, {});
   expect(response.body.code).toBe('bracket_undecided');
@@ -128,7 +128,7 @@ test('regression case 4: corrected points keep the final', async ({server, openP
 
   await phone.pressButtons('Take a point from Ava', 'Save');
 
-  await expect(phone.getButton('Maya beat Ava 5–2')).toBeVisible();
-  await expect(phone.getButton('Maya beat Priya 5–1')).toBeVisible();
+  await expect(phone.getButton('Maya beat Ava (5–2)')).toBeVisible();
+  await expect(phone.getButton('Maya beat Priya (5–1)')).toBeVisible();
   await expect(phone.getButton('Close ring')).toBeEnabled();
 });

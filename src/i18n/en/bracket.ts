@@ -21,7 +21,7 @@ export const bracket = {
   pair: '%{red} vs %{blue}',
   score: '%{first}–%{second}',
   results: {
-    points: '%{winner} beat %{loser} %{score}',
+    points: '%{winner} beat %{loser} (%{score})',
     disqualification: '%{winner} beat %{loser} by disqualification',
     withdrawal: '%{winner} beat %{loser} by withdrawal',
     winner_only: '%{winner} beat %{loser}',

@@ -2,6 +2,7 @@ export const podium = {
   title: 'Final results',
   unofficial: 'Unofficial',
   runOff: 'run-off',
+  runOffTotal: '%{name}\u00A0(%{total})',
   judgesPick: 'judges’ pick',
   share: 'Share',
   shareFailed: 'Couldn’t share the results. Please try again.',

@@ -113,7 +113,7 @@ test('the count stays when another scorer finishes the bout first', async () => 
   act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events}));
   await advanceTime();
 
-  expect(screen.getByText('Already entered: Ava beat Maya 5–2')).toBeVisible();
+  expect(screen.getByText('Already entered: Ava beat Maya (5–2)')).toBeVisible();
   expect(screen.getByLabelText('Maya: 2 points')).toBeVisible();
 });
 

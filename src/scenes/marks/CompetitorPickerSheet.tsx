@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import type {Competitor} from '@domain';
 import {Icon} from 'components/Icon';
 import {ListGroup, ListRow} from 'components/List';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
@@ -14,6 +15,17 @@ interface CompetitorPickerSheetProps {
   onClose: () => void;
 }
 
+/** A closed ring lists by place, with the withdrawn last. An open ring's rows must not move. */
+function listCompetitors({ring, competitors, ranking}: RingView): Competitor[] {
+  if (ring.status === 'open') {
+    return competitors;
+  }
+  const placedCompetitors = ranking.flatMap(row =>
+    competitors.filter(({id}) => id === row.competitorId),
+  );
+  return [...placedCompetitors, ...competitors.filter(({status}) => status === 'withdrawn')];
+}
+
 /** Marking from a screen without a competitor sheet: first the competitor, then the athlete. */
 export function CompetitorPickerSheet({view, onClose}: CompetitorPickerSheetProps): ReactElement {
   const markedIds = useMarkedCompetitorIds(view.ring.id);
@@ -25,7 +37,7 @@ export function CompetitorPickerSheet({view, onClose}: CompetitorPickerSheetProp
   return (
     <Sheet title={t('athletes.marks.pickCompetitor')} onClose={onClose}>
       <ListGroup>
-        {view.competitors.map(({id, name}) => {
+        {listCompetitors(view).map(({id, name}) => {
           const isMarked = markedIds.includes(id);
           const placement = view.ranking.find(({competitorId}) => competitorId === id);
           return (

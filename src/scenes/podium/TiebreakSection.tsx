@@ -6,8 +6,6 @@ import {t} from 'i18n';
 import {formatScore, joinDetails} from 'i18n/format';
 import {formatTiebreakTitle, getCompetitorName, getShortName} from 'i18n/formatRing';
 
-const NO_BREAK_SPACE = '\u00A0';
-
 function describeOutcome(state: RingState, {pickedId, totals}: Tiebreak): string {
   if (pickedId !== null) {
     return t('ringLive.tiebreak.picked', {name: getCompetitorName(state, pickedId)});
@@ -15,9 +13,11 @@ function describeOutcome(state: RingState, {pickedId, totals}: Tiebreak): string
   return joinDetails(
     ...[...totals]
       .sort((first, second) => second.total - first.total)
-      .map(
-        ({competitorId, total}) =>
-          `${getShortName(state, competitorId)}${NO_BREAK_SPACE}${formatScore(total)}`,
+      .map(({competitorId, total}) =>
+        t('podium.runOffTotal', {
+          name: getShortName(state, competitorId),
+          total: formatScore(total),
+        }),
       ),
   );
 }

@@ -1,5 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import {v4 as generateUuid} from 'uuid';
+import {createBracketRing, scriptBout} from '../../../test/bracketRing';
 import {pressButton} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
@@ -22,10 +23,12 @@ function openClosedPodium(ring, phone) {
   return openPodium(ring, phone);
 }
 
+const getLabel = element => element.props['aria-label'] ?? element.props.accessibilityLabel;
+
 function listPlacements() {
   return screen
     .getAllByLabelText(/ place, /)
-    .map(element => element.props['aria-label'] ?? element.props.accessibilityLabel)
+    .map(getLabel)
     .sort();
 }
 
@@ -43,7 +46,7 @@ test('every competitor has a place, and ties below 3rd share one', async () => {
   ]);
 });
 
-test('a single competitor stands alone', async () => {
+test('a single competitor is the only placement', async () => {
   await openClosedPodium(createScoredRing({Ava: 9.5}));
 
   expect(listPlacements()).toEqual(['1st place, Ava, 27.5']);
@@ -56,15 +59,23 @@ test('a name too long for its step is abbreviated there and listed in full', asy
   expect(screen.getByText('Alexandria Featherstonehaugh')).toBeOnTheScreen();
 });
 
-test('a run-off is shown with its totals, and the main total stays', async () => {
+function createRunOffRing() {
   const ring = createScoredRing({Ava: 9.5, Maya: 9.5});
   ring.enterScore('Ava', [9, 9, 9], {round: 1});
   ring.enterScore('Maya', [9, 9, 9.9], {round: 1});
+  return ring;
+}
 
-  await openClosedPodium(ring);
+test('a run-off orders the podium, and the main total stays', async () => {
+  await openClosedPodium(createRunOffRing());
 
   expect(listPlacements()).toEqual(['1st place, Maya, 27.5, run-off', '2nd place, Ava, 27.5']);
-  expect(screen.getByText('Maya 27.9 · Ava 27.0')).toBeOnTheScreen();
+});
+
+test('a run-off lists its own totals', async () => {
+  await openClosedPodium(createRunOffRing());
+
+  expect(screen.getByText('Maya (27.9) · Ava (27.0)')).toBeOnTheScreen();
 });
 
 test('a judges’ pick is named as such', async () => {
@@ -78,15 +89,10 @@ test('a judges’ pick is named as such', async () => {
 });
 
 test('a bracket has two 3rds and no totals', async () => {
-  const ring = new ScriptedRing({eventType: 'point_sparring'});
-  for (const [roundNo, winner, loser] of [
-    [1, 'Ava', 'Priya'],
-    [1, 'Maya', 'Zoe'],
-    [2, 'Maya', 'Ava'],
-  ]) {
-    const sides = {redId: ring.ids[winner], blueId: ring.ids[loser], redPoints: 5, bluePoints: 2};
-    ring.apply({type: 'recordBout', id: generateUuid(), roundNo, ...sides});
-  }
+  const ring = createBracketRing();
+  scriptBout(ring, 1, ['Ava', 5], ['Priya', 2]);
+  scriptBout(ring, 1, ['Maya', 5], ['Zoe', 2]);
+  scriptBout(ring, 2, ['Maya', 5], ['Ava', 2]);
 
   await openClosedPodium(ring);
 
@@ -120,6 +126,22 @@ test('a scorer fills in a placeholder’s name', async () => {
   await pressButton('Save');
 
   expect(listPlacements()[0]).toBe('1st place, Hana Kim, 27.9');
+});
+
+test('Mark my athlete lists the competitors by place, and the withdrawn last', async () => {
+  const ring = createScoredRing({Kim: 9.9, Ava: 9.5, Maya: 9.8, Zoe: 9.7});
+  ring.apply({type: 'setWithdrawal', competitorId: ring.ids.Kim, isWithdrawn: true});
+  await openClosedPodium(ring);
+
+  await pressButton('Mark my athlete');
+
+  const rows = screen.getAllByRole('button', {name: /^(Kim|Ava|Maya|Zoe)/});
+  expect(rows.map(getLabel)).toEqual([
+    'Maya, 1st place',
+    'Zoe, 2nd place',
+    'Ava, 3rd place',
+    'Kim',
+  ]);
 });
 
 test('the shared image is labelled unofficial and holds no surname', async () => {

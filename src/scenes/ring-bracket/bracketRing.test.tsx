@@ -152,7 +152,7 @@ describe('changing a result', () => {
     await pressButtons(/^Maya beat Ava/, 'Correct this result');
     await pressButtons(...Array(3).fill('Add a point for Ava'), 'Save');
 
-    expect(screen.getByText('Maya beat Priya 5–1')).toBeVisible();
+    expect(screen.getByText('Maya beat Priya (5–1)')).toBeVisible();
     expect(listQueuedActions(app)).toEqual([]);
   });
 
@@ -163,7 +163,7 @@ describe('changing a result', () => {
     await pressButtons(/^Maya beat Ava/, 'Correct this result', 'Change the pair or round');
     await pressButtons('Zoe', 'Done', 'Save');
 
-    expect(screen.getByRole('button', {name: /^Maya beat Zoe 5–3/})).toBeVisible();
+    expect(screen.getByRole('button', {name: 'Maya beat Zoe (5–3) · Pending'})).toBeVisible();
   });
 
   test('removes a bout together with the final that depended on it', async () => {
