@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import type {StyleProp, ViewStyle} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 import {Icon, type IconName} from 'components/Icon';
 import {Text} from 'components/Text';
@@ -18,6 +18,8 @@ const LABEL_COLORS: Record<ButtonVariant, ColorName> = {
 
 interface ButtonProps {
   label: string;
+  /** A second line, for example why the button is disabled. */
+  caption?: string;
   onPress: () => void;
   variant?: ButtonVariant;
   icon?: IconName;
@@ -31,6 +33,7 @@ interface ButtonProps {
 
 export function Button({
   label,
+  caption,
   onPress,
   variant = 'primary',
   icon,
@@ -44,6 +47,7 @@ export function Button({
   return (
     <Touchable
       label={label}
+      accessibilityHint={caption}
       onPress={isLoading ? undefined : onPress}
       disabled={isDisabled}
       isDimmedWhenDisabled={false}
@@ -54,15 +58,21 @@ export function Button({
       ) : (
         icon && <Icon name={icon} color={color} size={22} />
       )}
-      <Text
-        variant="bodyStrong"
-        color={color}
-        align="center"
-        maxScale={1.4}
-        numberOfLines={2}
-        style={styles.label}>
-        {label}
-      </Text>
+      <View style={styles.label}>
+        <Text
+          variant="bodyStrong"
+          color={color}
+          align="center"
+          maxScale={caption ? 1 : 1.4}
+          numberOfLines={2}>
+          {label}
+        </Text>
+        {caption ? (
+          <Text variant="caption" color={color} align="center" maxScale={1.1}>
+            {caption}
+          </Text>
+        ) : null}
+      </View>
     </Touchable>
   );
 }

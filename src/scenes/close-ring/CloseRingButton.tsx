@@ -1,12 +1,9 @@
 import {useCallback, useState, type ReactElement} from 'react';
-import {View} from 'react-native';
 import {Button} from 'components/Button';
-import {Text} from 'components/Text';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {CloseRingSheet} from './CloseRingSheet';
 import {describeCloseBlocker} from './describeCloseBlocker';
-import {styles} from './styles';
 
 interface CloseRingButtonProps {
   view: RingView;
@@ -14,25 +11,22 @@ interface CloseRingButtonProps {
   isFlexible?: boolean;
 }
 
-/** Disabled, with the reason above it, while something blocks closing. */
+/** Disabled, with the reason as its caption, while something blocks closing. */
 export function CloseRingButton({view, isFlexible}: CloseRingButtonProps): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   const hideSheet = useCallback(() => setIsConfirming(false), []);
   const blockerText = describeCloseBlocker(view);
   return (
-    <View style={[styles.container, isFlexible && styles.flexible]}>
-      {blockerText !== null && (
-        <Text variant="caption" color="textSecondary" align="center" maxScale={1.3}>
-          {blockerText}
-        </Text>
-      )}
+    <>
       <Button
         label={t('closing.closeRing')}
-        icon="flag-checkered"
+        caption={blockerText ?? undefined}
+        icon={blockerText === null ? 'flag-checkered' : undefined}
+        isFlexible={isFlexible}
         isDisabled={blockerText !== null}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && <CloseRingSheet view={view} onClose={hideSheet} />}
-    </View>
+    </>
   );
 }

@@ -1,9 +1,9 @@
 import {act, screen} from '@testing-library/react-native';
-import {submitRingAction} from 'data/redux/ringCommands';
+import {submitNoteAction, submitRingAction} from 'data/redux/ringCommands';
 import {pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
-import {createFakePhone} from '../../../test/fakeServices';
-import {advanceTime, renderApp} from '../../../test/render';
+import {advanceTime} from '../../../test/render';
+import {openRingScreen} from '../../../test/ringScreen';
 import {OTHER_SCORER_ID, ScriptedRing} from '../../../test/scriptedRing';
 import {describeCloseBlocker} from './describeCloseBlocker';
 
@@ -15,10 +15,8 @@ function createFinishedRing() {
 }
 
 async function openRing(ring) {
-  const phone = createFakePhone();
-  ring.serve(phone);
-  const app = await renderApp(phone, {name: 'RingLive', params: {ringId: ring.id}});
-  return {...app, server: phone.server, closeRoute: `POST /rings/${ring.id}/close`};
+  const {phone, store} = await openRingScreen(ring);
+  return {store, server: phone.server, closeRoute: `POST /rings/${ring.id}/close`};
 }
 
 describe('describeCloseBlocker', () => {
@@ -55,13 +53,19 @@ test('a conflict disables the button and is given as the reason', async () => {
   expect(screen.getByText('Settle the entries that differ first.')).toBeOnTheScreen();
 });
 
+test('the confirmation shows the podium', async () => {
+  await openRing(createFinishedRing());
+
+  await pressButtons('Close ring');
+
+  expect(screen.getByLabelText('1st place, Maya, 28.5')).toBeOnTheScreen();
+});
+
 test('the close carries the placements that the confirmation showed', async () => {
   const ring = createFinishedRing();
   const {server, closeRoute} = await openRing(ring);
 
-  await pressButtons('Close ring');
-  expect(screen.getByLabelText('1st place, Maya, 28.5')).toBeOnTheScreen();
-  await pressButtons('Close and show podium');
+  await pressButtons('Close ring', 'Close and show podium');
 
   expect(server.listRequests(closeRoute)[0].body.expectedPlacements).toEqual([
     {competitorId: ring.ids.Maya, place: 1, total: 28.5},
@@ -99,6 +103,20 @@ test('closing again replaces a refused close', async () => {
 
   expect(screen.getByText('Final results')).toBeOnTheScreen();
   expect(store.getState().queue.commands).toEqual([]);
+});
+
+test('a refused note is not reported as holding back the close', async () => {
+  const ring = createFinishedRing();
+  const {server, store} = await openRing(ring);
+  server.on('PUT /notes/note-1', createProblem(403, 'premium_lapsed'));
+  const action = {type: 'saveNote', noteId: 'note-1', competitorId: ring.ids.Ava, text: 'Fast'};
+  act(() => void store.dispatch(submitNoteAction(ring.id, action)));
+  await advanceTime(100);
+
+  await pressButtons('Close ring');
+
+  expect(store.getState().queue.commands).toMatchObject([{refusalCode: 'premium_lapsed'}]);
+  expect(screen.queryByText(/^The ring stays open/)).toBeNull();
 });
 
 test('a close waits while the ring has a refused command', async () => {

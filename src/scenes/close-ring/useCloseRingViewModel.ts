@@ -2,7 +2,7 @@ import {getPlacements} from '@domain';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
 import {selectOwnCommands} from 'data/redux/selectors';
-import {commandsDiscarded} from 'data/redux/slices/queue';
+import {commandsDiscarded, isPrivateAction} from 'data/redux/slices/queue';
 import type {RingView} from 'data/redux/slices/rings';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {useServices} from 'services';
@@ -42,7 +42,7 @@ export function useCloseRingViewModel(view: RingView, onClose: () => void): Clos
     blockerText: describeCloseBlocker(view),
     refusedCount: commands.filter(
       ({action, refusalCode}) =>
-        refusalCode !== null && action.type !== 'closeRing' && action.type !== 'markAthlete',
+        refusalCode !== null && action.type !== 'closeRing' && !isPrivateAction(action),
     ).length,
     closeRing,
     reviewRefusedCommands: () => navigation.navigate('Unsent'),
