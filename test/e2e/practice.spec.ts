@@ -13,10 +13,8 @@ function recordApiTraffic(phone) {
   return traffic;
 }
 
-test('acceptance check 9: a finished practice ring leaves no tournament or badge', async ({
-  server,
-  openPhone,
-}) => {
+/** A premium user, whose athlete has the name of the sample's winner, finishes the forms sample. */
+async function finishPracticeRing({server, openPhone}) {
   const user = await server.createUser({plan: 'premium'});
   await createAthlete(user, {name: 'Maya Okafor'});
   const phone = await openPhone(user);
@@ -24,19 +22,44 @@ test('acceptance check 9: a finished practice ring leaves no tournament or badge
   await phone.pressButtons('Practice');
   await phone.waitForLoadState('networkidle');
   const traffic = recordApiTraffic(phone);
-
   await phone.pressButtons('Traditional Forms, Start');
   await scorePracticeRing(phone);
   await closeRing(phone);
+  return {phone, traffic};
+}
 
-  await expect(getPlacement(phone, '1st place, Maya Okafor, 28.9, run-off')).toBeVisible();
-  expect(traffic).toEqual([]);
+test('acceptance check 9: a finished practice ring leaves no tournament or badge', async ({
+  server,
+  openPhone,
+}) => {
+  const {phone} = await finishPracticeRing({server, openPhone});
+
   await phone.pressButtons('Back', 'Back', 'Back');
-  await openTab(phone, 'Today');
-  await expect(phone.getByText('No rings today')).toBeVisible();
   await openAthlete(phone, 'Maya Okafor');
+
   await expect(phone.getByText('No results yet')).toBeVisible();
   await expect(phone.getByLabel(/not earned yet, 0 of/)).toHaveCount(4);
+});
+
+test('a finished practice ring is not listed under Today', async ({server, openPhone}) => {
+  const {phone} = await finishPracticeRing({server, openPhone});
+
+  await phone.pressButtons('Back', 'Back', 'Back');
+  await openTab(phone, 'Today');
+
+  await expect(phone.getByText('No rings today')).toBeVisible();
+});
+
+test('the suggested scores end on a podium that a run-off decided', async ({server, openPhone}) => {
+  const {phone} = await finishPracticeRing({server, openPhone});
+
+  await expect(getPlacement(phone, '1st place, Maya Okafor, 28.9, run-off')).toBeVisible();
+});
+
+test('a signed-in user’s practice ring sends no request', async ({server, openPhone}) => {
+  const {traffic} = await finishPracticeRing({server, openPhone});
+
+  expect(traffic).toEqual([]);
 });
 
 test('practice works before sign-in, through to the next event, without a request', async ({
