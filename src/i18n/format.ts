@@ -55,12 +55,29 @@ function getFirstName(name: string): string {
     : (name.split(' ')[0] ?? name);
 }
 
+/** As `formatShortName`, for many names: it reads `competitors` only once. */
+export function createShortNameFormatter(
+  competitors: readonly {name: string}[],
+): (name: string) => string {
+  const namesByFirstName = new Map<string, Set<string>>();
+  for (const {name} of competitors) {
+    const firstName = getFirstName(name);
+    namesByFirstName.set(
+      firstName,
+      (namesByFirstName.get(firstName) ?? new Set<string>()).add(name),
+    );
+  }
+  return name => {
+    const firstName = getFirstName(name);
+    const names = namesByFirstName.get(firstName) ?? new Set();
+    const otherNameCount = names.size - (names.has(name) ? 1 : 0);
+    return otherNameCount > 0 ? name : firstName;
+  };
+}
+
 /** The first name, or the whole name when another of `competitors` shares the first name. */
 export function formatShortName(name: string, competitors: readonly {name: string}[] = []): string {
-  const firstName = getFirstName(name);
-  return competitors.some(other => other.name !== name && getFirstName(other.name) === firstName)
-    ? name
-    : firstName;
+  return createShortNameFormatter(competitors)(name);
 }
 
 /** `date` is YYYY-MM-DD. parseISO reads it as a local date, so it is the same day in every time zone. */

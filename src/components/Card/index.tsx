@@ -4,6 +4,8 @@ import {GradientFill} from 'components/GradientFill';
 import {Touchable} from 'components/Touchable';
 import {styles} from './styles';
 
+const GRADIENT_END = {x: 0.8, y: 0.6};
+
 type CardProps = ViewProps & {
   /** The red-tinted card of what is happening now. */
   isHighlighted?: boolean;
@@ -21,7 +23,7 @@ export function Card({
   const content = (
     <>
       {isHighlighted && (
-        <GradientFill startColor="accentSurface" endColor="surface" end={{x: 0.8, y: 0.6}} />
+        <GradientFill startColor="accentSurface" endColor="surface" end={GRADIENT_END} />
       )}
       {children}
     </>

@@ -1,4 +1,4 @@
-import {useId, type ReactElement} from 'react';
+import {memo, useId, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {colors, type ColorName} from 'theme';
@@ -12,7 +12,11 @@ interface GradientFillProps {
 }
 
 /** Fills its parent, behind the siblings that follow it. */
-export function GradientFill({startColor, endColor, end}: GradientFillProps): ReactElement {
+export const GradientFill = memo(function GradientFill({
+  startColor,
+  endColor,
+  end,
+}: GradientFillProps): ReactElement {
   const gradientId = useId();
   return (
     <View style={StyleSheet.absoluteFill}>
@@ -31,4 +35,4 @@ export function GradientFill({startColor, endColor, end}: GradientFillProps): Re
       </Svg>
     </View>
   );
-}
+});

@@ -2,9 +2,9 @@ import {useMemo} from 'react';
 import {getErrorCode} from 'data/api/client';
 import {useListRingsQuery} from 'data/api/rings';
 import {useAppDispatch, useAppSelector} from 'data/redux/hooks';
-import {selectRingViews} from 'data/redux/selectors';
 import {retryRequested} from 'data/redux/slices/connection';
 import {mergeRingLists, type ListedRing} from 'data/ringList';
+import {useFocusedRingViews} from './useFocusedRingViews';
 
 export interface RingList {
   rings: ListedRing[];
@@ -24,7 +24,7 @@ export function useRingList(date?: string, pollingIntervalMs = 0): RingList {
   const {currentData, error, refetch} = useListRingsQuery(date, {
     pollingInterval: pollingIntervalMs,
   });
-  const views = useAppSelector(selectRingViews);
+  const views = useFocusedRingViews();
   const unavailableIds = useAppSelector(state => state.rings.unavailableIds);
   const rings = useMemo(
     () =>

@@ -15,6 +15,7 @@ import {preferencesSlice, type PreferencesState} from './slices/preferences';
 import {queueSlice, type QueueState} from './slices/queue';
 import {receiptsSlice, type ReceiptsState} from './slices/receipts';
 import {ringsSlice, type RingsState} from './slices/rings';
+import {scoreDraftsSlice, type ScoreDraftsState} from './slices/scoreDrafts';
 import {sessionSlice, type SessionState} from './slices/session';
 
 export interface RootState {
@@ -30,6 +31,7 @@ export interface RootState {
   queue: QueueState;
   receipts: ReceiptsState;
   rings: RingsState;
+  scoreDrafts: ScoreDraftsState;
   session: SessionState;
 }
 
@@ -51,6 +53,7 @@ export function createRootReducer(storage: KeyValueStorage): Reducer<RootState> 
     queue: persistSlice('queue', queueSlice.reducer, retryFailedReads(storage)),
     receipts: persistSlice('receipts', receiptsSlice.reducer, retryFailedReads(storage)),
     rings: persistSlice('rings', ringsSlice.reducer, storage, RING_CACHE_OPTIONS),
+    scoreDrafts: persistSlice('scoreDrafts', scoreDraftsSlice.reducer, storage),
     session: persistSlice('session', sessionSlice.reducer, storage, {whitelist: ['user']}),
   });
 }

@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import type {Competitor} from '@domain';
 import {Button} from 'components/Button';
-import {EmptyState} from 'components/EmptyState';
 import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {getListItemStyle, ListRow} from 'components/List';
@@ -19,6 +18,7 @@ import {joinDetails} from 'i18n/format';
 import type {ScreenProps} from 'navigation/types';
 import {AddCompetitorsSheet} from './AddCompetitorsSheet';
 import {CompetitorSheet} from './CompetitorSheet';
+import {NoCompetitors} from './NoCompetitors';
 import {styles} from './styles';
 
 export function CompetitorsScreen({route}: ScreenProps<'Competitors'>): ReactElement {
@@ -105,11 +105,7 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
       }
       isScrollable={false}>
       {competitors.length === 0 ? (
-        <EmptyState
-          illustration="bow"
-          title={t('ringLive.noCompetitors')}
-          message={t(isEditable ? 'ringLive.noCompetitorsScorer' : 'ringLive.noCompetitorsWatcher')}
-        />
+        <NoCompetitors view={view} />
       ) : (
         <VirtualList
           data={competitors}

@@ -31,13 +31,22 @@ test('a real ring suggests no scores', async () => {
   expect(screen.queryByText(/^Try /)).toBeNull();
 });
 
-test('scoring before sign-in sends no request', async () => {
-  const phone = createFakePhone(null);
+async function scorePriya(phone) {
   await startFormsSample(phone);
-
   await pressButtons('Enter score for Priya', ...PRIYA_SCORE_KEYS, 'Save', 'Back');
+}
+
+test('a started sample shows its progress', async () => {
+  await scorePriya(createFakePhone(null));
 
   expect(screen.getByText('1 of 8 scored')).toBeOnTheScreen();
+});
+
+test('scoring before sign-in sends no request', async () => {
+  const phone = createFakePhone(null);
+
+  await scorePriya(phone);
+
   expect(phone.server.requests).toEqual([]);
 });
 
@@ -50,6 +59,20 @@ test('a signed-in user’s practice bout never reaches the socket', async () => 
 
   expect(screen.getByText('1 bout finished')).toBeOnTheScreen();
   expect(phone.socketServer.receivedMessages.filter(message => 'ringId' in message)).toEqual([]);
+});
+
+test('Reset clears a half-typed score', async () => {
+  await startFormsSample();
+  await pressButtons('Enter score for Priya', '9', 'Close', 'Back');
+
+  await pressButtons(
+    'Reset',
+    'Reset practice',
+    'Traditional Forms, Start',
+    'Enter score for Priya',
+  );
+
+  expect(screen.getByRole('button', {name: 'Judge 1, empty'})).toBeOnTheScreen();
 });
 
 test('Reset clears the samples after a confirmation', async () => {

@@ -4,6 +4,7 @@ import {createRing} from 'data/redux/ringCommands';
 import {boutDraftCleared} from 'data/redux/slices/boutDrafts';
 import {practiceRingsChanged} from 'data/redux/slices/practice';
 import type {RingView} from 'data/redux/slices/rings';
+import {ringScoreDraftsCleared} from 'data/redux/slices/scoreDrafts';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {
@@ -65,7 +66,10 @@ export function usePracticeViewModel(): PracticeViewModel {
     samples: SAMPLE_EVENT_TYPES.map(getSample),
     canReset: Object.keys(views).length > 0,
     resetPractice() {
-      Object.keys(views).forEach(ringId => dispatch(boutDraftCleared(ringId)));
+      for (const ringId of Object.keys(views)) {
+        dispatch(boutDraftCleared(ringId));
+        dispatch(ringScoreDraftsCleared(ringId));
+      }
       dispatch(practiceRingsChanged({}));
     },
   };

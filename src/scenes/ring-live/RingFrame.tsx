@@ -1,17 +1,15 @@
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useCallback, useState, type ReactElement, type ReactNode} from 'react';
 import type {Conflict} from '@domain';
 import {Button} from 'components/Button';
-import {Header} from 'components/Header';
-import {IconButton} from 'components/IconButton';
 import {Screen} from 'components/Screen';
 import {useKeepAwake} from 'data/hooks/useKeepAwake';
 import {useServerRingMarks} from 'data/hooks/useMarks';
 import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {formatRingSubtitle} from 'i18n/format';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {useRingOpponentRefresh} from 'scenes/notes/useRingOpponents';
 import {RingBanners} from './RingBanners';
+import {RingHeader} from './RingHeader';
 import {RingMenu} from './RingMenu';
 import {WatcherFooter} from './WatcherFooter';
 
@@ -34,26 +32,11 @@ export function RingFrame({
   const {ring} = view;
   const navigation = useAppNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const openMenu = useCallback(() => setIsMenuOpen(true), []);
   useKeepAwake(canScore(view));
   useRingOpponentRefresh(ring.id);
   useServerRingMarks(ring.id);
 
-  const header = (
-    <Header title={ring.label} subtitle={formatRingSubtitle(ring)}>
-      {ring.status === 'open' && !ring.isPractice && (
-        <IconButton
-          icon="qrcode"
-          label={t('ringLive.invite')}
-          onPress={() => navigation.navigate('Invite', {ringId: ring.id})}
-        />
-      )}
-      <IconButton
-        icon="dots-vertical"
-        label={t('ringLive.menu')}
-        onPress={() => setIsMenuOpen(true)}
-      />
-    </Header>
-  );
   const readOnlyFooter =
     ring.status === 'closed' ? (
       <Button
@@ -66,7 +49,10 @@ export function RingFrame({
     );
 
   return (
-    <Screen header={header} footer={canScore(view) ? footer : readOnlyFooter} isScrollable={false}>
+    <Screen
+      header={<RingHeader ring={ring} onOpenMenu={openMenu} />}
+      footer={canScore(view) ? footer : readOnlyFooter}
+      isScrollable={false}>
       <RingBanners view={view} onReviewConflict={onReviewConflict} />
       {children}
       {isMenuOpen && <RingMenu view={view} onClose={() => setIsMenuOpen(false)} />}

@@ -2,8 +2,8 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import type {RingState} from '@domain';
 import {Button} from 'components/Button';
+import {FittedText} from 'components/FittedText';
 import {Row} from 'components/Row';
-import {SegmentedControl} from 'components/SegmentedControl';
 import {Text} from 'components/Text';
 import {FieldError} from 'components/TextField';
 import {t} from 'i18n';
@@ -11,11 +11,13 @@ import {formatScore} from 'i18n/format';
 import {JudgeFields} from './JudgeFields';
 import type {KeypadState} from './keypadState';
 import {Keys} from './Keys';
+import {ModeControl} from './ModeControl';
 import {styles} from './styles';
 import {useKeypadViewModel} from './useKeypadViewModel';
 
 const COMPACT_WINDOW_HEIGHT = 700;
-const MODES = ['typed', 'nine_point', 'digit'] as const;
+/** In a compact window, a longer name is set smaller, so that its lines leave room for the keys. */
+const MAX_COMPACT_TITLE_LENGTH = 16;
 
 interface KeypadProps {
   ringState: RingState;
@@ -49,6 +51,7 @@ export function Keypad({
     onChange,
   );
   const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+  const isNameSmall = isCompact && name.length > MAX_COMPACT_TITLE_LENGTH;
   return (
     <>
       <ScrollView
@@ -58,9 +61,12 @@ export function Keypad({
         {notice}
         <Row>
           <View style={styles.titles}>
-            <Text role="heading" variant="title" numberOfLines={1} maxScale={1.15}>
-              {name}
-            </Text>
+            <FittedText
+              role="heading"
+              text={name}
+              variant={isNameSmall ? 'bodyStrong' : 'title'}
+              maxScale={isNameSmall ? 1 : 1.15}
+            />
             {state.error ? (
               <FieldError message={t(`ringLive.keypad.errors.${state.error}`)} />
             ) : (
@@ -83,12 +89,7 @@ export function Keypad({
           </View>
         </Row>
         <JudgeFields state={state} onSelect={index => pressKey({type: 'select', index})} />
-        <SegmentedControl
-          label={t('ringLive.keypad.mode')}
-          options={MODES.map(value => ({value, text: t(`ringLive.keypad.modes.${value}`)}))}
-          value={mode}
-          onChange={changeMode}
-        />
+        <ModeControl mode={mode} onChange={changeMode} />
         <Keys mode={mode} isCompact={isCompact} onPress={pressKey} />
       </ScrollView>
       <Row gap="sm" align="stretch">

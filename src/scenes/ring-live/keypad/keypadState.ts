@@ -22,9 +22,23 @@ export function createKeypadState(judgeCount: number, scores: readonly number[] 
   return {texts, activeIndex: 0, isReplacing: true, error: null};
 }
 
+/** Continues a draft: the next character extends an incomplete score and replaces any other. */
+export function restoreKeypadState({
+  texts,
+  activeIndex,
+}: Pick<KeypadState, 'texts' | 'activeIndex'>): KeypadState {
+  const activeText = activeIndex === null ? '' : (texts[activeIndex] ?? '');
+  const isReplacing = !isValidText(activeText) || isCompleteText(activeText);
+  return {texts, activeIndex, isReplacing, error: findTextError(texts)};
+}
+
 export function isValidText(text: string): boolean {
   // "05" is a valid number, but was more likely meant as 0.5 than as 5.
   return text !== '' && !/^0\d/.test(text) && isValidScore(Number(text));
+}
+
+function isCompleteText(text: string): boolean {
+  return isValidText(text) && /\.\d$/.test(text);
 }
 
 /** Returns null until every judge has a valid score. */
@@ -75,8 +89,7 @@ function replaceText({texts}: KeypadState, index: number, text: string): string[
 function enterText(state: KeypadState, index: number, text: string): KeypadState {
   const texts = replaceText(state, index, text);
   const error = findTextError(texts);
-  const isComplete = isValidText(text) && /\.\d$/.test(text);
-  if (!isComplete) {
+  if (!isCompleteText(text)) {
     return {texts, activeIndex: index, isReplacing: !isValidText(text), error};
   }
   const nextIndex =

@@ -55,10 +55,13 @@ export function useKeypadViewModel(
     [haptics],
   );
 
-  function changeMode(keypadMode: KeypadMode): void {
-    setMode(keypadMode);
-    dispatch(preferencesChanged({keypadMode}));
-  }
+  const changeMode = useCallback(
+    (keypadMode: KeypadMode) => {
+      setMode(keypadMode);
+      dispatch(preferencesChanged({keypadMode}));
+    },
+    [dispatch],
+  );
 
   return {
     state,

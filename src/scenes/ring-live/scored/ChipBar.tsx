@@ -1,10 +1,10 @@
-import {memo, useMemo, type ReactElement} from 'react';
+import {memo, useDeferredValue, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import type {Competitor} from '@domain';
 import {Chip} from 'components/Chip';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {t} from 'i18n';
-import {formatShortName} from 'i18n/format';
+import {createShortNameFormatter} from 'i18n/format';
 import {styles} from './styles';
 import {useChipCentering} from './useChipCentering';
 
@@ -54,47 +54,50 @@ const CompetitorChip = memo(function CompetitorChip({
   );
 });
 
-/** It sits outside the ranking's list, so switching competitors never scrolls the ranking. */
-export const ChipBar = memo(function ChipBar({
+// Not virtualized: FlashList's scrollToIndex can stop short when the focus changes during a scroll.
+const ChipList = memo(function ChipList({
   ringId,
   competitors,
   focusedId,
   onSelect,
 }: ChipBarProps): ReactElement {
   const markedIds = useMarkedCompetitorIds(ringId);
-  const chips = useMemo(() => {
-    const participants = competitors.filter(({status}) => status !== 'withdrawn');
-    return participants.map(competitor => ({
-      competitor,
-      text: formatShortName(competitor.name, participants),
-    }));
-  }, [competitors]);
-  const {scrollViewRef, storeWidth, centerFocusedChip} = useChipCentering(
-    chips.map(({competitor}) => competitor.id),
+  const participants = competitors.filter(({status}) => status !== 'withdrawn');
+  const formatShortName = createShortNameFormatter(participants);
+  const {scrollViewRef, storeWidth, scheduleCentering} = useChipCentering(
+    participants.map(({id}) => id),
     focusedId,
   );
-
-  // Not virtualized: FlashList's scrollToIndex can stop short when the focus changes during a scroll.
   return (
-    <View role="radiogroup" aria-label={t('ringLive.competitors')} style={styles.chipBar}>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        onContentSizeChange={centerFocusedChip}
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={styles.chips}>
-        {chips.map(({competitor, text}) => (
-          <CompetitorChip
-            key={competitor.id}
-            competitor={competitor}
-            text={text}
-            isFocused={competitor.id === focusedId}
-            isOwnAthlete={markedIds.includes(competitor.id)}
-            onMeasure={storeWidth}
-            onSelect={onSelect}
-          />
-        ))}
-      </ScrollView>
-    </View>
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      onContentSizeChange={scheduleCentering}
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.chips}>
+      {participants.map(competitor => (
+        <CompetitorChip
+          key={competitor.id}
+          competitor={competitor}
+          text={formatShortName(competitor.name)}
+          isFocused={competitor.id === focusedId}
+          isOwnAthlete={markedIds.includes(competitor.id)}
+          onMeasure={storeWidth}
+          onSelect={onSelect}
+        />
+      ))}
+    </ScrollView>
   );
 });
+
+/** It sits outside the ranking's list, so switching competitors never scrolls the ranking. */
+export function ChipBar({competitors, focusedId, ...props}: ChipBarProps): ReactElement {
+  // The chips render after the ranking has been painted, also when the ring opens.
+  const deferredCompetitors = useDeferredValue(competitors, []);
+  const deferredFocusedId = useDeferredValue(focusedId);
+  return (
+    <View role="radiogroup" aria-label={t('ringLive.competitors')} style={styles.chipBar}>
+      <ChipList competitors={deferredCompetitors} focusedId={deferredFocusedId} {...props} />
+    </View>
+  );
+}

@@ -1,6 +1,7 @@
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import Animated from 'react-native-reanimated';
+import {FittedText} from 'components/FittedText';
 import {getListItemStyle} from 'components/List';
 import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
@@ -52,12 +53,11 @@ type DetailsProps = Pick<
   'scoresText' | 'tiebreakText' | 'isProvisional' | 'isTied' | 'isPending'
 > & {name?: string; isOwnAthlete: boolean};
 
-function Name({name, isOwnAthlete}: Pick<DetailsProps, 'name' | 'isOwnAthlete'>): ReactElement {
+function Name({name, isOwnAthlete}: {name: string; isOwnAthlete: boolean}): ReactElement {
   return (
-    <Text variant="bodyStrong">
-      {name}
+    <FittedText text={name} variant="bodyStrong">
       {isOwnAthlete && <OwnAthleteStar />}
-    </Text>
+    </FittedText>
   );
 }
 
@@ -100,7 +100,7 @@ export const CompetitorRow = memo(function CompetitorRow({
   ...item
 }: CompetitorRowProps): ReactElement {
   const {id, name, place, total, isOwnAthlete} = item;
-  const slide = useRankSlide(id, item.rankIndex);
+  const slide = useRankSlide(item.rankIndex);
   const isCramped = useIsCramped();
   return (
     <Animated.View

@@ -1,31 +1,23 @@
-import {useCallback, useMemo, type ReactElement, type ReactNode} from 'react';
-import {View} from 'react-native';
-import {Card} from 'components/Card';
-import {ConnectionPill} from 'components/ConnectionPill';
+import {memo, useCallback, useMemo, type ReactElement} from 'react';
+import {FlatList} from 'react-native';
 import {Section} from 'components/Section';
-import {Text} from 'components/Text';
-import {VirtualList} from 'components/VirtualList';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPendingRingCommands} from 'data/redux/selectors';
 import {isPrivateAction} from 'data/redux/slices/queue';
-import {canScore, type RingView} from 'data/redux/slices/rings';
-import {t} from 'i18n';
 import {CompetitorRow} from './CompetitorRow';
 import {buildListItems, type ListItem} from './listItems';
+import {RankingHeader, type RankingHeaderProps} from './RankingHeader';
 import {styles} from './styles';
 
-/** Two rows. Every row that is drawn beyond the screen also renders when the ranking shifts. */
-const DRAW_DISTANCE = 120;
+/** In screen heights. Every row that is mounted beyond the screen also renders when the ranking shifts. */
+const WINDOW_SIZE = 2;
 
-interface RankingListProps {
-  view: RingView;
-  focusedId: string | undefined;
-  header: ReactNode;
-  onSelect: (competitorId: string) => void;
-}
+const getItemKey = ({id}: ListItem): string => id;
 
-export function RankingList({view, focusedId, header, onSelect}: RankingListProps): ReactElement {
+export const RankingList = memo(function RankingList(props: RankingHeaderProps): ReactElement {
+  const {view, focusedCompetitor, onOpenSheet} = props;
+  const focusedId = focusedCompetitor?.id;
   const pendingCommands = useAppSelector(state => selectPendingRingCommands(state, view.ring.id));
   const markedIds = useMarkedCompetitorIds(view.ring.id);
   const items = useMemo(() => {
@@ -36,42 +28,37 @@ export function RankingList({view, focusedId, header, onSelect}: RankingListProp
     );
     return buildListItems(view, focusedId, pendingIds);
   }, [view, focusedId, pendingCommands]);
+  const openCompetitor = useCallback(
+    (competitorId: string) => onOpenSheet({kind: 'competitor', competitorId}),
+    [onOpenSheet],
+  );
   const renderItem = useCallback(
     ({item}: {item: ListItem}) =>
       item.kind === 'heading' ? (
         <Section title={item.title} style={styles.listHeading} />
       ) : (
-        <CompetitorRow {...item} isOwnAthlete={markedIds.includes(item.id)} onPress={onSelect} />
+        <CompetitorRow
+          {...item}
+          isOwnAthlete={markedIds.includes(item.id)}
+          onPress={openCompetitor}
+        />
       ),
-    [markedIds, onSelect],
+    [markedIds, openCompetitor],
   );
 
-  const listHeader = (
-    <View style={styles.listHeader}>
-      {header}
-      <Section title={t('ringLive.ranking')} accessory={<ConnectionPill ringId={view.ring.id} />}>
-        {view.ranking.length === 0 && (
-          <Card style={styles.emptyRanking}>
-            <Text variant="bodyStrong">{t('ringLive.noScores')}</Text>
-            <Text variant="caption" color="textSecondary">
-              {t(canScore(view) ? 'ringLive.noScoresScorer' : 'ringLive.noScoresWatcher')}
-            </Text>
-          </Card>
-        )}
-      </Section>
-    </View>
-  );
-
+  // Not VirtualList: FlashList moves its cells without reordering them, so a screen reader would
+  // read a changed ranking in its earlier order.
   return (
-    <VirtualList
+    <FlatList
       testID="ranking"
-      drawDistance={DRAW_DISTANCE}
       data={items}
-      keyExtractor={({id}) => id}
-      getItemType={({kind}) => kind}
+      keyExtractor={getItemKey}
       renderItem={renderItem}
-      ListHeaderComponent={listHeader}
+      windowSize={WINDOW_SIZE}
+      // Android would clip a row by its final position while it slides.
+      removeClippedSubviews={false}
+      ListHeaderComponent={<RankingHeader {...props} />}
       contentContainerStyle={styles.list}
     />
   );
-}
+});

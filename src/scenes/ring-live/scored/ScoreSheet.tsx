@@ -1,4 +1,4 @@
-import {useCallback, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {Icon} from 'components/Icon';
 import {Row} from 'components/Row';
@@ -11,16 +11,15 @@ import {formatEventType, joinDetails} from 'i18n/format';
 import {formatPosition, formatTiebreakName, getCompetitorName} from 'i18n/formatRing';
 import {describeSuggestedScores} from 'scenes/practice/PracticeHint';
 import {Keypad} from '../keypad';
-import {createKeypadState, type KeypadState} from '../keypad/keypadState';
+import {createKeypadState} from '../keypad/keypadState';
 import {findNextTarget, getTargetKey, listTargetEntries, type ScoreTarget} from './scoreTargets';
 import {styles} from './styles';
 import {useScoreActions} from './useScoreActions';
+import {useScoreDraft} from './useScoreDraft';
 
 interface ScoreSheetProps {
   view: RingView;
   initialTarget: ScoreTarget;
-  /** Half-typed scores by target key. They outlive the sheet. */
-  drafts: Map<string, KeypadState>;
   onSaved: (target: ScoreTarget) => void;
   onUndone: (target: ScoreTarget) => void;
   onClose: () => void;
@@ -42,7 +41,6 @@ function SavedNotice({toast: {message, action}}: {toast: Toast}): ReactElement {
 export function ScoreSheet({
   view,
   initialTarget,
-  drafts,
   onSaved,
   onUndone,
   onClose,
@@ -56,12 +54,9 @@ export function ScoreSheet({
   const nextTarget = findNextTarget(view, target);
   const name = getCompetitorName(view, target.competitorId);
   const shownEntry = findOwnEntry(target) ?? listTargetEntries(view, target)[0];
+  const {initialDraft, storeDraft, clearDraft} = useScoreDraft(view.ring.id, targetKey);
   // An edit always starts from the saved score: a cancelled edit must not pass for it.
-  const draft = shownEntry ? undefined : drafts.get(targetKey);
-  const storeDraft = useCallback(
-    (state: KeypadState) => void drafts.set(targetKey, state),
-    [drafts, targetKey],
-  );
+  const draft = shownEntry ? undefined : initialDraft;
 
   function submitScores(scores: number[], followingTarget?: ScoreTarget): void {
     const toast = saveScore(target, scores, () => {
@@ -71,7 +66,7 @@ export function ScoreSheet({
     if (!toast) {
       return;
     }
-    drafts.delete(targetKey);
+    clearDraft();
     onSaved(target);
     if (followingTarget) {
       setStep({target: followingTarget, notice: toast});

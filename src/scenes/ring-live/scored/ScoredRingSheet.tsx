@@ -47,7 +47,6 @@ export function ScoredRingSheet({
         <ScoreSheet
           view={view}
           initialTarget={sheet.target}
-          drafts={viewModel.drafts}
           onSaved={viewModel.focusAfter}
           onUndone={viewModel.focusOn}
           onClose={closeSheet}

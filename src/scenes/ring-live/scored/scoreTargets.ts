@@ -55,6 +55,12 @@ export function findNextWaitingId(
   )?.id;
 }
 
+/** Empty while anyone waits, since a later score can still dissolve a tie. */
+export function listDueTiebreaks({competitors, tiebreaks}: RingState): Tiebreak[] {
+  const isAnyoneWaiting = competitors.some(({status}) => status === 'waiting');
+  return isAnyoneWaiting ? [] : tiebreaks.filter(({status}) => status === 'open');
+}
+
 export function findNextTarget(state: RingState, target: ScoreTarget): ScoreTarget | undefined {
   const competitorId =
     target.round === 0

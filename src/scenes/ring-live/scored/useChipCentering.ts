@@ -6,7 +6,8 @@ import {spacing} from 'theme';
 interface ChipCentering {
   scrollViewRef: RefObject<ScrollView | null>;
   storeWidth: (chipId: string, width: number) => void;
-  centerFocusedChip: () => void;
+  /** Centers in the next frame, when the chips that changed the content size have reported their widths. */
+  scheduleCentering: () => void;
 }
 
 /** Keeps the focused chip in the middle of a horizontal ScrollView that spans the window. */
@@ -35,7 +36,6 @@ export function useChipCentering(chipIds: string[], focusedId: string | undefine
   return {
     scrollViewRef,
     storeWidth: useCallback((chipId, width) => void widths.current.set(chipId, width), []),
-    // In the next frame, when the chips that changed the content's size have reported their widths.
-    centerFocusedChip: () => void requestAnimationFrame(centerFocusedChip),
+    scheduleCentering: () => void requestAnimationFrame(centerFocusedChip),
   };
 }

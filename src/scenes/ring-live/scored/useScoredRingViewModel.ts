@@ -1,7 +1,6 @@
 import {useCallback, useState} from 'react';
 import type {Competitor, Conflict, Tiebreak} from '@domain';
 import type {RingView} from 'data/redux/slices/rings';
-import type {KeypadState} from '../keypad/keypadState';
 import {findNextWaitingId, type ScoreTarget} from './scoreTargets';
 
 export type OpenSheet =
@@ -19,22 +18,17 @@ interface Focus {
 
 export interface ScoredRingViewModel {
   focusedCompetitor: Competitor | undefined;
-  /** Empty while anyone waits, since a later score can still dissolve a tie. */
-  dueTiebreaks: Tiebreak[];
   sheet: OpenSheet | null;
-  drafts: Map<string, KeypadState>;
   toggleFocus: (competitorId: string) => void;
   focusAfter: (target: ScoreTarget) => void;
   focusOn: (target: ScoreTarget) => void;
   openSheet: (sheet: OpenSheet) => void;
-  openCompetitor: (competitorId: string) => void;
   closeSheet: () => void;
 }
 
 export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
   const [focus, setFocus] = useState<Focus>({});
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const [drafts] = useState(() => new Map<string, KeypadState>());
 
   const findParticipant = (competitorId?: string): Competitor | undefined =>
     view.competitors.find(({id, status}) => id === competitorId && status !== 'withdrawn');
@@ -42,10 +36,7 @@ export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
 
   return {
     focusedCompetitor: findParticipant(focus.chosenId) ?? findParticipant(nextWaitingId),
-    dueTiebreaks:
-      nextWaitingId === undefined ? view.tiebreaks.filter(({status}) => status === 'open') : [],
     sheet,
-    drafts,
     toggleFocus: useCallback(
       id => setFocus(current => ({...current, chosenId: current.chosenId === id ? undefined : id})),
       [],
@@ -53,7 +44,6 @@ export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
     focusAfter: ({competitorId}) => setFocus({lastScoredId: competitorId}),
     focusOn: ({competitorId, round}) => setFocus(round === 0 ? {chosenId: competitorId} : {}),
     openSheet: setSheet,
-    openCompetitor: useCallback(competitorId => setSheet({kind: 'competitor', competitorId}), []),
     closeSheet: useCallback(() => setSheet(null), []),
   };
 }
