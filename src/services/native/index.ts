@@ -20,9 +20,8 @@ import {tokenStorage} from './tokenStorage';
 
 export function createNativeServices(): AppServices {
   const crashReporter = createCrashReporter();
-  const serverUrl = getServerUrl();
   return {
-    ...createServerServices(serverUrl),
+    ...createServerServices(getServerUrl()),
     ...clipServices,
     appState,
     billing: null,
@@ -34,7 +33,7 @@ export function createNativeServices(): AppServices {
     keepAwake: {activate: activateKeepAwake, deactivate: deactivateKeepAwake},
     // babel.config.js inlines both variables.
     legalUrls: {terms: process.env.RINGTALLY_TERMS_URL, privacy: process.env.RINGTALLY_PRIVACY_URL},
-    network: createNetworkMonitor(serverUrl),
+    network: createNetworkMonitor(),
     openSettings: () => void Linking.openSettings(),
     openUrl: url => Linking.openURL(url),
     qrScanner,

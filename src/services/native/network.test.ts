@@ -18,15 +18,13 @@ beforeEach(() => {
     netInfoListener(WIFI);
     return removeListener;
   });
-  unsubscribe = createNetworkMonitor('https://ringtally.test').onChange(listener);
+  unsubscribe = createNetworkMonitor().onChange(listener);
 });
 
-test("reachability is checked against RingTally's server, which answers 200", async () => {
+test('NetInfo’s reachability requests are disabled', () => {
   const [configuration] = jest.mocked(NetInfo.configure).mock.lastCall;
 
-  expect(configuration.reachabilityUrl).toBe('https://ringtally.test/health');
-  expect(await configuration.reachabilityTest({status: 200})).toBe(true);
-  expect(await configuration.reachabilityTest({status: 503})).toBe(false);
+  expect(configuration.reachabilityShouldRun()).toBe(false);
 });
 
 test('neither the initial state nor a new signal strength is a change', () => {

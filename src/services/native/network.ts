@@ -1,13 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import type {NetworkMonitor} from 'services/types';
 
-export function createNetworkMonitor(serverUrl: string): NetworkMonitor {
-  // The default reachability URL belongs to a third party.
-  NetInfo.configure({
-    reachabilityUrl: `${serverUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.status === 200,
-  });
+export function createNetworkMonitor(): NetworkMonitor {
+  // On iOS, NetInfo would poll a third party's URL for `isInternetReachable`, which the app ignores.
+  NetInfo.configure({reachabilityShouldRun: () => false});
   return {
     onChange(listener) {
       let previousNetwork: string | undefined;

@@ -5,7 +5,7 @@ test.each([undefined, ''])('%p selects the development server', configuredUrl =>
   expect(getServerUrl(configuredUrl)).toBe('http://localhost:3000');
 });
 
-test('a trailing slash is removed, since the socket and health paths are appended', () => {
+test('a trailing slash is removed, since the socket’s path is appended', () => {
   expect(getServerUrl('https://ringtally.test/')).toBe('https://ringtally.test');
 });
 
