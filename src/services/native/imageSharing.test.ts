@@ -1,3 +1,4 @@
+import {Platform} from 'react-native';
 import Share from 'react-native-share';
 import {captureRef} from 'react-native-view-shot';
 import {imageSharing} from './imageSharing';
@@ -8,20 +9,37 @@ jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 const DATA_URI = 'data:image/png;base64,AAAA';
 const viewRef = {current: null};
 
-beforeEach(() => jest.resetAllMocks());
-
-test('the captured PNG goes to the share sheet, where cancelling is not an error', async () => {
+beforeEach(() => {
+  jest.resetAllMocks();
   jest.mocked(captureRef).mockResolvedValue(DATA_URI);
+});
 
+test('the captured PNG goes to the share sheet', async () => {
   await imageSharing.shareView(viewRef);
 
   expect(captureRef).toHaveBeenCalledWith(viewRef, {format: 'png', result: 'data-uri'});
-  expect(Share.open).toHaveBeenCalledWith({
+  expect(Share.open.mock.lastCall[0]).toMatchObject({
     url: DATA_URI,
     type: 'image/png',
     useInternalStorage: true,
-    failOnCancel: false,
   });
+});
+
+test('cancelling the share sheet is not an error', async () => {
+  await imageSharing.shareView(viewRef);
+
+  expect(Share.open.mock.lastCall[0].failOnCancel).toBe(false);
+});
+
+test.each([
+  ['ios', 'RingTally.png'],
+  ['android', 'RingTally'],
+])('on %s, the filename option is %s', async (platform, expectedFilename) => {
+  jest.replaceProperty(Platform, 'OS', platform);
+
+  await imageSharing.shareView(viewRef);
+
+  expect(Share.open.mock.lastCall[0].filename).toBe(expectedFilename);
 });
 
 test('a failed capture rejects and opens no share sheet', async () => {
