@@ -28,6 +28,13 @@ test('the Android dialog reports the selected date and closes', () => {
   expect(props.onClose).toHaveBeenCalled();
 });
 
+test.each(['onDismiss', 'onError'])('the Android dialog closes after %s', callbackName => {
+  const props = createProps();
+  render(<DialogDatePicker {...props} />);
+  DateTimePickerAndroid.open.mock.lastCall[0][callbackName]();
+  expect(props.onClose).toHaveBeenCalled();
+});
+
 test('the Android dialog does not open again when its props change', () => {
   const {rerender} = render(<DialogDatePicker {...createProps()} />);
   rerender(<DialogDatePicker {...createProps()} />);

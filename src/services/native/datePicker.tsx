@@ -28,6 +28,8 @@ export function DialogDatePicker({value, onChange, onClose}: DatePickerProps): n
         onClose();
       },
       onDismiss: onClose,
+      // The library otherwise discards the error, and this would stay mounted without a dialog.
+      onError: onClose,
     }),
   );
   useEffect(() => {

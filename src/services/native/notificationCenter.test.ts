@@ -8,7 +8,7 @@ jest.mock('@notifee/react-native', () => ({
   ...jest.requireActual('@notifee/react-native/dist/types/Notification'),
   ...jest.requireActual('@notifee/react-native/dist/types/NotificationAndroid'),
   default: {
-    cancelAllNotifications: jest.fn(),
+    cancelDisplayedNotifications: jest.fn(),
     createChannel: jest.fn(),
     displayNotification: jest.fn(),
     getInitialNotification: jest.fn(async () => null),

@@ -78,7 +78,7 @@ export function createNotificationCenter(): NotificationCenter {
     },
     clear() {
       undeliveredSubject = undefined;
-      return notifee.cancelAllNotifications();
+      return notifee.cancelDisplayedNotifications();
     },
     onPress(listener) {
       pressListener = listener;
