@@ -35,7 +35,7 @@ function createBundle(platform: string, bundlePath: string): void {
 
 function checkSources(bundlePath: string): void {
   const {sources} = JSON.parse(readFileSync(`${bundlePath}.map`, 'utf8')) as {sources: string[]};
-  const strayPaths = sources
+  const unexpectedPaths = sources
     .filter(source => source !== '__prelude__')
     .map(source => relative('.', resolve(source)).replaceAll('\\', '/'))
     .filter(
@@ -43,8 +43,10 @@ function checkSources(bundlePath: string): void {
         !path.startsWith('node_modules/') &&
         (!RELEASE_SOURCE.test(path) || path.includes('.test.')),
     );
-  if (strayPaths.length > 0) {
-    throw new Error(`${bundlePath} contains files that must not ship: ${strayPaths.join(', ')}`);
+  if (unexpectedPaths.length > 0) {
+    throw new Error(
+      `${bundlePath} contains files that must not ship: ${unexpectedPaths.join(', ')}`,
+    );
   }
 }
 

@@ -49,7 +49,7 @@ export function createSocketPushGateway(
     if (!handler) {
       return;
     }
-    const deliver = (): Promise<void> =>
+    const runDelivery = (): Promise<void> =>
       deliverMessages(token, handler).catch((error: unknown) => {
         if (!isAxiosError(error)) {
           throw error;
@@ -59,7 +59,7 @@ export function createSocketPushGateway(
           retryTimer = setTimeout(() => scheduleDelivery(token), RETRY_DELAY_MS);
         }
       });
-    previousDelivery = previousDelivery.then(deliver, deliver);
+    previousDelivery = previousDelivery.then(runDelivery, runDelivery);
   }
 
   return {

@@ -1,3 +1,4 @@
+import {useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import type {AppStateMonitor} from 'services/types';
 
@@ -10,3 +11,9 @@ export const appState: AppStateMonitor = {
     return () => subscription.remove();
   },
 };
+
+export function useIsForeground(): boolean {
+  const [isForeground, setIsForeground] = useState(true);
+  useEffect(() => appState.onChange(setIsForeground), []);
+  return isForeground;
+}

@@ -1,11 +1,4 @@
-import {
-  useCallback,
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import {useCallback, useEffect, useImperativeHandle, useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Camera,
@@ -15,7 +8,7 @@ import {
   type Recorder,
 } from 'react-native-vision-camera';
 import type {Recording, VideoCamera, ViewfinderProps} from 'services/clips';
-import {appState} from '../appState';
+import {useIsForeground} from '../appState';
 
 function runRecorder(recorder: Recorder): Promise<Recording> {
   return new Promise((resolve, reject) => {
@@ -33,7 +26,7 @@ function runRecorder(recorder: Recorder): Promise<Recording> {
 function Viewfinder({ref, isActive, hasAudio, onReady, onError}: ViewfinderProps): ReactElement {
   const videoOutput = useVideoOutput({enableAudio: hasAudio});
   const recorderRef = useRef<Recorder>(null);
-  const [isForeground, setIsForeground] = useState(true);
+  const isForeground = useIsForeground();
 
   const stopRecording = useCallback(() => {
     // It rejects when the recording has already ended, which recordVideo reports.
@@ -41,7 +34,6 @@ function Viewfinder({ref, isActive, hasAudio, onReady, onError}: ViewfinderProps
   }, []);
 
   const isRunning = isActive && isForeground;
-  useEffect(() => appState.onChange(setIsForeground), []);
   // Finalizes the file before the session stops or the system suspends the app.
   useEffect(() => (isRunning ? stopRecording : undefined), [isRunning, stopRecording]);
 

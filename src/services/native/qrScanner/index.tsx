@@ -1,15 +1,14 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {Camera, useCameraDevice, VisionCamera} from 'react-native-vision-camera';
 import type {QrCameraProps, QrScanner} from 'services/invitations';
-import {appState} from '../appState';
+import {useIsForeground} from '../appState';
 import {useQrOutput} from './useQrOutput';
 
 function QrCamera(props: QrCameraProps): ReactElement | null {
   const device = useCameraDevice('back');
   const output = useQrOutput(props);
-  const [isForeground, setIsForeground] = useState(true);
-  useEffect(() => appState.onChange(setIsForeground), []);
+  const isForeground = useIsForeground();
   return device ? (
     <Camera
       style={StyleSheet.absoluteFill}
