@@ -59,7 +59,7 @@ interface ClipListProps {
 
 export function ClipList({athlete: {id: athleteId, isOwner}, header}: ClipListProps): ReactElement {
   const navigation = useAppNavigation();
-  const {clips, errorCode, retry} = useClips(athleteId);
+  const {clips, errorCode, refetchClips} = useClips(athleteId);
   const uploads = useAppSelector(selectOwnClipUploads).filter(
     upload => upload.athleteId === athleteId,
   );
@@ -67,7 +67,7 @@ export function ClipList({athlete: {id: athleteId, isOwner}, header}: ClipListPr
 
   let footer: ReactElement | null = null;
   if (!clips) {
-    footer = errorCode ? <ErrorState code={errorCode} onRetry={retry} /> : <Skeleton />;
+    footer = errorCode ? <ErrorState code={errorCode} onRetry={refetchClips} /> : <Skeleton />;
   } else if (clipCount === 0 && uploads.length === 0) {
     footer = <EmptyClipList isOwner={isOwner} />;
   } else if (isOwner) {

@@ -8,12 +8,12 @@ interface ClipQuery {
   /** Undefined until the list has loaded once. */
   clips: Clip[] | undefined;
   errorCode: string | undefined;
-  retry: () => void;
+  refetchClips: () => void;
 }
 
 export function useClips(athleteId: string): ClipQuery {
   const {currentData, error, refetch} = useListClipsQuery(athleteId, {
     pollingInterval: POLLING_INTERVAL_MS,
   });
-  return {clips: currentData, errorCode: getErrorCode(error), retry: () => void refetch()};
+  return {clips: currentData, errorCode: getErrorCode(error), refetchClips: () => void refetch()};
 }

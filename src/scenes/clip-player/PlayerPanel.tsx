@@ -27,7 +27,7 @@ export function PlayerPanel({clipId, isPaused}: PlayerPanelProps): ReactElement 
             variant="secondary"
             icon="refresh"
             label={t('common.retry')}
-            onPress={playback.reload}
+            onPress={playback.reloadClip}
           />
         )}
       </View>

@@ -10,7 +10,7 @@ interface Playback {
   errorCode: string | undefined;
   reportPosition: (positionSec: number) => void;
   reportError: () => void;
-  reload: () => void;
+  reloadClip: () => void;
 }
 
 /** Requests a signed URL before playing, and another when the first expires during playback. */
@@ -22,12 +22,12 @@ export function usePlayback(clipId: string): Playback {
   const [failedUrl, setFailedUrl] = useState<string>();
   const [hasFailed, setHasFailed] = useState(false);
 
-  const reload = useCallback(() => {
+  const reloadClip = useCallback(() => {
     setHasFailed(false);
     setStartPositionSec(positionSecRef.current);
     void refreshClip(clipId);
   }, [clipId, refreshClip]);
-  useEffect(reload, [reload]);
+  useEffect(reloadClip, [reloadClip]);
 
   return {
     uri: clip && !isLoading ? http.getUri({url: clip.videoUrl}) : undefined,
@@ -40,9 +40,9 @@ export function usePlayback(clipId: string): Playback {
         setHasFailed(true);
       } else {
         setFailedUrl(clip?.videoUrl);
-        reload();
+        reloadClip();
       }
     },
-    reload,
+    reloadClip,
   };
 }

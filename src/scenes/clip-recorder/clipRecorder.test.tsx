@@ -34,17 +34,20 @@ test.each([
   ['premium', PREMIUM_USER, {name: 'ClipRecorder'}],
   ['free', TEST_USER, {name: 'Paywall', params: {reason: 'clips'}}],
   ['lapsed', LAPSED_USER, {name: 'Paywall', params: {reason: 'clips'}}],
-])('the live ring leads a %s user to the right screen', async (_plan, user, expectedRoute) => {
-  phone = createFakePhone(user);
-  const ring = new ScriptedRing({role: 'watcher'}).serve(phone);
-  serveRoster(phone, [createAthlete({marks: [createRosterMark(ring, 'Maya')]})]);
-  const {navigation} = await renderApp(phone, {name: 'RingLive', params: {ringId: ring.id}});
-  await advanceTime(100);
+])(
+  'the live ring leads a %s user to the recorder or the paywall',
+  async (_plan, user, expectedRoute) => {
+    phone = createFakePhone(user);
+    const ring = new ScriptedRing({role: 'watcher'}).serve(phone);
+    serveRoster(phone, [createAthlete({marks: [createRosterMark(ring, 'Maya')]})]);
+    const {navigation} = await renderApp(phone, {name: 'RingLive', params: {ringId: ring.id}});
+    await advanceTime(100);
 
-  await pressButtons(/^Maya, Waiting/, 'Record a clip');
+    await pressButtons(/^Maya, Waiting/, 'Record a clip');
 
-  expect(navigation.getCurrentRoute()).toMatchObject(expectedRoute);
-});
+    expect(navigation.getCurrentRoute()).toMatchObject(expectedRoute);
+  },
+);
 
 test('granting both permissions shows the viewfinder, with audio', async () => {
   Object.assign(device.permissions, {camera: 'undetermined', microphone: 'undetermined'});
@@ -55,14 +58,30 @@ test('granting both permissions shows the viewfinder, with audio', async () => {
   expect(device.viewfinderProps.hasAudio).toBe(true);
 });
 
+test.each(['camera', 'microphone'])('a denied %s is explained', async name => {
+  device.permissions[name] = 'denied';
+
+  await openRecorder();
+
+  expect(screen.getByText(`The ${name} is off`)).toBeOnTheScreen();
+});
+
 test.each(['camera', 'microphone'])('a denied %s leads to Settings', async name => {
   device.permissions[name] = 'denied';
   await openRecorder();
 
   await pressButtons('Open Settings');
 
-  expect(screen.getByText(`The ${name} is off`)).toBeOnTheScreen();
   expect(phone.services.openSettings).toHaveBeenCalled();
+});
+
+test('a denied microphone still allows a recording without audio', async () => {
+  device.permissions.microphone = 'denied';
+  await openRecorder();
+
+  await pressButtons('Record without sound');
+
+  expect(device.viewfinderProps.hasAudio).toBe(false);
 });
 
 test('a camera error is shown', async () => {
@@ -97,10 +116,17 @@ test('a recording is saved to the photo library', async () => {
   expect(device.savedVideoUris).toHaveLength(1);
 });
 
-test('a denied photo library shows a notice, and the clip still uploads', async () => {
+test('a denied photo library shows a notice', async () => {
+  device.photoLibraryStatus = 'denied';
+
+  await recordClip();
+
+  expect(screen.getByText('Not saved to your photos')).toBeOnTheScreen();
+});
+
+test('a denied photo library does not prevent the upload', async () => {
   device.photoLibraryStatus = 'denied';
   await recordClip();
-  expect(screen.getByText('Not saved to your photos')).toBeOnTheScreen();
 
   await pressButtons('Attach clip');
 

@@ -11,7 +11,8 @@ import {describeError, t} from 'i18n';
 import {joinDetails} from 'i18n/format';
 import type {ScreenProps} from 'navigation/types';
 import {useServices} from 'services';
-import {RecorderControls, RecorderStatus} from './RecorderControls';
+import {RecorderControls} from './RecorderControls';
+import {RecorderStatus} from './RecorderStatus';
 import {styles} from './styles';
 import {useCameraAccess, type CameraAccess} from './useCameraAccess';
 import {useClipRecorderViewModel} from './useClipRecorderViewModel';
@@ -50,13 +51,22 @@ export function ClipRecorderScreen({route}: ScreenProps<'ClipRecorder'>): ReactE
     const footer = (
       <>
         <BlockerAction access={access} />
-        <Button
-          variant="secondary"
-          icon="image-multiple"
-          label={t('clips.recorder.library')}
-          isLoading={state.phase !== 'idle'}
-          onPress={viewModel.pickVideo}
-        />
+        {blocker === 'microphoneDenied' ? (
+          <Button
+            variant="secondary"
+            icon="microphone-off"
+            label={t('clips.recorder.withoutSound')}
+            onPress={access.skipAudio}
+          />
+        ) : (
+          <Button
+            variant="secondary"
+            icon="image-multiple"
+            label={t('clips.recorder.library')}
+            isLoading={state.phase !== 'idle'}
+            onPress={viewModel.pickVideo}
+          />
+        )}
       </>
     );
     return (
@@ -65,15 +75,8 @@ export function ClipRecorderScreen({route}: ScreenProps<'ClipRecorder'>): ReactE
         <EmptyState
           illustration={blocker === 'request' ? 'kick' : 'guard'}
           title={t(`clips.recorder.${blocker}.title`)}
-          message={t(`clips.recorder.${blocker}.message`)}>
-          {blocker === 'microphoneDenied' && (
-            <Button
-              variant="text"
-              label={t('clips.recorder.withoutSound')}
-              onPress={access.skipAudio}
-            />
-          )}
-        </EmptyState>
+          message={t(`clips.recorder.${blocker}.message`)}
+        />
       </Screen>
     );
   }

@@ -10,7 +10,7 @@ import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {joinDetails} from 'i18n/format';
 import {formatPosition} from 'i18n/formatRing';
-import {RecordClipRow} from 'scenes/clip-recorder/entryPoints';
+import {RecordClipRow} from 'scenes/clip-recorder/RecordClipRow';
 import {AthletePickerSheet, MarkRow} from 'scenes/marks';
 import {CompetitorNotes} from 'scenes/notes/CompetitorNotes';
 import {NoteSheet} from 'scenes/notes/NoteSheet';

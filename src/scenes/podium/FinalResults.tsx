@@ -16,7 +16,7 @@ import {
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatRingSubtitle} from 'i18n/format';
-import {AttachClipBanners} from 'scenes/clip-recorder/entryPoints';
+import {AttachClipBanners} from 'scenes/clip-recorder/AttachClipBanners';
 import {BadgeBanners, CompetitorPickerSheet} from 'scenes/marks';
 import {NextEventOffer, NextEventSheet} from 'scenes/next-event';
 import {MissingNamesSheet} from './MissingNamesSheet';

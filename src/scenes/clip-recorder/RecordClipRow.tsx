@@ -1,9 +1,7 @@
 import type {ReactElement} from 'react';
-import {Banner} from 'components/Banner';
 import {ListGroup, ListRow} from 'components/List';
 import {useAddClip} from 'data/hooks/useAddClip';
 import {t} from 'i18n';
-import {formatShortName} from 'i18n/format';
 import {useMarkedAthletes} from 'scenes/marks/useMarkedAthletes';
 
 interface RecordClipRowProps {
@@ -24,24 +22,4 @@ export function RecordClipRow({ringId, competitorId}: RecordClipRowProps): React
       />
     </ListGroup>
   ) : null;
-}
-
-/** For the Podium: one banner per own athlete in the ring. */
-export function AttachClipBanners({ringId}: {ringId: string}): ReactElement {
-  const addClip = useAddClip();
-  const athletes = useMarkedAthletes(ringId) ?? [];
-  return (
-    <>
-      {athletes
-        .filter(({competitorId}) => competitorId !== undefined)
-        .map(({id: athleteId, name}) => (
-          <Banner
-            key={athleteId}
-            icon="video-outline"
-            title={t('clips.performance', {name: formatShortName(name, athletes)})}
-            action={{label: t('clips.attach'), onPress: () => addClip({athleteId, ringId})}}
-          />
-        ))}
-    </>
-  );
 }
