@@ -1,13 +1,13 @@
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
 import {mkdtemp, rm} from 'node:fs/promises';
-import {createServer} from 'node:net';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {text} from 'node:stream/consumers';
-import {afterAll, expect, onTestFinished, test, vi} from 'vitest';
+import {afterAll, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {createApiClient} from '../test/apiClient.ts';
-import {createSharedRing, getSnapshot, openRingSocket} from '../test/ringRequests.ts';
+import {findFreePorts} from '../test/freePorts.ts';
+import {createSharedRing, getSnapshot, watchRing} from '../test/ringRequests.ts';
 import {createRing, enterScore} from '../test/rings.ts';
 import {useTestServer} from '../test/useTestServer.ts';
 
@@ -18,16 +18,8 @@ const server = await useTestServer();
 const clipDirectory = await mkdtemp(join(tmpdir(), 'ringtally-main-'));
 afterAll(() => rm(clipDirectory, {recursive: true}));
 
-async function findFreePort() {
-  const listener = createServer();
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
-  const {port} = listener.address();
-  await once(listener.close(), 'close');
-  return port;
-}
-
 async function spawnMain(variables) {
-  const port = await findFreePort();
+  const [port] = await findFreePorts(1);
   const child = spawn(process.execPath, ['--import', 'tsx', join(import.meta.dirname, 'main.ts')], {
     env: {
       DATABASE_URL: server.databaseUrl,
@@ -84,22 +76,37 @@ test('a server in Berlin returns the calendar date of a tournament unchanged', a
   ]);
 });
 
-test('SIGTERM closes the sockets, finishes a score in progress and exits with 0', async () => {
-  const {child, exitCode, url} = await startMain();
-  const {ring, scorer, watcher} = await createSharedRing(server);
-  const socket = await openRingSocket(url, watcher, ring.id);
-  await socket.receive('ring.snapshot');
-  const transaction = await server.knex.transaction();
-  await transaction('rings').where({id: ring.id}).forUpdate();
-  const status = enterScore(createApiClient(url, scorer.token), ring, 'Ava', [9, 9, 9]).then(
-    response => response.status,
-  );
-  await vi.waitUntil(isWaitingForLock, POLL_OPTIONS);
+describe('SIGTERM', () => {
+  /** Sends SIGTERM while a score waits for its ring's lock, then releases the lock. */
+  async function terminateDuringScore() {
+    const {child, exitCode, url} = await startMain();
+    const {ring, scorer, watcher} = await createSharedRing(server);
+    const socket = await watchRing(url, watcher, ring.id);
+    const transaction = await server.knex.transaction();
+    await transaction('rings').where({id: ring.id}).forUpdate();
+    const scoreStatus = enterScore(createApiClient(url, scorer.token), ring, 'Ava', [9, 9, 9]).then(
+      response => response.status,
+    );
+    await vi.waitUntil(isWaitingForLock, POLL_OPTIONS);
 
-  child.kill('SIGTERM');
-  const closeCode = await socket.closed;
-  await transaction.commit();
+    child.kill('SIGTERM');
+    const closeCode = await socket.closed;
+    await transaction.commit();
+    return {ring, scorer, closeCode, scoreStatus: await scoreStatus, exitCode: await exitCode};
+  }
 
-  expect([closeCode, await status, await exitCode]).toEqual([1012, 200, 0]);
-  expect((await getSnapshot(scorer, ring.id)).entries).toHaveLength(1);
+  test('closes the sockets with 1012', async () => {
+    expect((await terminateDuringScore()).closeCode).toBe(1012);
+  });
+
+  test('lets a score in progress commit', async () => {
+    const {ring, scorer, scoreStatus} = await terminateDuringScore();
+
+    expect(scoreStatus).toBe(200);
+    expect((await getSnapshot(scorer, ring.id)).entries).toHaveLength(1);
+  });
+
+  test('ends the process with exit code 0', async () => {
+    expect((await terminateDuringScore()).exitCode).toBe(0);
+  });
 });

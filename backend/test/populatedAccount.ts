@@ -3,6 +3,7 @@ import type {ResponseBody, Schemas} from '../src/http/api.ts';
 import type {ApiClient} from './apiClient.ts';
 import {createAthlete, createLink, linkUser, markAthlete} from './athletes.ts';
 import {createClip, readFixture} from './clips.ts';
+import {createEmail} from './emails.ts';
 import {createRing, enterScore, finishRing, recordBout, type TestRing} from './rings.ts';
 import type {TestServer, TestUser} from './testServer.ts';
 
@@ -10,7 +11,7 @@ import type {TestServer, TestUser} from './testServer.ts';
 export interface PopulatedAccount {
   user: TestUser;
   /** Linked to the user's athlete, and the owner of an athlete to whom the user is linked. */
-  relative: TestUser;
+  linkedUser: TestUser;
   athlete: {id: string; name: string};
   closedRing: TestRing;
   openRing: TestRing;
@@ -20,7 +21,7 @@ export interface PopulatedAccount {
   clip: Schemas['Clip'];
   note: {id: string; text: string};
   opponentId: string;
-  /** A pending request that `relative` sent to the user. */
+  /** A pending request that `linkedUser` sent to the user. */
   receivedLinkId: string;
   notificationIds: string[];
   receipt: string;
@@ -32,23 +33,27 @@ async function getBody<Body>(user: ApiClient, path: string): Promise<Body> {
 }
 
 /** Returns the id of the pending link that `user` receives. */
-async function createLinks(user: TestUser, athleteId: string, relative: TestUser): Promise<string> {
-  await linkUser(user, athleteId, relative);
-  await linkUser(relative, await createAthlete(relative), user);
-  await createLink(user, `${randomUUID()}@example.com`);
-  return (await createLink(relative, user.email)).id;
+async function createLinks(
+  user: TestUser,
+  athleteId: string,
+  linkedUser: TestUser,
+): Promise<string> {
+  await linkUser(user, athleteId, linkedUser);
+  await linkUser(linkedUser, await createAthlete(linkedUser), user);
+  await createLink(user, createEmail());
+  return (await createLink(linkedUser, user.email)).id;
 }
 
 export async function createPopulatedAccount(server: TestServer): Promise<PopulatedAccount> {
   const user = await server.createUser({displayName: `Parent ${randomUUID()}`});
-  const relative = await server.createUser();
+  const linkedUser = await server.createUser();
   const receipt = `fake.yearly.${randomUUID()}`;
   const pushToken = randomUUID();
   await user.post('/purchases', {store: 'app_store', receipt}).expect(200);
   await user.patch('/users/me', {pushToken}).expect(200);
   const athlete = {id: randomUUID(), name: `Athlete ${randomUUID()}`};
   await createAthlete(user, athlete);
-  const receivedLinkId = await createLinks(user, athlete.id, relative);
+  const receivedLinkId = await createLinks(user, athlete.id, linkedUser);
 
   const closedRing = await createRing(user);
   const openRing = await createRing(user);
@@ -75,7 +80,7 @@ export async function createPopulatedAccount(server: TestServer): Promise<Popula
   const {notifications} = await getBody<ResponseBody<'listNotifications'>>(user, '/notifications');
   return {
     user,
-    relative,
+    linkedUser,
     athlete,
     closedRing,
     openRing,

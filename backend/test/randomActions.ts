@@ -31,7 +31,7 @@ const STEP_KINDS = [
   'close',
 ] as const;
 
-/** A step holds only indexes, so that `createAction` can fit it to whatever state it meets. */
+/** A step holds only indexes, so that `createAction` can map it to an action on any state. */
 export interface RandomStep {
   kind: (typeof STEP_KINDS)[number];
   scorerIndex: number;
@@ -96,7 +96,7 @@ function createBout(state: RingState, step: RandomStep, id: string): RingAction 
   };
 }
 
-/** `id` is unused in the ring. It also stands in for a missing target, which the engine refuses. */
+/** `id` is unused in the ring. It is also the id of a missing target, which the engine refuses. */
 export function createAction(state: RingState, step: RandomStep, id: string): RingAction {
   const {firstIndex, secondIndex} = step;
   const competitorId = selectItem(state.competitors, firstIndex)?.id ?? id;

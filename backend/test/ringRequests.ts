@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type supertest from 'supertest';
 import type {RingAction} from '../src/domain/index.ts';
 import type {Schemas} from '../src/http/api.ts';
@@ -29,6 +30,41 @@ export async function createSharedRing(
   return {ring, creator, scorer, watcher};
 }
 
+/** A user who belongs to the tournament of `ring` by watching another of its rings, which this creates. */
+export async function createTournamentMember(
+  server: TestServer,
+  ring: TestRing,
+): Promise<TestUser> {
+  const [creator, member] = await Promise.all([server.createUser(), server.createUser()]);
+  await joinRing(creator, ring, 'watcher').expect(200);
+  const otherRing = await createRing(creator, {tournament: ring.tournament});
+  await joinRing(member, otherRing, 'watcher').expect(200);
+  return member;
+}
+
+export interface RepeatableCommand {
+  commandId: string;
+  /** Sends one score for Ava, always with the same entry id and key. `fields` overrides its body. */
+  sendCommand(user: ApiClient, fields?: object): supertest.Test;
+}
+
+export function createRepeatableCommand(ring: TestRing): RepeatableCommand {
+  const commandId = randomUUID();
+  const entry = {
+    id: randomUUID(),
+    competitorId: ring.ids.Ava,
+    round: 0,
+    judgeScores: [9.5, 9.5, 9.9],
+  };
+  return {
+    commandId,
+    sendCommand: (user, fields) =>
+      user
+        .post(`/rings/${ring.id}/entries`, {...entry, ...fields})
+        .set('Idempotency-Key', commandId),
+  };
+}
+
 export async function getSnapshot(
   user: ApiClient,
   ringId: string,
@@ -36,7 +72,7 @@ export async function getSnapshot(
   return (await user.get(`/rings/${ringId}`).expect(200)).body as Schemas['RingSnapshot'];
 }
 
-/** Opens a socket and sends `ring.join`. The answer is left unread. */
+/** Opens a socket and sends `ring.join`. The response is left unread. */
 export async function openRingSocket(
   serverUrl: string,
   {token}: TestUser,
@@ -108,7 +144,7 @@ export function sendAction(user: ApiClient, ringId: string, action: RingAction):
   }
 }
 
-/** Reads "200" for a success and "409 ring_closed" for a refusal. */
+/** Returns "200" for a success and "409 ring_closed" for a refusal. */
 export function describeResponse({status, body}: supertest.Response): string {
   return status < 400 ? String(status) : `${status} ${(body as Schemas['Problem']).code}`;
 }

@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import type {Knex} from 'knex';
 import {createFakeReceiptVerifiers} from '../dev/fakeReceiptVerifiers.ts';
 import {dropDatabase} from '../dev/localPostgres.ts';
@@ -8,16 +7,17 @@ import {startSmtpInbox, type SmtpInbox} from '../dev/smtpInbox.ts';
 import {createKnex} from '../src/database/knex.ts';
 import {createPostgresDatabase} from '../src/database/postgres.ts';
 import type {Dependencies} from '../src/dependencies.ts';
-import type {PlanStatus} from '../src/domain/index.ts';
+import {DAY_MS, type PlanStatus} from '../src/domain/index.ts';
 import {socketPushSender} from '../src/features/notifications/pushSender.ts';
 import {createLogger} from '../src/logger.ts';
 import {createSmtpMailer} from '../src/mail/mailer.ts';
 import {startServer} from '../src/server.ts';
 import type {Services} from '../src/services.ts';
 import {createApiClient, type ApiClient} from './apiClient.ts';
+import {createEmail} from './emails.ts';
 import {createTemporaryDatabase} from './temporaryDatabase.ts';
 
-const YEAR_MS = 365 * 24 * 3_600_000;
+const YEAR_MS = 365 * DAY_MS;
 
 export interface TestUser extends ApiClient {
   id: string;
@@ -28,7 +28,7 @@ export interface TestUser extends ApiClient {
 
 export interface TestServerOptions {
   isInMemory?: boolean;
-  /** The database of another test server, which stays that server's to drop. */
+  /** The database of another test server, which this server does not drop. */
   databaseUrl?: string;
   overrides?: Partial<Dependencies>;
   trustProxy?: string;
@@ -113,11 +113,7 @@ export async function startTestServer({
     logLines,
     anonymous: createApiClient(url),
     setPlan,
-    async createUser({
-      email = `${randomUUID()}@example.com`,
-      displayName = 'Dana R.',
-      plan = 'free',
-    } = {}) {
+    async createUser({email = createEmail(), displayName = 'Dana R.', plan = 'free'} = {}) {
       const {token, user} = await dependencies.database.transact(stores =>
         services.auth.openSession(stores, email),
       );

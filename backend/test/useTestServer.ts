@@ -7,3 +7,11 @@ export async function useTestServer(options?: TestServerOptions): Promise<TestSe
   afterAll(() => server.stop());
   return server;
 }
+
+/** One server on each kind of database, for `describe.each(servers)('… on $name', …)`. */
+export async function useTestServers(): Promise<{name: string; server: TestServer}[]> {
+  return [
+    {name: 'PostgreSQL', server: await useTestServer()},
+    {name: 'the in-memory server', server: await useTestServer({isInMemory: true})},
+  ];
+}

@@ -1,15 +1,12 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {getToday} from '../../test/athletes.ts';
-import {useTestServer} from '../../test/useTestServer.ts';
+import {useTestServers} from '../../test/useTestServer.ts';
 import {getPlanStatus} from '../../src/domain/index.ts';
 import type {TestLogin} from './context.ts';
 import {seedOnce} from './index.ts';
 import {LAPSED_LOGIN, LINKED_LOGIN, PREMIUM_LOGIN} from './season.ts';
 
-const servers = [
-  {name: 'PostgreSQL', server: await useTestServer()},
-  {name: 'the in-memory server', server: await useTestServer({isInMemory: true})},
-];
+const servers = await useTestServers();
 await Promise.all(servers.map(({server}) => seedOnce(server)));
 
 describe.each(servers)('the seed on $name', ({server: {services, dependencies}}) => {
@@ -18,17 +15,26 @@ describe.each(servers)('the seed on $name', ({server: {services, dependencies}})
     return {user, athletes: (await services.roster.listAthletes(user.id)).athletes};
   }
 
-  it("gives the premium login's first athlete six tournaments and every badge", async () => {
-    const {user, athletes} = await loadLogin(PREMIUM_LOGIN);
-    const history = await services.history.getHistory(user.id, athletes[0]!.id, {
-      today: getToday(),
+  describe("gives the premium login's first athlete", () => {
+    async function loadHistory() {
+      const {user, athletes} = await loadLogin(PREMIUM_LOGIN);
+      return services.history.getHistory(user.id, athletes[0]!.id, {today: getToday()});
+    }
+
+    test('medals of each kind', async () => {
+      expect((await loadHistory()).medals).toEqual({gold: 2, silver: 5, bronze: 4});
     });
-    expect(history.medals).toEqual({gold: 2, silver: 5, bronze: 4});
-    expect(history.progress[0]?.points).toHaveLength(6);
-    expect(history.badges.filter(({award}) => award)).toHaveLength(4);
+
+    test('a progress line of six tournaments', async () => {
+      expect((await loadHistory()).progress[0]?.points).toHaveLength(6);
+    });
+
+    test('every badge', async () => {
+      expect((await loadHistory()).badges.filter(({award}) => award)).toHaveLength(4);
+    });
   });
 
-  it.each([
+  test.each([
     {login: PREMIUM_LOGIN, name: 'Maya Okafor'},
     {login: LAPSED_LOGIN, name: 'Willa Chen'},
   ])('makes $name an opponent of $login.email', async ({login, name}) => {
@@ -37,22 +43,26 @@ describe.each(servers)('the seed on $name', ({server: {services, dependencies}})
     expect(opponents.filter(opponent => opponent.name === name)).toHaveLength(1);
   });
 
-  it('lets the linked login watch that athlete in the ring in progress', async () => {
+  test('lets the linked login watch that athlete in the ring in progress', async () => {
     const {user, athletes} = await loadLogin(LINKED_LOGIN);
     const mark = athletes[0]!.marks.find(({ringStatus}) => ringStatus === 'open')!;
     const {competitors} = await services.rings.getRing(user.id, mark.ringId);
     expect(competitors.find(({id}) => id === mark.competitorId)?.name).toBe('Ava Lindqvist');
   });
 
-  it('shows the linked login a clip of that athlete', async () => {
+  test('shows the linked login a clip of that athlete', async () => {
     const {user, athletes} = await loadLogin(LINKED_LOGIN);
     const {clips} = await services.clips.listClips(user.id, athletes[0]!.id);
     expect(clips).toMatchObject([{contentType: 'video/mp4', durationSec: 6}]);
   });
 
-  it('gives the lapsed login one editable and one read-only athlete', async () => {
-    const {user, athletes} = await loadLogin(LAPSED_LOGIN);
+  test('gives the lapsed login an expired premiumUntil', async () => {
+    const {user} = await loadLogin(LAPSED_LOGIN);
     expect(getPlanStatus(user.premiumUntil, new Date())).toBe('lapsed');
+  });
+
+  test('gives the lapsed login one editable and one read-only athlete', async () => {
+    const {athletes} = await loadLogin(LAPSED_LOGIN);
     expect(athletes.map(({isEditable}) => isEditable)).toEqual([true, false]);
   });
 });

@@ -1,4 +1,4 @@
-import {describe, it} from 'vitest';
+import {describe, test} from 'vitest';
 import {startDatabaseProxy} from '../../test/databaseProxy.ts';
 import {createRing, enterScore} from '../../test/rings.ts';
 import {useTestServer} from '../../test/useTestServer.ts';
@@ -6,7 +6,7 @@ import {createPostgresDatabase} from './postgres.ts';
 
 const server = await useTestServer();
 
-/** The database as another process sees it, through a network that can fail. */
+/** A second connection pool, through a proxy that can stop forwarding. */
 async function connectThroughProxy(onTestFinished) {
   const proxy = await startDatabaseProxy(server.databaseUrl);
   const database = createPostgresDatabase(proxy.databaseUrl, server.dependencies.logger);
@@ -14,8 +14,8 @@ async function connectThroughProxy(onTestFinished) {
   return {proxy, database};
 }
 
-describe.concurrent('when a connection goes silent without closing', () => {
-  it('a ring that it had locked accepts scores again', async ({expect, onTestFinished}) => {
+describe.concurrent('when a connection stays open but carries no data', () => {
+  test('a ring that it had locked accepts scores again', async ({expect, onTestFinished}) => {
     const {proxy, database} = await connectThroughProxy(onTestFinished);
     const scorer = await server.createUser();
     const ring = await createRing(scorer);
@@ -32,7 +32,7 @@ describe.concurrent('when a connection goes silent without closing', () => {
     expect((await enterScore(scorer, ring, 'Ava', [9, 9, 9])).status).toBe(200);
   });
 
-  it('the pool replaces it', async ({expect, onTestFinished}) => {
+  test('the pool replaces it', async ({expect, onTestFinished}) => {
     const {proxy, database} = await connectThroughProxy(onTestFinished);
     await database.checkHealth();
     proxy.freezeConnections();
@@ -42,7 +42,7 @@ describe.concurrent('when a connection goes silent without closing', () => {
     await expect.poll(() => database.checkHealth().then(() => 'healthy')).toBe('healthy');
   });
 
-  it('the listener reconnects', async ({expect, onTestFinished}) => {
+  test('the listener reconnects', async ({expect, onTestFinished}) => {
     const {proxy, database} = await connectThroughProxy(onTestFinished);
     let resumeCount = 0;
     onTestFinished(await database.listen({onSignal() {}, onResume: () => (resumeCount += 1)}));

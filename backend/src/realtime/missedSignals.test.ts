@@ -1,6 +1,6 @@
-import {describe, expect, it, vi} from 'vitest';
-import {watchRing} from '../../test/ringRequests.ts';
-import {createRing, enterScore, joinRing} from '../../test/rings.ts';
+import {describe, expect, test, vi} from 'vitest';
+import {createSharedRing, watchRing} from '../../test/ringRequests.ts';
+import {enterScore} from '../../test/rings.ts';
 import {openTestSocket} from '../../test/testSocket.ts';
 import {useTestServer} from '../../test/useTestServer.ts';
 import {hashText} from '../hashing.ts';
@@ -9,61 +9,59 @@ const server = await useTestServer();
 const {stores} = server.dependencies.database;
 
 async function createWatchedRing() {
-  const [scorer, watcher] = [await server.createUser(), await server.createUser()];
-  const ring = await createRing(scorer);
-  await joinRing(watcher, ring, 'watcher').expect(200);
+  const {ring, scorer, watcher} = await createSharedRing(server);
   const socket = await watchRing(server.url, watcher, ring.id);
   return {scorer, watcher, ring, socket};
 }
 
-async function cutListenConnection() {
+async function terminateListenConnection() {
   const {rowCount} = await server.knex.raw(`
     select pg_terminate_backend(pid) from pg_stat_activity
     where datname = current_database() and application_name = 'ringtally-listener'`);
   expect(rowCount).toBe(1);
 }
 
-// Each test changes the database without a signal, as if the signal had fallen into the outage.
-describe('after the LISTEN connection is cut', () => {
-  it('a watcher receives the missed events on the same socket', async () => {
+// Each test changes the database without a signal, as if the signal were published during the outage.
+describe('after the LISTEN connection is terminated', () => {
+  test('a watcher receives the missed events on the same socket', async () => {
     const {scorer, ring, socket} = await createWatchedRing();
     vi.spyOn(server.services.ringChannels, 'publishEvents').mockImplementationOnce(() => undefined);
     const {body} = await enterScore(scorer, ring, 'Ava', [9, 9, 9]).expect(200);
 
-    await cutListenConnection();
+    await terminateListenConnection();
 
     expect((await socket.receive('ring.events')).events).toEqual(body.events);
   });
 
-  it('a session that was revoked meanwhile loses its socket', async () => {
+  test('a session that was revoked meanwhile loses its socket', async () => {
     const {watcher, socket} = await createWatchedRing();
     await stores.auth.deleteSession(hashText(watcher.token));
 
-    await cutListenConnection();
+    await terminateListenConnection();
 
     expect(await socket.closed).toBe(4401);
   });
 
-  it('a watcher who lost access meanwhile is evicted from the ring', async () => {
+  test('a watcher who lost access meanwhile is evicted from the ring', async () => {
     const {watcher, ring, socket} = await createWatchedRing();
     await server.knex('tournamentMembers').where({userId: watcher.id}).delete();
 
-    await cutListenConnection();
+    await terminateListenConnection();
 
     expect(await socket.receive('error')).toMatchObject({code: 'ring_not_found', ringId: ring.id});
   });
 
-  it("phones are told to fetch the user's data again", async () => {
+  test('a socket receives user.updated', async () => {
     const {socket} = await createWatchedRing();
 
-    await cutListenConnection();
+    await terminateListenConnection();
 
     expect((await socket.receive('user.updated')).topic).toBe('user');
   });
 });
 
 describe('a handshake', () => {
-  it('is refused when its session signs out during the lookup', async () => {
+  test('is refused when its session signs out during the lookup', async () => {
     const user = await server.createUser();
     const earlierSocket = await openTestSocket(server.url, user.token);
     const {auth} = server.services;

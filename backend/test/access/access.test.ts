@@ -1,6 +1,7 @@
 import {beforeAll, describe, expect, test} from 'vitest';
 import {loadApiDocument} from '../../src/http/apiDocument.ts';
 import type {ApiClient} from '../apiClient.ts';
+import {listOperations} from '../badInput/operations.ts';
 import {findRowsContaining} from '../databaseDump.ts';
 import {createPopulatedAccount, listPrivateTexts} from '../populatedAccount.ts';
 import {joinRing} from '../rings.ts';
@@ -19,13 +20,9 @@ const SESSIONLESS_OPERATION_IDS = [
 
 const server = await useTestServer();
 const owner = await createPopulatedAccount(server);
-const stranger = await createPopulatedAccount(server);
-const attemptsByOperation = listAttempts(owner, stranger);
-const operations = Object.entries((await loadApiDocument()).paths).flatMap(([path, pathItem]) =>
-  Object.entries(pathItem)
-    .filter(([, operation]) => operation.operationId)
-    .map(([method, {operationId}]) => ({operationId, method, path})),
-);
+const unrelatedAccount = await createPopulatedAccount(server);
+const attemptsByOperation = listAttempts(owner, unrelatedAccount);
+const operations = listOperations(await loadApiDocument());
 const cases = operations.flatMap(operation =>
   (attemptsByOperation[operation.operationId] ?? []).map(attempt => ({...operation, attempt})),
 );
@@ -75,13 +72,13 @@ describe('an anonymous caller', () => {
 describe('an unrelated premium user', () => {
   test.each(cases)("neither reads nor changes the owner's data by $operationId", async testCase => {
     const {endsSession, expectedStatus} = testCase.attempt;
-    const caller = endsSession ? await server.createUser({plan: 'premium'}) : stranger.user;
+    const caller = endsSession ? await server.createUser({plan: 'premium'}) : unrelatedAccount.user;
 
     await expectNoAccess(caller, testCase, expectedStatus);
   });
 
   test("cannot join the owner's ring on the socket", async () => {
-    const socket = await openTestSocket(server.url, stranger.user.token);
+    const socket = await openTestSocket(server.url, unrelatedAccount.user.token);
 
     socket.send({type: 'ring.join', ringId: owner.openRing.id});
 

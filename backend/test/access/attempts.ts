@@ -14,7 +14,7 @@ export interface Attempt {
   query?: Record<string, string>;
   body?: object;
   video?: Buffer;
-  /** The attempt needs a disposable caller. */
+  /** The request revokes the caller's session, so it needs a user of its own. */
   endsSession?: boolean;
 }
 
@@ -36,61 +36,72 @@ function getUrlQuery(url: string | null): Record<string, string> {
   return Object.fromEntries(new URLSearchParams(url?.split('?')[1]));
 }
 
-const expectStatus = (expectedStatus: number, body?: object): Attempt => ({expectedStatus, body});
+const createAttempt = (expectedStatus: number, body?: object): Attempt => ({expectedStatus, body});
 
 /** The return type requires attempts for every operation in openapi.yaml. */
 export function listAttempts(
   owner: PopulatedAccount,
-  stranger: PopulatedAccount,
+  unrelatedAccount: PopulatedAccount,
 ): Record<OperationId, Attempt[]> {
   const id = randomUUID();
   const today = getToday();
   const {openRing, bracketRing} = owner;
   const athleteId = owner.athlete.id;
   const competitorId = openRing.ids.Ava;
-  const ownRing = {ringId: stranger.openRing.id, competitorId: stranger.openRing.ids.Priya ?? ''};
+  const ownRing = {
+    ringId: unrelatedAccount.openRing.id,
+    competitorId: unrelatedAccount.openRing.ids.Priya ?? '',
+  };
   const bout = {id, roundNo: 1, redId: bracketRing.ids.Priya, blueId: bracketRing.ids.Zoe};
-  const upload = (expectedStatus: number, query: Record<string, string>): Attempt => ({
+  const createUploadAttempt = (expectedStatus: number, query: Record<string, string>): Attempt => ({
     expectedStatus,
-    query: {id, athleteId: stranger.athlete.id, ringId: stranger.openRing.id, ...query},
+    query: {
+      id,
+      athleteId: unrelatedAccount.athlete.id,
+      ringId: unrelatedAccount.openRing.id,
+      ...query,
+    },
     video: readFixture('h264.mp4'),
   });
   const listFileAttempts = (url: 'videoUrl' | 'thumbnailUrl'): Attempt[] => [
-    {expectedStatus: 403, query: getUrlQuery(stranger.clip[url])},
-    {expectedStatus: 403, query: {...getUrlQuery(owner.clip[url]), viewerId: stranger.user.id}},
+    {expectedStatus: 403, query: getUrlQuery(unrelatedAccount.clip[url])},
+    {
+      expectedStatus: 403,
+      query: {...getUrlQuery(owner.clip[url]), viewerId: unrelatedAccount.user.id},
+    },
   ];
 
   return {
-    getHealth: [expectStatus(200)],
-    requestCode: [expectStatus(204, {email: owner.user.email})],
-    verifyCode: [expectStatus(401, {email: owner.user.email, code: 'wrong'})],
+    getHealth: [createAttempt(200)],
+    requestCode: [createAttempt(204, {email: owner.user.email})],
+    verifyCode: [createAttempt(401, {email: owner.user.email, code: 'wrong'})],
     signOut: [{expectedStatus: 204, endsSession: true}],
-    getUser: [expectStatus(200)],
-    updateUser: [expectStatus(200, {notifyLinks: false}), expectStatus(400, {id: owner.user.id})],
+    getUser: [createAttempt(200)],
+    updateUser: [createAttempt(200, {notifyLinks: false}), createAttempt(400, {id: owner.user.id})],
     deleteUser: [{expectedStatus: 204, endsSession: true}],
-    createPurchase: [expectStatus(409, {store: 'app_store', receipt: owner.receipt})],
+    createPurchase: [createAttempt(409, {store: 'app_store', receipt: owner.receipt})],
 
-    listRings: [expectStatus(200), {expectedStatus: 200, query: {date: today}}],
+    listRings: [createAttempt(200), {expectedStatus: 200, query: {date: today}}],
     createRing: [
-      expectStatus(409, createRingBody({id: openRing.id})),
-      expectStatus(403, createRingBody({tournament: openRing.tournament})),
+      createAttempt(409, createRingBody({id: openRing.id})),
+      createAttempt(403, createRingBody({tournament: openRing.tournament})),
     ],
-    getRing: [expectStatus(404)],
-    deleteRing: [expectStatus(404)],
-    listAuthors: [expectStatus(404)],
-    startNextEvent: [expectStatus(404, {eventType: 'weapons_traditional', withdrawnIds: []})],
-    joinRing: [expectStatus(404, {joinCode: owner.closedRing.joinCode, role: 'watcher'})],
-    setRole: [expectStatus(404, {role: 'watcher'}), expectStatus(404, {role: 'scorer'})],
-    leaveRing: [expectStatus(404)],
+    getRing: [createAttempt(404)],
+    deleteRing: [createAttempt(404)],
+    listAuthors: [createAttempt(404)],
+    startNextEvent: [createAttempt(404, {eventType: 'weapons_traditional', withdrawnIds: []})],
+    joinRing: [createAttempt(404, {joinCode: owner.closedRing.joinCode, role: 'watcher'})],
+    setRole: [createAttempt(404, {role: 'watcher'}), createAttempt(404, {role: 'scorer'})],
+    leaveRing: [createAttempt(404)],
 
-    addCompetitors: [expectStatus(404, {competitors: [{id, name: 'Lily'}]})],
-    removeCompetitor: [expectStatus(404)],
-    renameCompetitor: [expectStatus(404, {name: 'Lily'})],
-    moveCompetitor: [expectStatus(404, {order: 2})],
-    setWithdrawal: [expectStatus(404, {isWithdrawn: true})],
-    addEntry: [expectStatus(404, {id, competitorId, round: 0, judgeScores: [1, 1, 1]})],
-    retractEntry: [expectStatus(404)],
-    addPick: [expectStatus(404, {id, competitorId, round: 1})],
+    addCompetitors: [createAttempt(404, {competitors: [{id, name: 'Lily'}]})],
+    removeCompetitor: [createAttempt(404)],
+    renameCompetitor: [createAttempt(404, {name: 'Lily'})],
+    moveCompetitor: [createAttempt(404, {order: 2})],
+    setWithdrawal: [createAttempt(404, {isWithdrawn: true})],
+    addEntry: [createAttempt(404, {id, competitorId, round: 0, judgeScores: [1, 1, 1]})],
+    retractEntry: [createAttempt(404)],
+    addPick: [createAttempt(404, {id, competitorId, round: 1})],
     recordBout: [
       {
         expectedStatus: 404,
@@ -100,70 +111,74 @@ export function listAttempts(
     ],
     retractBout: [{expectedStatus: 404, params: {ringId: bracketRing.id}}],
     resolveConflict: [
-      expectStatus(404, {
+      createAttempt(404, {
         competitorId,
         round: 0,
         entryIds: [owner.entryId],
         chosenId: owner.entryId,
       }),
     ],
-    closeRing: [expectStatus(404, {})],
+    closeRing: [createAttempt(404, {})],
 
-    listAthletes: [expectStatus(200)],
-    createAthlete: [expectStatus(409, createAthleteBody({id: athleteId}))],
-    updateAthlete: [expectStatus(404, {name: 'Lily'})],
-    deleteAthlete: [expectStatus(404)],
+    listAthletes: [createAttempt(200)],
+    createAthlete: [createAttempt(409, createAthleteBody({id: athleteId}))],
+    updateAthlete: [createAttempt(404, {name: 'Lily'})],
+    deleteAthlete: [createAttempt(404)],
     getHistory: [{expectedStatus: 404, query: {today}}],
-    listRingMarks: [expectStatus(404)],
+    listRingMarks: [createAttempt(404)],
     setAthleteMark: [
-      expectStatus(404, {athleteId: stranger.athlete.id}),
+      createAttempt(404, {athleteId: unrelatedAccount.athlete.id}),
       {expectedStatus: 404, params: ownRing, body: {athleteId}},
     ],
-    removeAthleteMark: [expectStatus(404)],
+    removeAthleteMark: [createAttempt(404)],
 
-    listLinks: [expectStatus(200)],
+    listLinks: [createAttempt(200)],
     createLink: [
-      expectStatus(404, {email: stranger.relative.email, relationship: 'parent', athleteId}),
+      createAttempt(404, {
+        email: unrelatedAccount.linkedUser.email,
+        relationship: 'parent',
+        athleteId,
+      }),
     ],
     acceptLink: [
-      expectStatus(404, {athleteId: stranger.athlete.id}),
-      {expectedStatus: 404, params: {linkId: stranger.receivedLinkId}, body: {athleteId}},
+      createAttempt(404, {athleteId: unrelatedAccount.athlete.id}),
+      {expectedStatus: 404, params: {linkId: unrelatedAccount.receivedLinkId}, body: {athleteId}},
     ],
-    declineLink: [expectStatus(404)],
-    removeLink: [expectStatus(404)],
+    declineLink: [createAttempt(404)],
+    removeLink: [createAttempt(404)],
 
-    listNotifications: [expectStatus(200)],
-    acknowledgeNotifications: [expectStatus(204, {ids: owner.notificationIds})],
+    listNotifications: [createAttempt(200)],
+    acknowledgeNotifications: [createAttempt(204, {ids: owner.notificationIds})],
 
-    listOpponents: [expectStatus(200)],
-    getOpponent: [expectStatus(404)],
-    renameOpponent: [expectStatus(404, {name: 'Lily'})],
-    deleteOpponent: [expectStatus(404)],
+    listOpponents: [createAttempt(200)],
+    getOpponent: [createAttempt(404)],
+    renameOpponent: [createAttempt(404, {name: 'Lily'})],
+    deleteOpponent: [createAttempt(404)],
     mergeOpponent: [
-      expectStatus(404, {duplicateId: stranger.opponentId}),
+      createAttempt(404, {duplicateId: unrelatedAccount.opponentId}),
       {
         expectedStatus: 404,
-        params: {opponentId: stranger.opponentId},
+        params: {opponentId: unrelatedAccount.opponentId},
         body: {duplicateId: owner.opponentId},
       },
     ],
-    listRingOpponents: [expectStatus(404)],
+    listRingOpponents: [createAttempt(404)],
     saveNote: [
-      expectStatus(404, {ringId: openRing.id, competitorId, text: 'Replaced'}),
-      expectStatus(200, {...ownRing, text: 'Replaced'}),
+      createAttempt(404, {ringId: openRing.id, competitorId, text: 'Replaced'}),
+      createAttempt(200, {...ownRing, text: 'Replaced'}),
     ],
-    deleteNote: [expectStatus(204)],
+    deleteNote: [createAttempt(204)],
 
     createClip: [
-      upload(404, {athleteId}),
-      upload(409, {ringId: openRing.id}),
-      upload(409, {id: owner.clip.id}),
+      createUploadAttempt(404, {athleteId}),
+      createUploadAttempt(409, {ringId: openRing.id}),
+      createUploadAttempt(409, {id: owner.clip.id}),
     ],
-    listClips: [expectStatus(404)],
-    getClip: [expectStatus(404)],
-    getClipUsage: [expectStatus(200)],
+    listClips: [createAttempt(404)],
+    getClip: [createAttempt(404)],
+    getClipUsage: [createAttempt(200)],
     getClipVideo: listFileAttempts('videoUrl'),
     getClipThumbnail: listFileAttempts('thumbnailUrl'),
-    deleteClip: [expectStatus(404)],
+    deleteClip: [createAttempt(404)],
   };
 }

@@ -19,15 +19,15 @@ const validMessage = createSchemaValue(
   createRealValueLister(account, account.bracketRing),
 );
 
-/** Messages are handled in order, so the answer to a join of an unknown ring shows that `frame` was handled. */
+/** Messages are handled in order, so the response to a join of an unknown ring shows that `frame` was handled. */
 async function sendFrame(frame: string | Buffer, options = {}) {
   const client = await openTestSocket(server.url, account.user.token);
   const ringId = crypto.randomUUID();
-  const receiveAnswer = async () =>
-    (await client.receive('error')).ringId === ringId ? 'open' : receiveAnswer();
+  const waitForJoinError = async () =>
+    (await client.receive('error')).ringId === ringId ? 'open' : waitForJoinError();
   client.socket.send(frame, options);
   client.send({type: 'ring.join', ringId});
-  const outcome = await Promise.race([receiveAnswer(), client.closed]);
+  const outcome = await Promise.race([waitForJoinError(), client.closed]);
   client.socket.close();
   return outcome;
 }
@@ -37,13 +37,16 @@ describe(`with BAD_INPUT_SEED=${SEED}`, () => {
     ['valid', validMessage.map(encodeJson), 1],
     ['corrupt', validMessage.chain(message => corruptValue(message)).map(encodeJson), 10],
     ['binary', fc.uint8Array({maxLength: 200}).map(bytes => Buffer.from(bytes)), 0.25],
-  ])('a %s frame closes the socket only when it is over 4 KB', async (label, frames, factor) => {
-    for (const frame of drawSamples(frames, label, factor)) {
-      const expectedOutcome = Buffer.byteLength(frame) > MAX_FRAME_BYTES ? 1009 : 'open';
+  ])(
+    'a %s frame closes the socket only when it is over 4 KB',
+    async (label, frames, sampleFactor) => {
+      for (const frame of drawSamples(frames, label, sampleFactor)) {
+        const expectedOutcome = Buffer.byteLength(frame) > MAX_FRAME_BYTES ? 1009 : 'open';
 
-      expect(await sendFrame(frame), String(frame).slice(0, 300)).toBe(expectedOutcome);
-    }
-  });
+        expect(await sendFrame(frame), String(frame).slice(0, 300)).toBe(expectedOutcome);
+      }
+    },
+  );
 });
 
 test('a frame of exactly 4 KB is handled', async () => {

@@ -12,7 +12,7 @@ import {
 import {encodeRequest, sendRawRequest} from './rawHttp.ts';
 import {drawSamples, SEED} from './sampling.ts';
 
-/** Node's parser and the middleware answer with no code, or with one of these. */
+/** Node's parser and the middleware respond with no code, or with one of these. */
 const CODES_BEFORE_SERVICES = [
   undefined,
   'body_too_large',
@@ -46,31 +46,34 @@ async function sendRequests(requests: Buffer[]) {
 }
 
 describe(`with BAD_INPUT_SEED=${SEED}`, () => {
-  test.each(operations)('$operationId answers every request below 500', async operation => {
-    const account = await createPopulatedAccount(server);
-    const {operationId} = operation;
-    const validRequests = [
-      ...listExampleRequests(operation, account),
-      ...drawSamples(createSchemaRequest(operation, account), operationId, 0.25),
-    ];
-    // Valid requests go last, since they may delete what the others refer to.
-    const requests = [
-      ...validRequests.slice(0, EXHAUSTIVE_REQUEST_COUNT).flatMap(listUnstorableRequests),
-      ...drawSamples(createCorruptRequest(operation, account), operationId),
-      ...validRequests,
-    ].map(parts => encodeRequest(operation, parts));
-    server.logLines.length = 0;
+  test.each(operations)(
+    '$operationId responds to every request with a status below 500',
+    async operation => {
+      const account = await createPopulatedAccount(server);
+      const {operationId} = operation;
+      const validRequests = [
+        ...listExampleRequests(operation, account),
+        ...drawSamples(createSchemaRequest(operation, account), operationId, 0.25),
+      ];
+      // Valid requests go last, since they may delete what the others refer to.
+      const requests = [
+        ...validRequests.slice(0, EXHAUSTIVE_REQUEST_COUNT).flatMap(listUnstorableRequests),
+        ...drawSamples(createCorruptRequest(operation, account), operationId),
+        ...validRequests,
+      ].map(parts => encodeRequest(operation, parts));
+      server.logLines.length = 0;
 
-    const responses = await sendRequests(requests);
-    const readResponses = await sendRequests(listReadRequests(account));
+      const responses = await sendRequests(requests);
+      const readResponses = await sendRequests(listReadRequests(account));
 
-    expect({
-      failures: [...responses, ...readResponses].filter(({status = 500}) => status >= 500),
-      errorLogLines: server.logLines.filter(line => line.includes('"error":')),
-    }).toEqual({failures: [], errorLogLines: []});
-    expect(
-      responses.some(({status, code}) => status < 400 || !CODES_BEFORE_SERVICES.includes(code)),
-      'At least one request must reach the service.',
-    ).toBe(true);
-  });
+      expect({
+        failures: [...responses, ...readResponses].filter(({status = 500}) => status >= 500),
+        errorLogLines: server.logLines.filter(line => line.includes('"error":')),
+      }).toEqual({failures: [], errorLogLines: []});
+      expect(
+        responses.some(({status, code}) => status < 400 || !CODES_BEFORE_SERVICES.includes(code)),
+        'At least one request must reach the service.',
+      ).toBe(true);
+    },
+  );
 });

@@ -44,7 +44,7 @@ export function createRealValueLister(account: PopulatedAccount, ring: TestRing)
     [/^duplicateId$/, [account.opponentId]],
     [/^ids$/, account.notificationIds],
     [/^viewerId$/, [account.user.id]],
-    [/^email$/, [account.user.email, account.relative.email]],
+    [/^email$/, [account.user.email, account.linkedUser.email]],
     [/^joinCode$/, [ring.joinCode]],
     [/^receipt$/, [account.receipt]],
     [/^judgeScores$/, [9.5, 0, 10]],

@@ -2,7 +2,8 @@ import {expect, onTestFinished, test} from 'vitest';
 import {useDiskStorage} from '../../../test/clipStorages.ts';
 import {findRowsContaining} from '../../../test/databaseDump.ts';
 import {createPopulatedAccount, listPrivateTexts} from '../../../test/populatedAccount.ts';
-import {createRing, enterScore, finishRing, joinRing} from '../../../test/rings.ts';
+import {createSharedRing} from '../../../test/ringRequests.ts';
+import {enterScore, finishRing} from '../../../test/rings.ts';
 import {startTestServer, type TestUser} from '../../../test/testServer.ts';
 import {openTestSocket} from '../../../test/testSocket.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
@@ -50,50 +51,46 @@ test('removes the clip files', async () => {
 });
 
 test('removes the links in both directions', async () => {
-  const {user, relative} = await createPopulatedAccount(server);
+  const {user, linkedUser} = await createPopulatedAccount(server);
 
   await deleteAccount(user);
 
-  await relative.get('/links').expect({links: []});
+  await linkedUser.get('/links').expect({links: []});
 });
 
 test("keeps a linked user's own athlete", async () => {
-  const {user, relative} = await createPopulatedAccount(server);
+  const {user, linkedUser} = await createPopulatedAccount(server);
 
   await deleteAccount(user);
 
-  expect((await relative.get('/athletes')).body.athletes).toMatchObject([{ownerId: relative.id}]);
+  expect((await linkedUser.get('/athletes')).body.athletes).toMatchObject([
+    {ownerId: linkedUser.id},
+  ]);
 });
 
 test('changes nothing in a closed ring', async () => {
-  const [scorer, watcher] = await Promise.all([server.createUser(), server.createUser()]);
-  const ring = await createRing(scorer);
-  await joinRing(watcher, ring, 'watcher').expect(200);
-  await finishRing(scorer, ring);
+  const {ring, creator, watcher} = await createSharedRing(server);
+  await finishRing(creator, ring);
   const {body: snapshot} = await watcher.get(`/rings/${ring.id}`).expect(200);
 
-  await deleteAccount(scorer);
+  await deleteAccount(creator);
 
   await watcher.get(`/rings/${ring.id}`).expect(200, snapshot);
 });
 
 test('past entries have an author without a name', async () => {
-  const [scorer, watcher] = await Promise.all([server.createUser(), server.createUser()]);
-  const ring = await createRing(scorer);
-  await joinRing(watcher, ring, 'watcher').expect(200);
-  await enterScore(scorer, ring, 'Ava', [9.5, 9.6, 9.4]).expect(200);
+  const {ring, creator, watcher} = await createSharedRing(server);
+  await enterScore(creator, ring, 'Ava', [9.5, 9.6, 9.4]).expect(200);
 
-  await deleteAccount(scorer);
+  await deleteAccount(creator);
 
   await watcher
     .get(`/rings/${ring.id}/authors`)
-    .expect({authors: [{id: scorer.id, displayName: ''}]});
+    .expect({authors: [{id: creator.id, displayName: ''}]});
 });
 
 test("another scorer can close the deleted user's open ring", async () => {
-  const [creator, scorer] = await Promise.all([server.createUser(), server.createUser()]);
-  const ring = await createRing(creator, {names: ['Ava']});
-  await joinRing(scorer, ring, 'scorer').expect(200);
+  const {ring, creator, scorer} = await createSharedRing(server, {names: ['Ava']});
   await enterScore(creator, ring, 'Ava', [9.5, 9.6, 9.4]).expect(200);
 
   await deleteAccount(creator);
@@ -139,10 +136,10 @@ test('a new account can restore the purchase', async () => {
 test('the in-memory server deletes an account', async () => {
   const memoryServer = await startTestServer({isInMemory: true});
   onTestFinished(() => memoryServer.stop());
-  const {user, relative} = await createPopulatedAccount(memoryServer);
+  const {user, linkedUser} = await createPopulatedAccount(memoryServer);
 
   await deleteAccount(user);
 
   await user.get('/users/me').expect(401);
-  await relative.get('/links').expect({links: []});
+  await linkedUser.get('/links').expect({links: []});
 });

@@ -1,13 +1,12 @@
-import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {createApiClient} from '../../../test/apiClient.ts';
+import {createEmail} from '../../../test/emails.ts';
 import {openTestSocket} from '../../../test/testSocket.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
 
 const TEN_MINUTES_MS = 600_000;
 const server = await useTestServer();
 
-const createEmail = () => `${randomUUID()}@example.com`;
 const verifyCode = (email, code) => server.anonymous.post('/auth/verify', {email, code});
 
 async function requestCode(email) {

@@ -1,7 +1,7 @@
-import {randomUUID} from 'node:crypto';
 import createLimit from 'p-limit';
-import {describe, expect, it} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createApiClient} from '../../../test/apiClient.ts';
+import {createEmail} from '../../../test/emails.ts';
 import {createRing, joinRing} from '../../../test/rings.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
 
@@ -10,7 +10,6 @@ const mailer = {send: async ({to, subject}) => void codesByEmail.set(to, subject
 const server = await useTestServer({overrides: {mailer}, trustProxy: 'loopback'});
 const directServer = await useTestServer({overrides: {mailer}});
 
-const createEmail = () => `${randomUUID()}@example.com`;
 const requestCode = (ipAddress, email = createEmail(), {anonymous} = server) =>
   anonymous.post('/auth/request', {email}).set('X-Forwarded-For', ipAddress);
 const verifyCode = (ipAddress, email = createEmail(), code = 'wrong') =>
@@ -21,7 +20,7 @@ const setPoints = (keyPrefix, points, {knex} = server) =>
   knex('rateLimits').whereLike('key', `${keyPrefix}:%`).update({points});
 
 describe('the limits per IP address', () => {
-  it('let 2,000 people behind one address sign in and join', {timeout: 300_000}, async () => {
+  test('let 2,000 people behind one address sign in and join', {timeout: 300_000}, async () => {
     const ring = await createRing(await server.createUser());
     const emails = Array.from({length: 2000}, createEmail);
 
@@ -34,21 +33,21 @@ describe('the limits per IP address', () => {
     expect(await server.knex('memberships').where({role: 'watcher'})).toHaveLength(2000);
   });
 
-  it('refuse the 6,001st code request', async () => {
+  test('refuse the 6,001st code request', async () => {
     await requestCode('192.0.2.2').expect(204);
     await setPoints('ip-code-request', 5999);
     await requestCode('192.0.2.2').expect(204);
     expect((await requestCode('192.0.2.2').expect(429)).body.code).toBe('rate_limited');
   });
 
-  it('refuse a guess after 6,000 wrong codes', async () => {
+  test('refuse a guess after 6,000 wrong codes', async () => {
     await verifyCode('192.0.2.3').expect(401);
     await setPoints('ip-wrong-code', 5999);
     await verifyCode('192.0.2.3').expect(401);
     expect((await verifyCode('192.0.2.3').expect(429)).body.code).toBe('rate_limited');
   });
 
-  it('do not count a correct code', async () => {
+  test('do not count a correct code', async () => {
     const email = createEmail();
     await verifyCode('192.0.2.4').expect(401);
     await setPoints('ip-wrong-code', 5999);
@@ -57,7 +56,7 @@ describe('the limits per IP address', () => {
     await verifyCode('192.0.2.4').expect(401);
   });
 
-  it('do not count requests that the limit per e-mail address refused', async () => {
+  test('do not count requests that the limit per e-mail address refused', async () => {
     const email = createEmail();
     await Promise.all(Array.from({length: 10}, () => requestCode('192.0.2.5', email).expect(204)));
     await setPoints('ip-code-request', 5999);
@@ -65,19 +64,19 @@ describe('the limits per IP address', () => {
     await requestCode('192.0.2.5').expect(204);
   });
 
-  it('count each address on its own', async () => {
+  test('count each address on its own', async () => {
     await requestCode('192.0.2.6').expect(204);
     await setPoints('ip-code-request', 6000);
     await requestCode('192.0.2.7').expect(204);
   });
 
-  it('count an IPv6 /64 as one address', async () => {
+  test('count an IPv6 /64 as one address', async () => {
     await requestCode('2001:db8:0:1::1').expect(204);
     await setPoints('ip-code-request', 6000);
     await requestCode('2001:db8:0:1::2').expect(429);
   });
 
-  it('ignore X-Forwarded-For without a trusted proxy', async () => {
+  test('ignore X-Forwarded-For without a trusted proxy', async () => {
     await requestCode('192.0.2.8', createEmail(), directServer).expect(204);
     await setPoints('ip-code-request', 6000, directServer);
     await requestCode('192.0.2.9', createEmail(), directServer).expect(429);

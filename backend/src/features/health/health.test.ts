@@ -4,11 +4,11 @@ import {useTestServer} from '../../../test/useTestServer.ts';
 
 const server = await useTestServer();
 
-test('/health answers without a session', async () => {
+test('/health responds without a session', async () => {
   expect((await server.anonymous.get('/health').expect(200)).body).toEqual({status: 'ok'});
 });
 
-test('/health reports a database that does not answer', async () => {
+test('/health reports a database that does not respond', async () => {
   vi.spyOn(server.dependencies.database, 'checkHealth').mockRejectedValueOnce(
     new Error('Connection refused'),
   );

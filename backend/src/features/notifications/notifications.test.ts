@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
 import {
   createAthlete,
@@ -8,21 +7,19 @@ import {
   recordPlacement,
   unmarkAthlete,
 } from '../../../test/athletes.ts';
+import {createEmail} from '../../../test/emails.ts';
 import {createRing, finishRing, joinRing} from '../../../test/rings.ts';
-import {useTestServer} from '../../../test/useTestServer.ts';
+import {useTestServers} from '../../../test/useTestServer.ts';
 import {DAY_MS} from '../../domain/index.ts';
 
-const servers = [
-  {name: 'PostgreSQL', server: await useTestServer()},
-  {name: 'the in-memory server', server: await useTestServer({isInMemory: true})},
-];
+const servers = await useTestServers();
 
 async function listNotifications(user, kind) {
   const {body} = await user.get('/notifications').expect(200);
   return body.notifications.filter(notification => !kind || notification.kind === kind);
 }
 
-function acknowledgeAll(user, notifications) {
+function acknowledgeNotifications(user, notifications) {
   const ids = notifications.map(({id}) => id);
   return user.post('/notifications/acknowledgements', {ids}).expect(204);
 }
@@ -65,7 +62,7 @@ describe.each(servers)('notifications on $name', ({server}) => {
     const watcher = await server.createUser();
     await closeWatchedRing(watcher);
 
-    await acknowledgeAll(watcher, await listNotifications(watcher));
+    await acknowledgeNotifications(watcher, await listNotifications(watcher));
 
     expect(await listNotifications(watcher)).toEqual([]);
   });
@@ -74,7 +71,7 @@ describe.each(servers)('notifications on $name', ({server}) => {
     const watcher = await server.createUser();
     await closeWatchedRing(watcher);
 
-    await acknowledgeAll(await server.createUser(), await listNotifications(watcher));
+    await acknowledgeNotifications(await server.createUser(), await listNotifications(watcher));
 
     expect(await listNotifications(watcher)).toHaveLength(1);
   });
@@ -118,7 +115,7 @@ describe.each(servers)('notifications on $name', ({server}) => {
   test('setting a mark again does not repeat the placement', async () => {
     const {owner, linkedUser, athleteId} = await createLinkedUsers();
     const ring = await recordPlacement(owner, athleteId, 1);
-    await acknowledgeAll(linkedUser, await listNotifications(linkedUser));
+    await acknowledgeNotifications(linkedUser, await listNotifications(linkedUser));
 
     await unmarkAthlete(owner, ring, 'Ava').expect(204);
     await markAthlete(owner, ring, 'Ava', athleteId).expect(204);
@@ -129,15 +126,18 @@ describe.each(servers)('notifications on $name', ({server}) => {
   test.each([
     [0, 1],
     [2, 0],
-  ])('a mark %i days after closing gives a linked user %i', async (dayCount, expectedCount) => {
-    const {owner, linkedUser, athleteId} = await createLinkedUsers();
-    const ring = await closeWatchedRing(owner);
-    server.advanceClock(dayCount * DAY_MS);
+  ])(
+    'a mark %i days after closing gives a linked user %i notifications',
+    async (dayCount, expectedCount) => {
+      const {owner, linkedUser, athleteId} = await createLinkedUsers();
+      const ring = await closeWatchedRing(owner);
+      server.advanceClock(dayCount * DAY_MS);
 
-    await markAthlete(owner, ring, 'Ava', athleteId).expect(204);
+      await markAthlete(owner, ring, 'Ava', athleteId).expect(204);
 
-    expect(await listNotifications(linkedUser)).toHaveLength(expectedCount);
-  });
+      expect(await listNotifications(linkedUser)).toHaveLength(expectedCount);
+    },
+  );
 
   test('a repeated link request notifies its recipient once', async () => {
     const [sender, recipient] = [await server.createUser(), await server.createUser()];
@@ -150,7 +150,7 @@ describe.each(servers)('notifications on $name', ({server}) => {
     ]);
   });
 
-  test('an answered link request needs no attention', async () => {
+  test('a declined link request is no longer listed', async () => {
     const [sender, recipient] = [await server.createUser(), await server.createUser()];
     const {id} = await createLink(sender, recipient.email);
 
@@ -159,16 +159,26 @@ describe.each(servers)('notifications on $name', ({server}) => {
     expect(await listNotifications(recipient)).toEqual([]);
   });
 
-  test('a request to an address without an account is shown once after its sign-in', async () => {
-    const email = `${randomUUID()}@example.com`;
-    await createLink(await server.createUser(), email);
+  describe('a link request to an address without an account', () => {
+    async function signInAsRecipient() {
+      const email = createEmail();
+      await createLink(await server.createUser(), email);
+      return server.createUser({email});
+    }
 
-    const recipient = await server.createUser({email});
-    const notifications = await listNotifications(recipient);
-    await acknowledgeAll(recipient, notifications);
+    test('is listed after its first sign-in', async () => {
+      const recipient = await signInAsRecipient();
 
-    expect(notifications).toMatchObject([{kind: 'link_requested'}]);
-    expect(await listNotifications(recipient)).toEqual([]);
+      expect(await listNotifications(recipient)).toMatchObject([{kind: 'link_requested'}]);
+    });
+
+    test('can be acknowledged', async () => {
+      const recipient = await signInAsRecipient();
+
+      await acknowledgeNotifications(recipient, await listNotifications(recipient));
+
+      expect(await listNotifications(recipient)).toEqual([]);
+    });
   });
 
   test.each([

@@ -10,6 +10,7 @@ import {
   openRingSocket,
   receiveEventsUntil,
   sendAction,
+  watchRing,
 } from '../../../test/ringRequests.ts';
 import {enterScore, joinRing} from '../../../test/rings.ts';
 import {applyRingEvent} from '../../domain/index.ts';
@@ -60,8 +61,7 @@ test.each([
 test('watchers get consecutive sequence numbers when a simultaneous write rolls back', async () => {
   const {ring, creator, scorer, watcher} = await createSharedRing(server);
   await server.knex.raw("alter table ring_commands add check (command_id <> 'rolled-back')");
-  const socket = await openRingSocket(server.url, watcher, ring.id);
-  await socket.receive('ring.snapshot');
+  const socket = await watchRing(server.url, watcher, ring.id);
 
   await Promise.all([
     enterScore(creator, ring, 'Ava', [9, 9, 9]).expect(200),

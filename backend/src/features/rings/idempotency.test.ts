@@ -1,6 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {createSharedRing, describeResponse, getSnapshot} from '../../../test/ringRequests.ts';
+import {
+  createRepeatableCommand,
+  createSharedRing,
+  describeResponse,
+  getSnapshot,
+} from '../../../test/ringRequests.ts';
 import {createRingBody, enterScore, finishRing} from '../../../test/rings.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
 
@@ -8,28 +12,25 @@ const server = await useTestServer();
 
 async function createCommand() {
   const sharedRing = await createSharedRing(server);
-  const {ring, scorer} = sharedRing;
-  const commandId = randomUUID();
-  const entry = {
-    id: randomUUID(),
-    competitorId: ring.ids.Ava,
-    round: 0,
-    judgeScores: [9.5, 9.5, 9.9],
-  };
-  const sendCommand = fields =>
-    scorer
-      .post(`/rings/${ring.id}/entries`, {...entry, ...fields})
-      .set('Idempotency-Key', commandId);
-  return {...sharedRing, commandId, sendCommand};
+  const {commandId, sendCommand} = createRepeatableCommand(sharedRing.ring);
+  return {...sharedRing, commandId, sendCommand: fields => sendCommand(sharedRing.scorer, fields)};
 }
 
-test('a command sent again after a lost response makes one entry and the same events', async () => {
-  const {ring, scorer, sendCommand} = await createCommand();
+test('a repeat returns the original events', async () => {
+  const {sendCommand} = await createCommand();
   const first = await sendCommand().expect(200);
 
   const second = await sendCommand().expect(200);
 
   expect(second.body).toEqual(first.body);
+});
+
+test('a repeat adds no entry and no event', async () => {
+  const {ring, scorer, sendCommand} = await createCommand();
+  const first = await sendCommand().expect(200);
+
+  await sendCommand().expect(200);
+
   expect(await getSnapshot(scorer, ring.id)).toMatchObject({
     entries: [{version: 1}],
     sequenceNumber: first.body.events.length,

@@ -1,18 +1,13 @@
 import {describe, expect, test} from 'vitest';
-import {watchRing} from '../../../test/ringRequests.ts';
-import {createRing, enterScore, finishRing, joinRing} from '../../../test/rings.ts';
-import {useTestServer} from '../../../test/useTestServer.ts';
+import {createSharedRing, watchRing} from '../../../test/ringRequests.ts';
+import {createRing, enterScore, finishRing} from '../../../test/rings.ts';
+import {useTestServers} from '../../../test/useTestServer.ts';
 
-const servers = [
-  {name: 'PostgreSQL', server: await useTestServer()},
-  {name: 'the in-memory server', server: await useTestServer({isInMemory: true})},
-];
+const servers = await useTestServers();
 
 describe.each(servers)('a ring on $name', ({server}) => {
   test("a scorer's entry reaches a watcher's socket", async () => {
-    const [scorer, watcher] = [await server.createUser(), await server.createUser()];
-    const ring = await createRing(scorer);
-    await joinRing(watcher, ring, 'watcher').expect(200);
+    const {ring, scorer, watcher} = await createSharedRing(server);
     const socket = await watchRing(server.url, watcher, ring.id);
 
     await enterScore(scorer, ring, 'Maya', [9.5, 9.6, 9.4]).expect(200);
@@ -37,9 +32,7 @@ describe.each(servers)('a ring on $name', ({server}) => {
   });
 
   test('the next event keeps the watchers', async () => {
-    const [scorer, watcher] = [await server.createUser(), await server.createUser()];
-    const ring = await createRing(scorer);
-    await joinRing(watcher, ring, 'watcher').expect(200);
+    const {ring, scorer, watcher} = await createSharedRing(server);
 
     const {body} = await scorer
       .post(`/rings/${ring.id}/next-events`, {eventType: 'point_sparring', withdrawnIds: []})

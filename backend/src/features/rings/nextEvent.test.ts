@@ -3,6 +3,7 @@ import {v5 as deriveUuid} from 'uuid';
 import {describe, expect, test} from 'vitest';
 import {
   createSharedRing,
+  createTournamentMember,
   describeResponse,
   getSnapshot,
   sendAction,
@@ -42,7 +43,7 @@ test('two scorers who start the same event at once get one ring and both score i
   expect((await getSnapshot(creator, ring.id)).ring.nextRings).toHaveLength(1);
 });
 
-test('scores that two scorers queued offline for the same next event meet in one ring', async () => {
+test('scores that two scorers queued offline for the same next event are ranked in one ring', async () => {
   const {ring, creator, scorer} = await createSharedRing(server);
   const nextRing = await deriveNextRing(creator, ring, WEAPONS);
 
@@ -99,18 +100,13 @@ test('another scorer watches the new ring and holds its code', async () => {
 });
 
 test('someone who watched without the code does not get the new one', async () => {
-  const {ring, creator, watcher} = await createSharedRing(server);
-  const visitor = await server.createUser();
-  await joinRing(
-    visitor,
-    await createRing(watcher, {tournament: ring.tournament}),
-    'watcher',
-  ).expect(200);
-  await visitor.put(`/rings/${ring.id}/membership`, {role: 'watcher'}).expect(200);
+  const {ring, creator} = await createSharedRing(server);
+  const tournamentMember = await createTournamentMember(server, ring);
+  await tournamentMember.put(`/rings/${ring.id}/membership`, {role: 'watcher'}).expect(200);
 
   const {body} = await startWeapons(creator, ring);
 
-  expect(await getSnapshot(visitor, body.ring.id)).toMatchObject({
+  expect(await getSnapshot(tournamentMember, body.ring.id)).toMatchObject({
     role: 'watcher',
     ring: {joinCode: null},
   });

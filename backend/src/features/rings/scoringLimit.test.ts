@@ -1,4 +1,4 @@
-import {expect, test} from 'vitest';
+import {describe, expect, test} from 'vitest';
 import {createSharedRing, describeResponse} from '../../../test/ringRequests.ts';
 import {createRing, createRingBody, finishRing, joinRing} from '../../../test/rings.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
@@ -13,18 +13,26 @@ async function listScoredRingIds(user) {
   return body.rings.filter(({role}) => role === 'scorer').map(({ring}) => ring.id);
 }
 
-test.each([
+describe.each([
   ['free', '403 scoring_limit'],
   ['lapsed', '403 scoring_limit'],
   ['premium', '200'],
-])('a %s scorer who joins or creates a second ring gets %s', async (plan, expectedResponse) => {
-  const user = await server.createUser({plan});
-  await createRing(user);
-  const responses = [
-    await joinRing(user, otherRing, 'scorer'),
-    await user.post('/rings', createRingBody()),
-  ];
-  expect(responses.map(describeResponse)).toEqual([expectedResponse, expectedResponse]);
+])('a %s scorer of an open ring', (plan, expectedResponse) => {
+  async function createScorer() {
+    const user = await server.createUser({plan});
+    await createRing(user);
+    return user;
+  }
+
+  test(`gets ${expectedResponse} on joining a second ring`, async () => {
+    const response = await joinRing(await createScorer(), otherRing, 'scorer');
+    expect(describeResponse(response)).toBe(expectedResponse);
+  });
+
+  test(`gets ${expectedResponse} on creating a second ring`, async () => {
+    const response = await (await createScorer()).post('/rings', createRingBody());
+    expect(describeResponse(response)).toBe(expectedResponse);
+  });
 });
 
 test('a ring refused at the limit is not created', async () => {

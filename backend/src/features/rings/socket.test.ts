@@ -24,6 +24,20 @@ const renameAva = (user, ring) =>
     name: 'Ava C.',
   }).expect(200);
 
+/** `eventCount` must be at least 120. */
+async function createRingWithEvents(eventCount) {
+  const {ring, scorer, watcher} = await createSharedRing(server);
+  const competitors = Array.from({length: 120}, () => ({id: randomUUID(), name: 'Late'}));
+  await sendAction(scorer, ring.id, {type: 'addCompetitors', competitors}).expect(200);
+  for (let index = competitors.length; index < eventCount; index += 1) {
+    await server.services.ringCommands.executeCommand(
+      {ringId: ring.id, authorId: scorer.id, commandId: randomUUID()},
+      {type: 'moveCompetitor', competitorId: ring.ids.Ava, order: index % 2},
+    );
+  }
+  return {ring, watcher};
+}
+
 describe('joining', () => {
   test('each event arrives once across two reconnections', async () => {
     const {ring, scorer, watcher} = await createSharedRing(server);
@@ -50,28 +64,26 @@ describe('joining', () => {
     );
   });
 
-  test('replays a gap of 300 events and answers a larger one with a snapshot', async () => {
-    const {ring, scorer, watcher} = await createSharedRing(server);
-    const competitors = Array.from({length: 120}, () => ({id: randomUUID(), name: 'Late'}));
-    await sendAction(scorer, ring.id, {type: 'addCompetitors', competitors}).expect(200);
-    const {services} = server;
-    for (let eventCount = competitors.length; eventCount < 301; eventCount += 1) {
-      const origin = {ringId: ring.id, authorId: scorer.id, commandId: randomUUID()};
-      await services.ringCommands.executeCommand(origin, {
-        type: 'moveCompetitor',
-        competitorId: ring.ids.Ava,
-        order: eventCount % 2,
-      });
-    }
-
-    const nearSocket = await openRingSocket(server.url, watcher, ring.id, 1);
-    const farSocket = await openRingSocket(server.url, watcher, ring.id, 0);
-
-    expect((await nearSocket.receive('ring.events')).events).toHaveLength(300);
-    expect((await farSocket.receive('ring.snapshot')).snapshot.sequenceNumber).toBe(301);
+  test('with a gap of 300 events gets a replay', async () => {
+    const {ring, watcher} = await createRingWithEvents(300);
+    const socket = await openRingSocket(server.url, watcher, ring.id, 0);
+    expect((await socket.receive('ring.events')).events).toHaveLength(300);
   });
 
-  test('ahead of the server is answered with a snapshot', async () => {
+  test('with a gap of 301 events gets a snapshot', async () => {
+    const {ring, watcher} = await createRingWithEvents(301);
+    const socket = await openRingSocket(server.url, watcher, ring.id, 0);
+    expect((await socket.receive('ring.snapshot')).snapshot.sequenceNumber).toBe(301);
+  });
+
+  test("from the middle of a command's events gets only the later ones", async () => {
+    const {ring, scorer, watcher} = await createSharedRing(server);
+    await enterScore(scorer, ring, 'Ava', [9, 9, 9]).expect(200);
+    const socket = await openRingSocket(server.url, watcher, ring.id, 1);
+    expect(listSequenceNumbers((await socket.receive('ring.events')).events)).toEqual([2]);
+  });
+
+  test('ahead of the server gets a snapshot', async () => {
     const {ring, watcher} = await createSharedRing(server);
     const socket = await openRingSocket(server.url, watcher, ring.id, 7);
     expect((await socket.receive('ring.snapshot')).snapshot).toEqual(
