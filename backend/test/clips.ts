@@ -2,8 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {readFileSync} from 'node:fs';
 import {request, type ClientRequest, type IncomingMessage} from 'node:http';
+import {join} from 'node:path';
 import {json} from 'node:stream/consumers';
 import type supertest from 'supertest';
+import {getFileKey} from '../src/features/clips/files.ts';
 import type {Schemas} from '../src/http/api.ts';
 import type {ApiClient} from './apiClient.ts';
 import {createAthlete, markAthlete} from './athletes.ts';
@@ -26,15 +28,6 @@ export interface UploadOptions {
 
 export function readFixture(fileName: string): Buffer {
   return readFileSync(new URL(`fixtures/clips/${fileName}`, import.meta.url));
-}
-
-/** A valid MP4 file of exactly `sizeBytes`: a fixture followed by a `free` box. */
-export function createPaddedVideo(sizeBytes: number): Buffer {
-  const video = Buffer.alloc(sizeBytes);
-  const offset = readFixture('h264.mp4').copy(video);
-  video.writeUInt32BE(sizeBytes - offset, offset);
-  video.write('free', offset + 4);
-  return video;
 }
 
 export async function createClipOwner(server: TestServer): Promise<ClipOwner> {
@@ -68,13 +61,27 @@ export async function createClip(
   return (await uploadClip(owner, options).expect(200)).body as Schemas['Clip'];
 }
 
-/** Sends the headers and the start of the video part. `finishUpload` sends the rest. */
+/** Reads the clip's file from the `directory` of a disk storage. */
+export async function readStoredVideo(
+  {knex}: TestServer,
+  directory: string,
+  clipId: string,
+): Promise<Buffer> {
+  const {storageId} = await knex('clips').where({id: clipId}).first<{storageId: string}>();
+  return readFileSync(join(directory, getFileKey(storageId, 'video')));
+}
+
+function formatPartHeader(name: string): string {
+  return `--boundary\r\nContent-Disposition: form-data; name="${name}"; filename="${name}"\r\n\r\n`;
+}
+
+/** Sends a thumbnail, which the storage gets at once, and the start of the video part. */
 export function startUpload(
   serverUrl: string,
   owner: ClipOwner,
-  {id, contentLength}: {id?: string; contentLength?: number} = {},
+  {contentLength}: {contentLength?: number} = {},
 ): ClientRequest {
-  const upload = request(serverUrl + getUploadPath(owner, id), {
+  const upload = request(serverUrl + getUploadPath(owner), {
     method: 'POST',
     headers: {
       Authorization: `Bearer ${owner.user.token}`,
@@ -84,9 +91,9 @@ export function startUpload(
   });
   // Tests drop this connection on purpose.
   upload.on('error', () => undefined);
-  upload.write(
-    '--boundary\r\nContent-Disposition: form-data; name="video"; filename="clip.mp4"\r\n\r\n',
-  );
+  upload.write(formatPartHeader('thumbnail'));
+  upload.write(readFixture('thumbnail.jpg'));
+  upload.write(`\r\n${formatPartHeader('video')}`);
   return upload;
 }
 

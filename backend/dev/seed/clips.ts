@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {createReadStream} from 'node:fs';
-import type {ClipUpload} from '../../src/features/clips/uploadService.ts';
+import type {ClipUpload} from '../../src/features/clips/ingestion.ts';
 import type {SeedContext} from './context.ts';
 import type {SeededSeason} from './season.ts';
 

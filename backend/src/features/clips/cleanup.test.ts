@@ -6,7 +6,6 @@ import {afterEach, describe, expect, onTestFinished, test, vi} from 'vitest';
 import {
   createClip,
   createClipOwner,
-  createPaddedVideo,
   readFixture,
   runFileDeletionJobsNow,
   startUpload,
@@ -111,14 +110,14 @@ describe('failed uploads', () => {
       return write(key, content);
     });
 
-    const response = await uploadClip(owner, {video: createPaddedVideo(3_000_000)});
+    const response = await uploadClip(owner);
 
     expect(response.body).toMatchObject({status: 507, code: 'storage_full'});
     expect(await listKeys()).toEqual(keys);
     expect(await server.knex('clips').where({ownerId: owner.user.id})).toEqual([]);
   });
 
-  test('another process removes the partial file of a crashed process', async () => {
+  test('another process removes the files of a crashed process', async () => {
     const owner = await createClipOwner(server);
     const keys = await listKeys();
     const {child, url} = await startServerProcess();

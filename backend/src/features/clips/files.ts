@@ -1,4 +1,3 @@
-import {buffer} from 'node:stream/consumers';
 import type {ClipStorage} from './storage/clipStorage.ts';
 
 export const FILE_KINDS = ['video', 'thumbnail'] as const;
@@ -12,15 +11,6 @@ export interface StoredFile {
 
 export function getFileKey(storageId: string, kind: FileKind): string {
   return `${storageId}.${kind}`;
-}
-
-export async function readBytes(
-  storage: ClipStorage,
-  key: string,
-  start: number,
-  byteCount: number,
-): Promise<Buffer> {
-  return buffer(await storage.read(key, {start, end: start + byteCount - 1}));
 }
 
 export async function deleteFiles(storage: ClipStorage, storageId: string): Promise<void> {

@@ -1,8 +1,12 @@
-import {CustomSource, Input, MP4, QTFF} from 'mediabunny';
+import type {FileHandle} from 'node:fs/promises';
+import {buffer} from 'node:stream/consumers';
+import {QTFF, type Input} from 'mediabunny';
 import {isClipTooLong, MAX_CLIP_DURATION_SEC, MAX_THUMBNAIL_BYTES} from '../../domain/index.ts';
 import {Problem} from '../../problem.ts';
-import {readBytes, type StoredFile} from './files.ts';
+import type {StoredFile} from './files.ts';
 import type {ClipStorage} from './storage/clipStorage.ts';
+import {readBytes} from './temporaryFile.ts';
+import {createUnsupportedVideoProblem, withVideoInput} from './videoInput.ts';
 
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 const INDEX_BOX_TYPES = ['moov', 'moof'];
@@ -20,14 +24,6 @@ export interface VideoProperties {
   height: number;
 }
 
-function createUnsupportedVideoProblem(): Problem {
-  return new Problem(
-    422,
-    'video_unsupported',
-    'video must be an MP4 or MOV file with an H.264 or HEVC track.',
-  );
-}
-
 /** ISO 14496-12: size 0 extends to the end of the file, and size 1 precedes a 64-bit size. */
 function getBoxSize(header: Buffer, remainingBytes: number): number {
   const size = header.readUInt32BE(0);
@@ -35,14 +31,15 @@ function getBoxSize(header: Buffer, remainingBytes: number): number {
 }
 
 /** mediabunny accepts a truncated file, so this compares the top-level box sizes with the file size. */
-async function validateBoxes(storage: ClipStorage, file: StoredFile): Promise<void> {
+async function validateBoxes(file: FileHandle): Promise<void> {
+  const {size: fileSize} = await file.stat();
   let offset = 0;
-  for (let boxCount = 0; offset + BOX_HEADER_BYTES <= file.sizeBytes; boxCount += 1) {
-    const header = await readBytes(storage, file.key, offset, BOX_HEADER_BYTES);
+  for (let boxCount = 0; offset + BOX_HEADER_BYTES <= fileSize; boxCount += 1) {
+    const header = await readBytes(file, offset, BOX_HEADER_BYTES);
     const type = header.toString('latin1', 4, 8);
-    const size = getBoxSize(header, file.sizeBytes - offset);
+    const size = getBoxSize(header, fileSize - offset);
     offset += size;
-    if (offset > file.sizeBytes && MEDIA_BOX_TYPES.includes(type)) {
+    if (offset > fileSize && MEDIA_BOX_TYPES.includes(type)) {
       throw new Problem(422, 'video_truncated', 'video ends before its media data does.');
     }
     if (boxCount === MAX_BOX_COUNT || (INDEX_BOX_TYPES.includes(type) && size > MAX_INDEX_BYTES)) {
@@ -51,11 +48,11 @@ async function validateBoxes(storage: ClipStorage, file: StoredFile): Promise<vo
   }
 }
 
-async function parseVideo(input: Input): Promise<VideoProperties | undefined> {
+async function parseVideo(input: Input): Promise<VideoProperties> {
   const track = await input.getPrimaryVideoTrack();
   const codec = await track?.getCodec();
   if (!track || (codec !== 'avc' && codec !== 'hevc') || (await track.computeDuration()) <= 0) {
-    return undefined;
+    throw createUnsupportedVideoProblem();
   }
   return {
     contentType: (await input.getFormat()) === QTFF ? 'video/quicktime' : 'video/mp4',
@@ -66,27 +63,9 @@ async function parseVideo(input: Input): Promise<VideoProperties | undefined> {
 }
 
 /** Reads the properties from the file's contents. Its name and declared type are ignored. */
-export async function inspectVideo(
-  storage: ClipStorage,
-  file: StoredFile,
-): Promise<VideoProperties> {
-  await validateBoxes(storage, file);
-  let storageError: unknown;
-  const source = new CustomSource({
-    getSize: () => file.sizeBytes,
-    read: (start, end) =>
-      readBytes(storage, file.key, start, end - start).catch((error: unknown) => {
-        storageError = error;
-        throw error;
-      }),
-  });
-  const input = new Input({source, formats: [MP4, QTFF]});
-  const video = await parseVideo(input).catch(() => undefined);
-  input.dispose();
-  if (!video) {
-    // A storage failure must stay a 5xx, which the phone retries.
-    throw storageError ?? createUnsupportedVideoProblem();
-  }
+export async function inspectVideo(file: FileHandle): Promise<VideoProperties> {
+  await validateBoxes(file);
+  const video = await withVideoInput(file, parseVideo);
   if (isClipTooLong(video.durationSec)) {
     throw new Problem(
       422,
@@ -98,10 +77,11 @@ export async function inspectVideo(
 }
 
 export async function validateThumbnail(storage: ClipStorage, file: StoredFile): Promise<void> {
+  const signatureRange = {start: 0, end: JPEG_SIGNATURE.length - 1};
   const isValid =
     file.sizeBytes > JPEG_SIGNATURE.length &&
     file.sizeBytes <= MAX_THUMBNAIL_BYTES &&
-    JPEG_SIGNATURE.equals(await readBytes(storage, file.key, 0, JPEG_SIGNATURE.length));
+    JPEG_SIGNATURE.equals(await buffer(await storage.read(file.key, signatureRange)));
   if (!isValid) {
     throw new Problem(
       422,

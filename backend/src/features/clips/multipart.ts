@@ -6,7 +6,7 @@ import {MAX_CLIP_BYTES, MAX_THUMBNAIL_BYTES} from '../../domain/index.ts';
 import {cancelBodyTimeout} from '../../http/bodyTimeout.ts';
 import {Problem} from '../../problem.ts';
 import {FILE_KINDS, type FileKind} from './files.ts';
-import type {ClipUpload, WriteFile} from './uploadService.ts';
+import type {ClipUpload, WriteFile} from './ingestion.ts';
 
 /** A connection that sends nothing for this long is closed. */
 const IDLE_TIMEOUT_MS = 120_000;

@@ -1,19 +1,22 @@
 import {describe, expect, test} from 'vitest';
 import {linkUser} from '../../../test/athletes.ts';
-import {createClip, createClipOwner, readFixture} from '../../../test/clips.ts';
+import {createClip, createClipOwner, readFixture, readStoredVideo} from '../../../test/clips.ts';
 import {useDiskStorage} from '../../../test/clipStorages.ts';
 import {startTestServer} from '../../../test/testServer.ts';
 import {useTestServer} from '../../../test/useTestServer.ts';
 
-const server = await useTestServer({overrides: {clipStorage: useDiskStorage().clipStorage}});
+const {clipStorage, directory} = useDiskStorage();
+const server = await useTestServer({overrides: {clipStorage}});
 const {anonymous} = server;
-const video = readFixture('h264.mp4');
 const thumbnail = readFixture('thumbnail.jpg');
 
 async function createOwnedClip() {
   const owner = await createClipOwner(server);
-  return {owner, clip: await createClip(owner, {video, thumbnail})};
+  return {owner, clip: await createClip(owner, {thumbnail})};
 }
+
+/** Every upload of the default fixture stores these bytes. */
+const video = await readStoredVideo(server, directory, (await createOwnedClip()).clip.id);
 
 describe('listing', () => {
   test('lists the newest clip first', async () => {
@@ -170,7 +173,7 @@ test('the in-memory server stores and plays a clip', async ({onTestFinished}) =>
   const memoryServer = await startTestServer({isInMemory: true});
   onTestFinished(() => memoryServer.stop());
   const owner = await createClipOwner(memoryServer);
-  await createClip(owner, {video});
+  await createClip(owner);
 
   const {body} = await owner.user.get(`/athletes/${owner.athleteId}/clips`);
 

@@ -1,7 +1,14 @@
 import type {Knex} from 'knex';
 import type {VideoProperties} from './inspection.ts';
 
-export interface Clip extends VideoProperties {
+export interface ClipProperties extends VideoProperties {
+  /** Of the stored video, which differs from the uploaded one. */
+  sizeBytes: number;
+  /** 0 when the clip has no thumbnail. */
+  thumbnailSizeBytes: number;
+}
+
+export interface Clip extends ClipProperties {
   id: string;
   athleteId: string;
   /** Null after the ring's creator has deleted the ring. */
@@ -9,9 +16,6 @@ export interface Clip extends VideoProperties {
   ownerId: string;
   /** Unique to one upload attempt, so that concurrent retries never write the same file. */
   storageId: string;
-  sizeBytes: number;
-  /** 0 when the clip has no thumbnail. */
-  thumbnailSizeBytes: number;
   createdAt: string;
 }
 

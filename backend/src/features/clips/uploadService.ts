@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import type {Readable} from 'node:stream';
 import type {RateLimiterAbstract} from 'rate-limiter-flexible';
 import type {Stores} from '../../database/stores.ts';
 import type {Dependencies} from '../../dependencies.ts';
@@ -12,8 +11,8 @@ import {requireOwnAthlete} from '../athletes/access.ts';
 import {requirePremium} from '../users/requirePremium.ts';
 import {lockUser} from '../users/service.ts';
 import {enqueueFileDeletion, publishClipsUpdated, type FileDeletionJob} from './changes.ts';
-import {deleteFiles, getFileKey, type FileKind, type StoredFile} from './files.ts';
-import {inspectVideo, validateThumbnail} from './inspection.ts';
+import {deleteFiles} from './files.ts';
+import {storeUpload, type ClipUpload} from './ingestion.ts';
 import {toClipResponse} from './signedUrls.ts';
 import type {Clip} from './store.ts';
 
@@ -21,28 +20,12 @@ import type {Clip} from './store.ts';
 export const UPLOAD_TIMEOUT_MS = 3_600_000;
 const CRASH_CLEANUP_DELAY_MS = 2 * UPLOAD_TIMEOUT_MS;
 const UPLOAD_LIMIT = {keyPrefix: 'clip-upload', points: 100, duration: 600};
-const FULL_DISK_CODES = ['ENOSPC', 'EDQUOT'];
-
-export type WriteFile = (kind: FileKind, content: Readable) => Promise<void>;
-
-export interface ClipUpload {
-  /** A lower bound of the files' total size, known before they are read. */
-  minSizeBytes: number;
-  /** Calls `writeFile` for each file, and settles after all of those calls have. */
-  receiveFiles(writeFile: WriteFile): Promise<void>;
-}
 
 export interface ClipTarget {
   id: string;
   athleteId: string;
   ringId: string;
   ownerId: string;
-}
-
-function throwWriteError(error: NodeJS.ErrnoException): never {
-  throw FULL_DISK_CODES.includes(error.code ?? '')
-    ? new Problem(507, 'storage_full', 'The clip storage is full. The request can be repeated.')
-    : error;
 }
 
 export class ClipUploadService {
@@ -108,7 +91,9 @@ export class ClipUploadService {
     const cleanupTime = new Date(getNow().getTime() + CRASH_CLEANUP_DELAY_MS);
     await enqueueFileDeletion(database.stores, cleanupJob, cleanupTime.toISOString());
     try {
-      return await this.insertClip(target, await this.receiveClip(target, storageId, upload));
+      const files = await storeUpload(this.dependencies, storageId, upload);
+      const createdAt = getNow().toISOString();
+      return await this.insertClip({...target, ...files, storageId, createdAt});
     } finally {
       await this.deleteUnusedFiles(cleanupJob).catch((error: unknown) =>
         logger.error({error}, 'Deleting the files of an upload failed'),
@@ -116,38 +101,11 @@ export class ClipUploadService {
     }
   }
 
-  private async receiveClip(
-    target: ClipTarget,
-    storageId: string,
-    upload: ClipUpload,
-  ): Promise<Clip> {
-    const {clipStorage, getNow} = this.dependencies;
-    const files: Partial<Record<FileKind, StoredFile>> = {};
-    await upload.receiveFiles(async (kind, content) => {
-      const key = getFileKey(storageId, kind);
-      files[kind] = {key, sizeBytes: await clipStorage.write(key, content).catch(throwWriteError)};
-    });
-    if (!files.video) {
-      throw new Problem(400, 'invalid_request', 'The body has no file part named video.');
-    }
-    if (files.thumbnail) {
-      await validateThumbnail(clipStorage, files.thumbnail);
-    }
-    return {
-      ...target,
-      ...(await inspectVideo(clipStorage, files.video)),
-      storageId,
-      sizeBytes: files.video.sizeBytes,
-      thumbnailSizeBytes: files.thumbnail?.sizeBytes ?? 0,
-      createdAt: getNow().toISOString(),
-    };
-  }
-
   /** Checks again, because the plan, the quota and the athlete can change during an upload. */
-  private insertClip(target: ClipTarget, clip: Clip): Promise<Clip> {
+  private insertClip(clip: Clip & ClipTarget): Promise<Clip> {
     return this.dependencies.database.transact(async stores => {
       const sizeBytes = clip.sizeBytes + clip.thumbnailSizeBytes;
-      const existingClip = await this.checkUpload(stores, target, sizeBytes);
+      const existingClip = await this.checkUpload(stores, clip, sizeBytes);
       if (existingClip) {
         return existingClip;
       }

@@ -2,15 +2,11 @@ import {randomBytes, randomUUID} from 'node:crypto';
 import {PassThrough, Readable} from 'node:stream';
 import {buffer} from 'node:stream/consumers';
 import {describe, expect, test} from 'vitest';
-import {
-  createClip,
-  createClipOwner,
-  createPaddedVideo,
-  startUpload,
-} from '../../../../test/clips.ts';
+import {createClip, createClipOwner, startUpload} from '../../../../test/clips.ts';
 import {useDiskStorage, useS3Storage, type TestStorage} from '../../../../test/clipStorages.ts';
 import {isS3ServerInstalled, S3_SERVER_MISSING_MESSAGE} from '../../../../test/s3Server.ts';
 import {useTestServer} from '../../../../test/useTestServer.ts';
+import {createLargeVideo} from '../../../../test/videos.ts';
 
 /** S3 receives this in three parts. */
 const LARGE_FILE_BYTES = 11 * 1024 * 1024;
@@ -83,12 +79,13 @@ describe.each(Object.entries(storages))('%s storage', async (_name, {clipStorage
   });
 
   test('serves a range of an uploaded clip', async () => {
-    const video = createPaddedVideo(LARGE_FILE_BYTES);
+    const video = await createLargeVideo(LARGE_FILE_BYTES);
     const clip = await createClip(await createClipOwner(server), {video});
+    const {body: storedVideo} = await server.anonymous.get(clip.videoUrl);
 
     const response = await server.anonymous.get(clip.videoUrl).set('Range', 'bytes=100-199');
 
-    expect(response.body).toEqual(video.subarray(100, 200));
+    expect(response.body).toEqual(storedVideo.subarray(100, 200));
   });
 
   test('keeps no file or row after a dropped connection', async () => {
