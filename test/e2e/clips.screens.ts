@@ -50,7 +50,9 @@ test('clips', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('clips-recorder');
   await phone.pressButtons('Start recording');
   await phone.capture('clips-recording');
-  await phone.pressButtons('Stop recording');
+  await phone.pressButtons('Back');
+  await phone.capture('clips-recording-leave');
+  await phone.pressButtons('Stop and review');
   await phone.getByText('Saved to your photo library').waitFor();
   await phone.capture('clips-review');
   await phone.pressButtons('Attach clip');
@@ -61,7 +63,9 @@ test('clips', async ({server, openPhone, isSmallPhone}) => {
   await phone.pressButtons('Start recording', 'Stop recording');
   await phone.getByText('Not saved to your photos').waitFor();
   await phone.capture('clips-review-photos-denied');
-  await phone.pressButtons('Back');
+  await phone.pressButtons('Discard');
+  await phone.capture('clips-review-discard');
+  await phone.pressButtons('Cancel', 'Back');
   await phone.capture('clips-review-leave');
   await phone.pressButtons('Keep for later', /Not attached yet$/);
   await phone.route(UPLOAD_URL, () => undefined);
@@ -84,6 +88,7 @@ test('clips', async ({server, openPhone, isSmallPhone}) => {
   await phone.unrouteAll({behavior: 'ignoreErrors'});
   await phone.pressButtons('Retry upload');
   await phone.getByText('Everything is uploaded').waitFor();
+  await phone.capture('clips-uploaded');
   await phone.pressButtons('Back');
   await openAthlete(phone, name);
   await phone.choose('Clips');
