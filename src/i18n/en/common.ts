@@ -15,6 +15,7 @@ export const common = {
   loadFailed: 'That didn’t load',
   lapsedTitle: 'Premium has ended',
   renew: 'Renew',
+  name: 'Name',
   you: 'You',
   tabs: {home: 'Home', today: 'Today', roster: 'Roster', settings: 'Settings'},
   connection: {

@@ -18,7 +18,6 @@ export const competitors = {
   rename: 'Rename',
   addName: 'Add name',
   renameTitle: 'Name for %{name}',
-  name: 'Name',
   withdraw: 'Mark as withdrawn',
   withdrew: '%{name} is withdrawn',
   reinstate: 'Bring back',

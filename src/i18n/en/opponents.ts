@@ -1,6 +1,6 @@
 export const opponents = {
   title: 'Opponents',
-  summary: 'Past results, head-to-head and your notes',
+  summary: 'Head-to-head results and notes',
   search: 'Search opponents',
   suggestions: 'Past opponents',
   useName: 'Use the name %{name}',

@@ -14,7 +14,6 @@ export const podium = {
     fillIn: {one: 'Fill in 1 missing name', other: 'Fill in %{count} missing names'},
     add: 'Add a name',
     addFor: 'Add a name for %{name}',
-    field: 'Name',
     hint: 'The ring is closed, so a name can be filled in only once.',
     stillPlaceholder: 'Enter the competitor’s own name.',
   },

@@ -3,12 +3,12 @@ import {ConfirmSheet} from 'components/ConfirmSheet';
 import {ListGroup} from 'components/List';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
-import {TextField} from 'components/TextField';
 import {useMergeOpponentMutation, type Opponent} from 'data/api/opponents';
 import {t} from 'i18n';
 import {describeRequestError} from 'i18n/describeRequestError';
 import {formatShortName} from 'i18n/format';
 import {OpponentRow} from 'scenes/opponents/OpponentRow';
+import {OpponentSearchField} from 'scenes/opponents/OpponentSearchField';
 import {useOpponentSearch} from 'scenes/opponents/useOpponentSearch';
 
 const CANDIDATE_COUNT = 6;
@@ -25,13 +25,7 @@ function DuplicatePicker({
   const candidates = matches.filter(({id}) => id !== opponent.id).slice(0, CANDIDATE_COUNT);
   return (
     <>
-      <TextField
-        label={t('opponents.search')}
-        icon="magnify"
-        value={query}
-        onChangeText={setQuery}
-        autoCorrect={false}
-      />
+      <OpponentSearchField query={query} onChange={setQuery} />
       {candidates.length === 0 ? (
         <Text color="textSecondary">{t('opponents.noMatchMessage')}</Text>
       ) : (

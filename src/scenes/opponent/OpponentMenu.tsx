@@ -1,13 +1,8 @@
-import {yupResolver} from '@hookform/resolvers/yup';
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
-import {object} from 'yup';
-import {normalizeName} from '@domain';
-import {Button} from 'components/Button';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {ListGroup, ListRow} from 'components/List';
+import {NameForm} from 'components/NameForm';
 import {Sheet} from 'components/Sheet';
-import {FormField} from 'components/TextField';
 import {
   useDeleteOpponentMutation,
   useRenameOpponentMutation,
@@ -15,44 +10,33 @@ import {
 } from 'data/api/opponents';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPlanStatus} from 'data/redux/selectors';
-import {nameSchema} from 'data/validation';
 import {t} from 'i18n';
 import {describeRequestError} from 'i18n/describeRequestError';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {MergeSheet} from './MergeSheet';
 
-const schema = object({name: nameSchema});
-
-export interface OpponentSheetProps {
+interface OpponentSheetProps {
   opponent: Opponent;
   onClose: () => void;
 }
 
-function RenameForm({opponent, onClose}: OpponentSheetProps): ReactElement {
+function RenameSheet({opponent, onClose}: OpponentSheetProps): ReactElement {
   const [renameOpponent, {isLoading, error}] = useRenameOpponentMutation();
-  const {control, handleSubmit} = useForm({
-    defaultValues: {name: opponent.name},
-    resolver: yupResolver(schema),
-  });
-  const saveName = handleSubmit(async ({name}) => {
-    const result = await renameOpponent({id: opponent.id, name: normalizeName(name)});
+  async function saveName(name: string): Promise<void> {
+    const result = await renameOpponent({id: opponent.id, name});
     if (!result.error) {
       onClose();
     }
-  });
+  }
   return (
-    <>
-      <FormField
-        control={control}
-        name="name"
-        label={t('competitors.name')}
-        error={describeRequestError(error)}
-        autoFocus
-        autoCapitalize="words"
-        onSubmitEditing={() => void saveName()}
+    <Sheet title={t('opponents.rename')} onClose={onClose}>
+      <NameForm
+        initialName={opponent.name}
+        requestError={describeRequestError(error)}
+        isSaving={isLoading}
+        onSave={name => void saveName(name)}
       />
-      <Button label={t('common.save')} isLoading={isLoading} onPress={() => void saveName()} />
-    </>
+    </Sheet>
   );
 }
 
@@ -84,11 +68,7 @@ export function OpponentMenu(props: OpponentSheetProps): ReactElement {
   const [step, setStep] = useState<'menu' | 'rename' | 'merge' | 'delete'>('menu');
   switch (step) {
     case 'rename':
-      return (
-        <Sheet title={t('opponents.rename')} onClose={onClose}>
-          <RenameForm {...props} />
-        </Sheet>
-      );
+      return <RenameSheet {...props} />;
     case 'merge':
       return <MergeSheet {...props} />;
     case 'delete':

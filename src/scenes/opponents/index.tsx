@@ -7,7 +7,6 @@ import {getListItemStyle} from 'components/List';
 import {OfflineNotice} from 'components/OfflineNotice';
 import {Screen} from 'components/Screen';
 import {Skeleton} from 'components/Skeleton';
-import {TextField} from 'components/TextField';
 import {VirtualList} from 'components/VirtualList';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPlanStatus} from 'data/redux/selectors';
@@ -15,13 +14,14 @@ import {t} from 'i18n';
 import type {ScreenProps} from 'navigation/types';
 import {OpponentLapseBanner} from './OpponentLapseBanner';
 import {OpponentRow} from './OpponentRow';
+import {OpponentSearchField} from './OpponentSearchField';
 import {styles} from './styles';
 import {useOpponentSearch} from './useOpponentSearch';
 
 export function OpponentsScreen({navigation}: ScreenProps<'Opponents'>): ReactElement {
   const isFree = useAppSelector(selectPlanStatus) === 'free';
   const [query, setQuery] = useState('');
-  const {matches, totalCount, errorCode, retry} = useOpponentSearch(query);
+  const {matches, totalCount, errorCode, reloadOpponents} = useOpponentSearch(query);
   const header = <Header title={t('opponents.title')} />;
 
   if (isFree) {
@@ -45,7 +45,11 @@ export function OpponentsScreen({navigation}: ScreenProps<'Opponents'>): ReactEl
   if (!matches) {
     return (
       <Screen header={header}>
-        {errorCode ? <ErrorState code={errorCode} onRetry={retry} /> : <Skeleton rowCount={6} />}
+        {errorCode ? (
+          <ErrorState code={errorCode} onRetry={reloadOpponents} />
+        ) : (
+          <Skeleton rowCount={6} />
+        )}
       </Screen>
     );
   }
@@ -63,14 +67,7 @@ export function OpponentsScreen({navigation}: ScreenProps<'Opponents'>): ReactEl
   return (
     <Screen header={header} isScrollable={false}>
       <View style={styles.search}>
-        <TextField
-          label={t('opponents.search')}
-          icon="magnify"
-          value={query}
-          onChangeText={setQuery}
-          autoCorrect={false}
-          enterKeyHint="search"
-        />
+        <OpponentSearchField query={query} onChange={setQuery} />
       </View>
       <VirtualList
         data={matches}

@@ -18,7 +18,7 @@ interface OpponentSearch {
   matches: Opponent[] | undefined;
   totalCount: number;
   errorCode: string | undefined;
-  retry: () => void;
+  reloadOpponents: () => void;
 }
 
 export function useOpponentSearch(query: string): OpponentSearch {
@@ -35,6 +35,6 @@ export function useOpponentSearch(query: string): OpponentSearch {
     matches,
     totalCount: opponents?.length ?? 0,
     errorCode: getErrorCode(error),
-    retry: () => void refetch(),
+    reloadOpponents: () => void refetch(),
   };
 }

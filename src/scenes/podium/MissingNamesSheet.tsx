@@ -1,53 +1,21 @@
-import {yupResolver} from '@hookform/resolvers/yup';
 import {useState, type ReactElement} from 'react';
-import {useForm} from 'react-hook-form';
-import {object} from 'yup';
 import {isPlaceholderName, normalizeName} from '@domain';
-import {Button} from 'components/Button';
 import {ListGroup, ListRow} from 'components/List';
+import {NameForm} from 'components/NameForm';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
-import {FormField} from 'components/TextField';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import {nameSchema} from 'data/validation';
 import {t} from 'i18n';
 import {formatPlace, joinDetails} from 'i18n/format';
 import type {PlacementRow} from './placements';
 
-const schema = object({
-  name: nameSchema.test(
-    'placeholder',
-    t('podium.names.stillPlaceholder'),
-    name => !isPlaceholderName(normalizeName(name)),
-  ),
-});
-
-function NameForm({onSave}: {onSave: (name: string) => void}): ReactElement {
-  const {control, handleSubmit} = useForm({
-    defaultValues: {name: ''},
-    resolver: yupResolver(schema),
-  });
-  const saveName = (): void => void handleSubmit(({name}) => onSave(name))();
-  return (
-    <>
-      <FormField
-        control={control}
-        name="name"
-        label={t('podium.names.field')}
-        autoFocus
-        autoCapitalize="words"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onSubmitEditing={saveName}
-      />
-      <Text variant="caption" color="textSecondary">
-        {t('podium.names.hint')}
-      </Text>
-      <Button label={t('common.save')} onPress={saveName} />
-    </>
-  );
-}
+const realNameSchema = nameSchema.test(
+  'placeholder',
+  t('podium.names.stillPlaceholder'),
+  name => !isPlaceholderName(normalizeName(name)),
+);
 
 interface MissingNamesSheetProps {
   ringId: string;
@@ -74,7 +42,15 @@ export function MissingNamesSheet({ringId, rows, onClose}: MissingNamesSheetProp
       title={t('podium.names.add')}
       subtitle={joinDetails(selectedRow.name, formatPlace(selectedRow.place))}
       onClose={onClose}>
-      <NameForm onSave={name => saveName(selectedRow.competitorId, name)} />
+      <NameForm
+        schema={realNameSchema}
+        renderHint={() => (
+          <Text variant="caption" color="textSecondary">
+            {t('podium.names.hint')}
+          </Text>
+        )}
+        onSave={name => saveName(selectedRow.competitorId, name)}
+      />
     </Sheet>
   ) : (
     <Sheet title={t('podium.names.title')} onClose={onClose}>
