@@ -20,6 +20,8 @@ export const history = {
   placeOfField: '%{ordinal} of %{fieldSize}',
   badges: {
     title: 'Badges',
+    allSeasons: 'All seasons',
+    seasonTitle: 'Badges earned in %{years}',
     names: {
       first_gold: 'First gold',
       first_podium: 'First podium',

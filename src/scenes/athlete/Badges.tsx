@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import {BADGE_KINDS, type BadgeKind} from '@domain';
+import {BADGE_KINDS, getSeason, type BadgeKind} from '@domain';
 import {Icon, type IconName} from 'components/Icon';
 import {Row} from 'components/Row';
 import {Section} from 'components/Section';
@@ -9,6 +9,7 @@ import type {History} from 'data/api/athletes';
 import type {Schemas} from 'data/api/types';
 import {t} from 'i18n';
 import {formatCalendarDate} from 'i18n/format';
+import {formatSeason} from 'i18n/formatAthletes';
 import {styles} from './styles';
 
 const BADGE_ICONS: Record<BadgeKind, IconName> = {
@@ -59,16 +60,32 @@ function Badge({kind, status}: BadgeProps): ReactElement {
   );
 }
 
-export function Badges({history}: {history: History}): ReactElement {
+/** Every badge, whenever it was earned, with the progress toward the others. */
+export function AllBadges({history: {badges, seasons}}: {history: History}): ReactElement {
+  const scope = seasons.length > 1 && (
+    <Text variant="caption" color="textSecondary">
+      {t('history.badges.allSeasons')}
+    </Text>
+  );
   return (
-    <Section title={t('history.badges.title')}>
+    <Section title={t('history.badges.title')} accessory={scope}>
       <Row gap="sm" align="flex-start">
         {BADGE_KINDS.map(kind => (
-          <Badge
-            key={kind}
-            kind={kind}
-            status={history.badges.find(badge => badge.kind === kind)}
-          />
+          <Badge key={kind} kind={kind} status={badges.find(badge => badge.kind === kind)} />
+        ))}
+      </Row>
+    </Section>
+  );
+}
+
+/** Only the badges that were earned in `history.season`. */
+export function SeasonBadges({history: {badges, season}}: {history: History}): ReactElement | null {
+  const earnedBadges = badges.filter(({award}) => award && getSeason(award.date) === season);
+  return earnedBadges.length === 0 ? null : (
+    <Section title={t('history.badges.seasonTitle', {years: formatSeason(season)})}>
+      <Row gap="sm" align="flex-start">
+        {earnedBadges.map(badge => (
+          <Badge key={badge.kind} kind={badge.kind} status={badge} />
         ))}
       </Row>
     </Section>

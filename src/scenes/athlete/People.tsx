@@ -1,5 +1,4 @@
-import {useState, type ReactElement} from 'react';
-import {Button} from 'components/Button';
+import type {ReactElement} from 'react';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {ListGroup} from 'components/List';
 import {Skeleton} from 'components/Skeleton';
@@ -7,13 +6,11 @@ import type {RosterAthlete} from 'data/api/athletes';
 import {getErrorCode} from 'data/api/client';
 import {useListLinksQuery} from 'data/api/links';
 import {t} from 'i18n';
-import {LinkFormSheet} from 'scenes/links/LinkFormSheet';
 import {LinkRow} from 'scenes/links/LinkRow';
 
 /** The owner sees every link of the athlete. A linked person sees only their own. */
 export function People({athlete}: {athlete: RosterAthlete}): ReactElement {
   const {data, error, refetch} = useListLinksQuery();
-  const [isInviting, setIsInviting] = useState(false);
   if (!data) {
     return error ? (
       <ErrorState code={getErrorCode(error)} onRetry={() => void refetch()} />
@@ -22,25 +19,17 @@ export function People({athlete}: {athlete: RosterAthlete}): ReactElement {
     );
   }
   const links = data.filter(({athleteId}) => athleteId === athlete.id);
-  return (
-    <>
-      {links.length === 0 ? (
-        <EmptyState
-          illustration="bow"
-          title={t('links.emptyTitle')}
-          message={t('links.emptyMessage')}
-        />
-      ) : (
-        <ListGroup>
-          {links.map(link => (
-            <LinkRow key={link.id} link={link} isAthleteHidden />
-          ))}
-        </ListGroup>
-      )}
-      {athlete.isEditable && (
-        <Button label={t('links.invite')} icon="account-plus" onPress={() => setIsInviting(true)} />
-      )}
-      {isInviting && <LinkFormSheet athletes={[athlete]} onClose={() => setIsInviting(false)} />}
-    </>
+  return links.length === 0 ? (
+    <EmptyState
+      illustration="bow"
+      title={t('links.emptyTitle')}
+      message={t('links.emptyMessage')}
+    />
+  ) : (
+    <ListGroup>
+      {links.map(link => (
+        <LinkRow key={link.id} link={link} isOnAthleteScreen />
+      ))}
+    </ListGroup>
   );
 }

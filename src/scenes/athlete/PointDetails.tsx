@@ -22,19 +22,15 @@ export function PointDetails({point}: {point: ProgressPoint}): ReactElement {
   const {tournament, averageScore, differenceFromRingAverage, events} = point;
   return (
     <View accessible aria-live="polite" style={styles.pointDetails}>
-      <Row align="flex-start">
-        <View style={styles.fill}>
-          <Text variant="captionStrong">
-            {joinDetails(tournament.name, formatCalendarDate(tournament.date))}
-          </Text>
-          <Text
-            variant="caption"
-            color={differenceFromRingAverage > 0 ? 'success' : 'textSecondary'}>
-            {describeDifference(differenceFromRingAverage)}
-          </Text>
-        </View>
+      <Row>
+        <Text variant="captionStrong" style={styles.fill}>
+          {joinDetails(tournament.name, formatCalendarDate(tournament.date))}
+        </Text>
         <Text variant="total">{formatAverage(averageScore)}</Text>
       </Row>
+      <Text variant="caption" color={differenceFromRingAverage > 0 ? 'success' : 'textSecondary'}>
+        {describeDifference(differenceFromRingAverage)}
+      </Text>
       {events.map(({ringId, eventType, place, fieldSize}) => (
         <Text key={ringId} variant="caption" color="textSecondary">
           {joinDetails(

@@ -89,6 +89,32 @@ test('another season is loaded when it is picked', async () => {
   expect(screen.getByLabelText('Gold: 1')).toBeOnTheScreen();
 });
 
+describe('with badges from two seasons', () => {
+  const seasons = [2026, 2020];
+  const badges = [
+    {kind: 'first_podium', count: 1, target: 1, award: {date: '2021-03-13'}},
+    {kind: 'first_gold', count: 1, target: 1, award: {date: '2026-10-03'}},
+    {kind: 'five_medals', count: 2, target: 5, award: null},
+  ];
+
+  test('the current season labels them as those of all seasons', async () => {
+    await openHistory(createHistory([], {seasons, badges}));
+
+    expect(screen.getByText('All seasons')).toBeOnTheScreen();
+    expect(screen.getAllByLabelText(/, earned /)).toHaveLength(2);
+  });
+
+  test('a past season shows only the badges that were earned in it', async () => {
+    const {serveHistory} = await openHistory(createHistory([], {seasons, badges}));
+    serveHistory(createHistory([], {season: 2020, seasons, badges}));
+
+    await chooseOption('2020–21 season');
+
+    expect(screen.getByText('Badges earned in 2020–21')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/earned/)).toHaveAccessibleName(/^First podium/);
+  });
+});
+
 test('a bracket result lists its bouts', async () => {
   const bout = {
     roundNo: 3,

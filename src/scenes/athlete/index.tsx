@@ -24,7 +24,8 @@ import type {ScreenProps} from 'navigation/types';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {ClipList} from 'scenes/clip-list';
 import {AddClipButton} from 'scenes/clip-list/AddClipButton';
-import {Badges} from './Badges';
+import {AllBadges, SeasonBadges} from './Badges';
+import {InviteButton} from './InviteButton';
 import {LockedPreview} from './LockedPreview';
 import {MedalTotals} from './MedalTotals';
 import {People} from './People';
@@ -81,7 +82,11 @@ function SegmentContent({athlete, viewModel}: ContentProps): ReactElement {
     return <People athlete={athlete} />;
   }
   if (!history) {
-    return errorCode ? <ErrorState code={errorCode} onRetry={viewModel.retry} /> : <Skeleton />;
+    return errorCode ? (
+      <ErrorState code={errorCode} onRetry={viewModel.reloadHistory} />
+    ) : (
+      <Skeleton />
+    );
   }
   const {lockedPreview, results} = history;
   const isEmpty = results.length === 0;
@@ -94,7 +99,11 @@ function SegmentContent({athlete, viewModel}: ContentProps): ReactElement {
           <MedalTotals history={history} />
           {isEmpty && <Banner icon="podium" title={emptyTitle} message={emptyMessage} />}
           {!lockedPreview && <ProgressCard key={history.season} results={results} />}
-          <Badges history={history} />
+          {viewModel.isCurrentSeason ? (
+            <AllBadges history={history} />
+          ) : (
+            <SeasonBadges history={history} />
+          )}
         </>
       )}
       {segment === 'results' && isEmpty && (
@@ -135,7 +144,12 @@ function AthleteHistory({athlete}: {athlete: RosterAthlete}): ReactElement {
     );
   }
   return (
-    <Screen header={header} isScrollable={false}>
+    <Screen
+      header={header}
+      footer={
+        viewModel.segment === 'people' && athlete.isEditable && <InviteButton athlete={athlete} />
+      }
+      isScrollable={false}>
       <VirtualList
         data={viewModel.segment === 'results' ? viewModel.resultGroups : []}
         keyExtractor={([result]) => result?.tournament.id ?? ''}

@@ -20,7 +20,7 @@ export const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
 
-  badge: {flex: 1, alignItems: 'center', paddingHorizontal: 2},
+  badge: {flex: 1, maxWidth: '25%', alignItems: 'center', paddingHorizontal: 2},
   badgeDisc: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,

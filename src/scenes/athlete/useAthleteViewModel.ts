@@ -6,7 +6,7 @@ import {t} from 'i18n';
 import {toCalendarDate} from 'i18n/format';
 import {formatSeason} from 'i18n/formatAthletes';
 
-export type AthleteSegment = 'season' | 'results' | 'clips' | 'people';
+type AthleteSegment = 'season' | 'results' | 'clips' | 'people';
 
 export interface AthleteViewModel {
   segments: {value: AthleteSegment; text: string}[];
@@ -14,13 +14,14 @@ export interface AthleteViewModel {
   selectSegment: (segment: AthleteSegment) => void;
   seasons: number[];
   season: number;
+  isCurrentSeason: boolean;
   selectSeason: (season: number) => void;
   /** Undefined until the selected season has loaded. */
   history: History | undefined;
   /** The results of each tournament, newest first. */
   resultGroups: AthleteResult[][];
   errorCode: string | undefined;
-  retry: () => void;
+  reloadHistory: () => void;
 }
 
 export function useAthleteViewModel(athleteId: string): AthleteViewModel {
@@ -45,10 +46,11 @@ export function useAthleteViewModel(athleteId: string): AthleteViewModel {
     selectSegment,
     seasons: data?.seasons ?? [],
     season,
+    isCurrentSeason: season === currentSeason,
     selectSeason,
     history,
     resultGroups: [...groupBy(history?.results ?? [], ({tournament}) => tournament.id).values()],
     errorCode: getErrorCode(error),
-    retry: () => void refetch(),
+    reloadHistory: () => void refetch(),
   };
 }

@@ -4,6 +4,7 @@ import {AthleteRow} from 'components/AthleteRow';
 import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {FittedText} from 'components/FittedText';
 import {ListGroup} from 'components/List';
 import {Row} from 'components/Row';
 import {Sheet} from 'components/Sheet';
@@ -56,12 +57,10 @@ export function IncomingLinkCard({link, athletes}: IncomingLinkCardProps): React
       <Row>
         <Avatar name={person} />
         <View style={styles.fill}>
-          <Text variant="bodyStrong">{person}</Text>
+          <FittedText variant="bodyStrong" text={person} />
           {/* Anyone can choose any display name, so the verified address is always shown. */}
           {person !== link.otherParty.email && (
-            <Text variant="caption" color="textSecondary">
-              {link.otherParty.email}
-            </Text>
+            <FittedText variant="caption" color="textSecondary" text={link.otherParty.email} />
           )}
         </View>
       </Row>

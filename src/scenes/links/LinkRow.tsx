@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {View} from 'react-native';
 import {Avatar} from 'components/Avatar';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {IconButton} from 'components/IconButton';
@@ -7,6 +8,7 @@ import {useRemoveLinkMutation, type Link} from 'data/api/links';
 import {t, type TranslationKey} from 'i18n';
 import {describeRequestError} from 'i18n/describeRequestError';
 import {joinDetails} from 'i18n/format';
+import {useAppNavigation} from 'navigation/useAppNavigation';
 import {formatOtherParty, formatRelationship} from './formatLink';
 import {styles} from './styles';
 
@@ -19,12 +21,13 @@ function getRemovalMessageKey({status, isOwner}: Link): TranslationKey {
 
 interface LinkRowProps {
   link: Link;
-  /** Omits the name of a shared athlete, on that athlete's own screen. */
-  isAthleteHidden?: boolean;
+  /** The row then neither names a shared athlete nor opens a followed one. */
+  isOnAthleteScreen?: boolean;
 }
 
 /** An accepted link, or one that the user sent. */
-export function LinkRow({link, isAthleteHidden}: LinkRowProps): ReactElement {
+export function LinkRow({link, isOnAthleteScreen}: LinkRowProps): ReactElement {
+  const navigation = useAppNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   const [removeLink, {isLoading, isSuccess, error}] = useRemoveLinkMutation();
   const person = formatOtherParty(link);
@@ -34,26 +37,36 @@ export function LinkRow({link, isAthleteHidden}: LinkRowProps): ReactElement {
   const subtitle = joinDetails(
     link.status !== 'accepted' && t(`links.${link.status}`),
     formatRelationship(link),
-    isFollowed ? t('links.sharedBy', {name: person}) : !isAthleteHidden && athlete,
+    isFollowed ? t('links.sharedBy', {name: person}) : !isOnAthleteScreen && athlete,
   );
+  const {athleteId} = link;
+  const openAthlete =
+    isFollowed && athleteId && !isOnAthleteScreen
+      ? () => navigation.navigate('Athlete', {athleteId})
+      : undefined;
   return (
     <>
-      <ListRow
-        title={title}
-        subtitle={subtitle}
-        leading={
-          link.status === 'accepted' ? <Avatar name={title} borderColor="success" /> : undefined
-        }
-        trailing={
-          <IconButton
-            icon="link-variant-off"
-            color="textSecondary"
-            label={t('links.removeLabel', {name: title})}
-            onPress={() => setIsConfirming(true)}
+      {/* Siblings, because a screen reader cannot reach a button inside another. */}
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <ListRow
+            title={title}
+            subtitle={subtitle}
+            leading={
+              link.status === 'accepted' ? <Avatar name={title} borderColor="success" /> : undefined
+            }
+            trailing={null}
+            onPress={openAthlete}
+            style={styles.rowContent}
           />
-        }
-        style={styles.row}
-      />
+        </View>
+        <IconButton
+          icon="link-variant-off"
+          color="textSecondary"
+          label={t('links.removeLabel', {name: title})}
+          onPress={() => setIsConfirming(true)}
+        />
+      </View>
       {isConfirming && !isSuccess && (
         <ConfirmSheet
           title={t('links.removeTitle')}

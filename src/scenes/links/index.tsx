@@ -17,7 +17,11 @@ import {useLinksViewModel, type LinksViewModel} from './useLinksViewModel';
 function LinkSections({viewModel}: {viewModel: LinksViewModel}): ReactElement {
   const {sections, errorCode, shareableAthletes} = viewModel;
   if (!sections) {
-    return errorCode ? <ErrorState code={errorCode} onRetry={viewModel.retry} /> : <Skeleton />;
+    return errorCode ? (
+      <ErrorState code={errorCode} onRetry={viewModel.reloadLinks} />
+    ) : (
+      <Skeleton />
+    );
   }
   return (
     <>
@@ -50,7 +54,7 @@ function LinkSections({viewModel}: {viewModel: LinksViewModel}): ReactElement {
 
 export function LinksScreen(): ReactElement {
   const viewModel = useLinksViewModel();
-  const {shareableAthletes, openForm, setOpenForm} = viewModel;
+  const {shareableAthletes, openFormKind, setOpenFormKind} = viewModel;
   const canInvite = shareableAthletes.length > 0;
   const footer = (
     <Row gap="sm" align="stretch">
@@ -58,20 +62,24 @@ export function LinksScreen(): ReactElement {
         label={t('links.ask')}
         variant={canInvite ? 'secondary' : 'primary'}
         isFlexible
-        onPress={() => setOpenForm('request')}
+        onPress={() => setOpenFormKind('request')}
       />
       {canInvite && (
-        <Button label={t('links.invite')} isFlexible onPress={() => setOpenForm('invitation')} />
+        <Button
+          label={t('links.invite')}
+          isFlexible
+          onPress={() => setOpenFormKind('invitation')}
+        />
       )}
     </Row>
   );
   return (
     <Screen header={<Header title={t('links.title')} />} footer={footer}>
       <LinkSections viewModel={viewModel} />
-      {openForm && (
+      {openFormKind && (
         <LinkFormSheet
-          athletes={openForm === 'invitation' ? shareableAthletes : []}
-          onClose={() => setOpenForm(undefined)}
+          athletes={openFormKind === 'invitation' ? shareableAthletes : []}
+          onClose={() => setOpenFormKind(undefined)}
         />
       )}
     </Screen>

@@ -118,3 +118,18 @@ test('an accepted invitation offers to open the athlete', async () => {
 
   expect(screen.getByRole('heading', {name: athlete.name})).toBeOnTheScreen();
 });
+
+test('the row of a followed athlete opens that athlete', async () => {
+  const athlete = createAthlete({isOwner: false});
+  const link = createLink({
+    status: 'accepted',
+    isOwner: false,
+    athleteId: athlete.id,
+    athleteName: athlete.name,
+  });
+  await openLinks([athlete], [link]);
+
+  await pressButtons('Maya Okafor, Instructor · Shared by Ms. Navarro');
+
+  expect(screen.getByRole('heading', {name: athlete.name})).toBeOnTheScreen();
+});

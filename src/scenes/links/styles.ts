@@ -4,5 +4,6 @@ import {spacing} from 'theme';
 export const styles = StyleSheet.create({
   fill: {flex: 1},
   card: {gap: spacing.md},
-  row: {paddingRight: spacing.xs},
+  row: {flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs},
+  rowContent: {paddingRight: spacing.xs},
 });

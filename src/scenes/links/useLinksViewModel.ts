@@ -12,9 +12,9 @@ export interface LinksViewModel {
   sections: {name: SectionName; links: Link[]}[] | undefined;
   shareableAthletes: RosterAthlete[];
   errorCode: string | undefined;
-  retry: () => void;
-  openForm: Link['kind'] | undefined;
-  setOpenForm: (kind: Link['kind'] | undefined) => void;
+  reloadLinks: () => void;
+  openFormKind: Link['kind'] | undefined;
+  setOpenFormKind: (kind: Link['kind'] | undefined) => void;
 }
 
 function getSectionName(link: Link): SectionName {
@@ -31,7 +31,7 @@ export function useLinksViewModel(): LinksViewModel {
     refetch,
   } = useListLinksQuery(undefined, {refetchOnMountOrArgChange: true});
   const {data: athletes = []} = useListAthletesQuery();
-  const [openForm, setOpenForm] = useState<Link['kind']>();
+  const [openFormKind, setOpenFormKind] = useState<Link['kind']>();
   return {
     sections:
       links &&
@@ -41,8 +41,8 @@ export function useLinksViewModel(): LinksViewModel {
       })).filter(section => section.links.length > 0),
     shareableAthletes: athletes.filter(({isEditable}) => isEditable),
     errorCode: getErrorCode(error),
-    retry: () => void refetch(),
-    openForm,
-    setOpenForm,
+    reloadLinks: () => void refetch(),
+    openFormKind,
+    setOpenFormKind,
   };
 }
