@@ -27,7 +27,7 @@ export function RankField({control}: {control: Control<AthleteFormValues>}): Rea
           Keyboard.dismiss();
           setIsOpen(true);
         }}
-        style={styles.select}>
+        style={[styles.select, fieldState.invalid && styles.invalidSelect]}>
         <Text color={field.value ? 'text' : 'textSecondary'}>{text}</Text>
         <Icon name="chevron-down" />
       </Touchable>

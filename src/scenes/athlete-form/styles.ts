@@ -13,4 +13,5 @@ export const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
+  invalidSelect: {borderColor: colors.accentText},
 });

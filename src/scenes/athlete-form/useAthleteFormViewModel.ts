@@ -75,7 +75,7 @@ export function useAthleteFormViewModel({
   const {isSuccess, isLoading, error} = athleteId ? update : creation;
 
   const leavePrompt = useLeaveGuard(formState.isDirty && !isSuccess && !isDeleted);
-  // Leaves from an effect, once the render before it has lifted the guard.
+  // Leaves from an effect, once the render before it has disabled the leave guard.
   useEffect(() => {
     if (isSuccess) {
       navigation.goBack();
@@ -108,7 +108,8 @@ export function useAthleteFormViewModel({
     athlete,
     control,
     isSaving: isLoading,
-    requestError: describeRequestError(error),
+    // The paywall explains `athlete_limit`, which no longer holds after a purchase.
+    requestError: getErrorCode(error) === 'athlete_limit' ? undefined : describeRequestError(error),
     saveAthlete: () => void saveAthlete(),
     finishDeletion: () => setIsDeleted(true),
     leavePrompt,

@@ -1,11 +1,11 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {PREMIUM_USER} from '../../../test/athletes';
 import {pressButton, pressControl} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
 import {createPlanOffers} from './planOffers';
 
-const PREMIUM_USER = {...TEST_USER, premiumUntil: '2099-03-13T12:00:00.000Z'};
 const LAPSED_USER = {...TEST_USER, premiumUntil: '2020-03-13T12:00:00.000Z'};
 const OWNED_RECEIPT = {store: 'app_store', receipt: 'fake.yearly.1'};
 
@@ -21,7 +21,7 @@ async function purchaseYearlyPlan(response) {
   return {phone, app};
 }
 
-test('it gives the reason for which it was opened', async () => {
+test('the paywall gives the reason for which it was opened', async () => {
   await openPaywall(createFakePhone(), 'athletes');
 
   expect(screen.getByText(/The free plan has one athlete/)).toBeOnTheScreen();
@@ -123,7 +123,7 @@ test('an unsent receipt is sent again while the socket stays open', async () => 
   expect(screen.getByText(/You have\sPremium/)).toBeOnTheScreen();
 });
 
-test('a receipt outlasts an expired session', async () => {
+test('a receipt stays stored after the session expires', async () => {
   const {phone} = await purchaseYearlyPlan(createProblem(401, 'unauthorized'));
 
   expect(phone.storedItems.get('persist:receipts')).toContain(phone.billing.receipts[0].receipt);

@@ -70,7 +70,7 @@ function Placeholder({viewModel}: {viewModel: RosterViewModel}): ReactElement {
     );
   }
   return viewModel.errorCode ? (
-    <ErrorState code={viewModel.errorCode} onRetry={viewModel.retry} />
+    <ErrorState code={viewModel.errorCode} onRetry={viewModel.reloadRoster} />
   ) : (
     <Skeleton />
   );
@@ -93,7 +93,7 @@ export function RosterScreen(): ReactElement {
     );
   }
   return (
-    <Screen header={header} footer={footer} hasFooterBorder={false} isScrollable={false}>
+    <Screen header={header} footer={footer} isScrollable={false}>
       <VirtualList
         data={items}
         keyExtractor={({athlete}) => athlete.id}

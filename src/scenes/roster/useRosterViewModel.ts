@@ -16,7 +16,7 @@ export interface RosterViewModel {
   items: RosterItem[] | undefined;
   errorCode: string | undefined;
   incomingLinkCount: number;
-  retry: () => void;
+  reloadRoster: () => void;
   addAthlete: () => void;
   openAthlete: (athleteId: string) => void;
   openLinks: () => void;
@@ -36,7 +36,7 @@ export function useRosterViewModel(): RosterViewModel {
     })),
     errorCode: getErrorCode(error),
     incomingLinkCount: links.filter(isIncomingLink).length,
-    retry: () => void refetch(),
+    reloadRoster: () => void refetch(),
     addAthlete: () => addAthlete(),
     openAthlete: athleteId => navigation.navigate('Athlete', {athleteId}),
     openLinks: () => navigation.navigate('Links'),
