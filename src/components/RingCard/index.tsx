@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
-import {Icon} from 'components/Icon';
+import {FittedText} from 'components/FittedText';
+import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {getRingLabel, RingStatusPill} from 'components/RingRow';
 import {getRingProgress} from 'components/RingRow/progress';
@@ -10,7 +11,7 @@ import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {isOpenRing, isScoredOpenRing, type ListedRing} from 'data/ringList';
 import {formatRingSubtitle, formatScore, formatShortName} from 'i18n/format';
-import {sizes, useIsCramped} from 'theme';
+import {useIsCramped} from 'theme';
 import {styles} from './styles';
 
 /** The medallists of a closed ring. For an open one, the user's athletes once scored, or else the leader. */
@@ -63,14 +64,13 @@ export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void
       {listShownRows(item, markedIds).map(({competitorId, place, name, total}) => (
         <Row key={competitorId}>
           <PlaceBadge place={place} />
-          <Row gap="xs" style={styles.fill}>
-            <Text variant="bodyStrong" maxScale={1.3} style={styles.name}>
-              {isCramped ? formatShortName(name, item.view?.competitors ?? item.leaders) : name}
-            </Text>
-            {markedIds.includes(competitorId) && (
-              <Icon name="star" color="gold" size={sizes.smallIcon} />
-            )}
-          </Row>
+          <FittedText
+            variant="bodyStrong"
+            maxScale={1.3}
+            text={isCramped ? formatShortName(name, item.view?.competitors ?? item.leaders) : name}
+            style={styles.fill}>
+            {markedIds.includes(competitorId) && <OwnAthleteStar />}
+          </FittedText>
           {ring.format === 'scored' && (
             <Text variant={isOpenRing(item) ? 'total' : 'title'}>{formatScore(total)}</Text>
           )}

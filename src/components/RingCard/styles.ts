@@ -3,7 +3,6 @@ import {colors, radii} from 'theme';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
-  name: {flexShrink: 1, minWidth: 0},
   progressTrack: {height: 6, borderRadius: radii.pill, backgroundColor: colors.surfaceRaised},
   progressFill: {height: '100%', borderRadius: radii.pill, backgroundColor: colors.accent},
 });

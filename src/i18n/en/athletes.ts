@@ -36,7 +36,7 @@ export const athletes = {
   roster: {
     emptyTitle: 'Who are you cheering for?',
     emptyMessage: 'Add your athlete to see their place live in every ring and keep their results.',
-    follow: 'Follow someone’s athlete',
+    follow: 'Follow an athlete',
     requests: {one: '1 link request', other: '%{count} link requests'},
     review: 'Review',
   },

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Avatar} from 'components/Avatar';
+import {FittedText} from 'components/FittedText';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -16,7 +17,7 @@ export function ProfileRow({user, onPress}: {user: User; onPress: () => void}): 
       style={styles.profile}>
       <Avatar name={user.displayName} />
       <View style={styles.profileTexts}>
-        <Text variant="bodyStrong">{user.displayName}</Text>
+        <FittedText variant="bodyStrong" text={user.displayName} />
         {/* An address has no space at which to wrap. */}
         <Text
           variant="caption"

@@ -45,7 +45,7 @@ export function TodayScreen(): ReactElement {
   const header = (
     <TabHeader
       title={t(isToday ? 'today.title' : 'today.earlierDay')}
-      subtitle={formatCalendarDate(date, 'EEEE, MMMM d')}>
+      subtitle={formatCalendarDate(date, isToday ? 'EEEE, MMMM d' : 'EEE, MMM d, yyyy')}>
       {earlierTournaments.length > 0 && (
         <IconButton
           isFilled

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Card} from 'components/Card';
+import {FittedText} from 'components/FittedText';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
@@ -33,7 +34,7 @@ export function AthleteTile({item: {athlete, current}, onPress}: AthleteTileProp
       onPress={onPress}
       style={[styles.tile, stage === 'competing' && styles.competingTile]}>
       <View style={styles.texts}>
-        <Text variant="captionStrong">{athlete.name}</Text>
+        <FittedText variant="captionStrong" text={athlete.name} />
         <Text variant="caption" color={STAGE_COLORS[stage] ?? 'textSecondary'}>
           {joinDetails(current.ring.label, stageText)}
         </Text>

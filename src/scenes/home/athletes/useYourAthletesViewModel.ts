@@ -1,5 +1,3 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {parseISO} from 'date-fns/parseISO';
 import type {Pairing, Ring} from '@domain';
 import {useListAthletesQuery, type RosterAthlete} from 'data/api/athletes';
 import {useFocusedRingViews} from 'data/hooks/useFocusedRingViews';
@@ -10,9 +8,8 @@ import {selectMarks} from 'data/redux/markSelectors';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {useOpenRing} from 'navigation/useOpenRing';
 import {comparePositions, getAthletePosition, type AthletePosition} from './athletePosition';
+import {isCurrentAthleteRing, listCurrentRingIds} from './athleteRings';
 
-/** A socket joins at most 200 rings. The rest is left for followed rings and the ring on screen. */
-export const MAX_SUBSCRIBED_RING_COUNT = 120;
 /** Athletes without a current ring fill the list up to this length. */
 const MIN_ROW_COUNT = 4;
 
@@ -30,21 +27,6 @@ export interface YourAthletesViewModel {
   openRing: (ring: Ring) => void;
   openAthlete: (athleteId: string) => void;
   openRoster: () => void;
-}
-
-/** Today's rings, and yesterday's while they are open, since a tournament can run late or over two days. */
-function isCurrent(date: string, status: Ring['status'], today: string): boolean {
-  const ageInDays = differenceInCalendarDays(parseISO(today), parseISO(date));
-  return ageInDays === 0 || (ageInDays === 1 && status === 'open');
-}
-
-/** Open rings come first, so that the limit drops closed ones. */
-export function listCurrentRingIds(athletes: RosterAthlete[], today: string): string[] {
-  const marks = athletes
-    .flatMap(athlete => athlete.marks)
-    .filter(({date, ringStatus}) => isCurrent(date, ringStatus, today));
-  const openFirst = [...marks.filter(({ringStatus}) => ringStatus === 'open'), ...marks];
-  return [...new Set(openFirst.map(({ringId}) => ringId))].slice(0, MAX_SUBSCRIBED_RING_COUNT);
 }
 
 export function useYourAthletesViewModel(): YourAthletesViewModel {
@@ -70,7 +52,7 @@ export function useYourAthletesViewModel(): YourAthletesViewModel {
         const view = views[ringId];
         const position =
           view &&
-          isCurrent(view.ring.tournament.date, view.ring.status, today) &&
+          isCurrentAthleteRing(view.ring.tournament.date, view.ring.status, today) &&
           getAthletePosition(view, competitorId, listReportedBouts(ringId));
         return position ? [{ring: view.ring, position}] : [];
       })
