@@ -1,12 +1,10 @@
-import {randomUUID} from 'node:crypto';
 import {createAthlete, createLink, linkUser, recordPlacement} from '../../backend/test/athletes.ts';
 import {enterScore, finishRing, recordBout} from '../../backend/test/rings.ts';
+import {createEmail} from './support/email.ts';
 import {test} from './support/fixtures.ts';
 import {createMarkedRing, createSeasonOwner, openAthlete, openTab} from './support/season.ts';
 
 const LONG_NAME = 'Maximiliana Featherstonehaugh-Villanueva';
-
-const createEmail = name => `${name}.${randomUUID().slice(0, 4)}@example.com`;
 
 test('a season and its links', async ({server, openPhone, isSmallPhone}) => {
   test.slow();
@@ -56,13 +54,27 @@ test('a season and its links', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('links-invite');
 });
 
+test('a past season', async ({server, openPhone}) => {
+  const user = await server.createUser({plan: 'premium'});
+  const athleteId = await createAthlete(user);
+  await recordPlacement(user, athleteId, 2, '2025-10-04');
+  await recordPlacement(user, athleteId, 1);
+  const phone = await openPhone(user);
+  await openAthlete(phone, 'Ava Lindqvist');
+  await phone.getByLabel(/^First gold/).scrollIntoViewIfNeeded();
+  await phone.capture('athletes-history-seasons');
+  await phone.choose('2025–26 season');
+  await phone.getByText('Badges earned in 2025–26').scrollIntoViewIfNeeded();
+  await phone.capture('athletes-history-past-season');
+});
+
 test('a new, a free and a lapsed roster', async ({server, openPhone, isSmallPhone}) => {
   const user = await server.createUser();
   const phone = await openPhone(user);
   await openTab(phone, 'Roster');
   await phone.getByText('Who are you cheering for?').waitFor();
   await phone.capture('athletes-roster-empty');
-  await phone.pressButtons('Follow someone’s athlete');
+  await phone.pressButtons('Follow an athlete');
   await phone.capture('links-empty');
   await phone.pressButtons('Back', 'Add athlete', 'Save');
   await phone.capture('athletes-form');

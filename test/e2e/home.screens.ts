@@ -7,6 +7,7 @@ import {
   recordBout,
 } from '../../backend/test/rings.ts';
 import {test} from './support/fixtures.ts';
+import {openTab} from './support/season.ts';
 
 const LONG_NAME = 'Maximiliana Okafor-Featherstonehaugh III';
 const LONG_TOURNAMENT_NAME = 'Pacific Northwest Spring Regional Finals';
@@ -15,7 +16,7 @@ test('home and today without rings', async ({server, openPhone}) => {
   const phone = await openPhone(await server.createUser());
   await phone.getByText('Ready for tournament day').waitFor();
   await phone.capture('home-empty');
-  await phone.getByRole('tab', {name: 'Today'}).click();
+  await openTab(phone, 'Today');
   await phone.getByText('No rings today').waitFor();
   await phone.capture('today-empty');
 });
@@ -63,7 +64,7 @@ test('home and today on a tournament day', async ({server, openPhone, isSmallPho
   await phone.capture('home');
   await phone.getButton(/^Ring 2, /).scrollIntoViewIfNeeded();
   await phone.capture('home-following');
-  await phone.getByRole('tab', {name: 'Today'}).click();
+  await openTab(phone, 'Today');
   await phone.getByText('3 rings').waitFor();
   await phone.capture('today');
   await phone.pressButtons('Earlier days');

@@ -1,7 +1,6 @@
 import {test} from './support/fixtures.ts';
-import {ATHLETE_NAME, createPastMeeting} from './support/opponents.ts';
+import {ATHLETE_NAME, createPastMeeting, openOpponents} from './support/opponents.ts';
 import {openRingFromHome} from './support/scoring.ts';
-import {openTab} from './support/season.ts';
 
 const getOpponentName = isSmallPhone =>
   isSmallPhone ? 'Zoë Featherstonehaugh-Montgomery Smythe' : 'Zoë Martínez';
@@ -9,8 +8,7 @@ const getOpponentName = isSmallPhone =>
 test('opponents', async ({server, openPhone, isSmallPhone}) => {
   const {owner} = await createPastMeeting(server, getOpponentName(isSmallPhone));
   const phone = await openPhone(owner);
-  await openTab(phone, 'Roster');
-  await phone.pressButtons(/^Opponents/);
+  await openOpponents(phone);
   await phone.getByLabel('Search opponents').waitFor();
   await phone.capture('opponents');
   await phone.getByLabel('Search opponents').fill('Xavier');
@@ -21,14 +19,16 @@ test('opponents', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('opponents-detail');
   await phone.pressButtons('Back', /^Hana Kim/, 'Opponent options', 'Merge with a duplicate');
   await phone.capture('opponents-merge');
+  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.pressButtons('Opponent options', 'Rename');
+  await phone.capture('opponents-rename');
 });
 
 test('opponents on the free plan', async ({server, openPhone}) => {
   const {owner} = await createPastMeeting(server);
   await server.setPlan(owner.id, 'free');
   const phone = await openPhone(owner);
-  await openTab(phone, 'Roster');
-  await phone.pressButtons(/^Opponents/);
+  await openOpponents(phone);
   await phone.capture('opponents-locked');
 });
 

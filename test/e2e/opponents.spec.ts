@@ -1,13 +1,7 @@
 import {createRing} from '../../backend/test/rings.ts';
 import {expect, test} from './support/fixtures.ts';
-import {ATHLETE_NAME, createPastMeeting} from './support/opponents.ts';
+import {ATHLETE_NAME, createPastMeeting, openOpponents} from './support/opponents.ts';
 import {openRingFromHome} from './support/scoring.ts';
-import {openTab} from './support/season.ts';
-
-async function openOpponents(phone) {
-  await openTab(phone, 'Roster');
-  await phone.pressButtons(/^Opponents/);
-}
 
 test('a misspelt search finds the opponent and their shared result', async ({
   server,

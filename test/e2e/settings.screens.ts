@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {createEmail} from './support/email.ts';
 import {test} from './support/fixtures.ts';
 import {openTab} from './support/season.ts';
 import {openPaywall} from './support/settings.ts';
@@ -6,7 +6,7 @@ import {openPaywall} from './support/settings.ts';
 test('settings', async ({server, openPhone, isSmallPhone}) => {
   const user = await server.createUser({
     plan: 'premium',
-    email: `dana.${randomUUID().slice(0, 4)}@example.com`,
+    email: createEmail('dana'),
     displayName: isSmallPhone ? 'Alexandria Montgomery-Fitzgerald Okonkwo' : 'Dana R.',
   });
   const phone = await openPhone(user, {permissions: ['notifications']});
@@ -25,9 +25,7 @@ test('settings', async ({server, openPhone, isSmallPhone}) => {
 });
 
 test('failures', async ({server, openPhone}) => {
-  const phone = await openPhone(
-    await server.createUser({email: `dana.${randomUUID().slice(0, 4)}@example.com`}),
-  );
+  const phone = await openPhone(await server.createUser({email: createEmail('dana')}));
   await openTab(phone, 'Settings');
   await phone.getByText('Notifications are off').scrollIntoViewIfNeeded();
   await phone.capture('settings-permission-denied');

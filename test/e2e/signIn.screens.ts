@@ -1,4 +1,4 @@
-import {randomUUID} from 'node:crypto';
+import {createEmail} from './support/email.ts';
 import {test} from './support/fixtures.ts';
 
 test('sign-in', async ({server, openPhone}) => {
@@ -6,7 +6,7 @@ test('sign-in', async ({server, openPhone}) => {
   await phone.getByLabel('Email address').waitFor();
   await phone.capture('sign-in');
 
-  await phone.getByLabel('Email address').fill(`dana.${randomUUID().slice(0, 4)}@example.com`);
+  await phone.getByLabel('Email address').fill(createEmail('dana'));
   await phone.setAirplaneMode(true);
   await phone.pressButtons('Email me a code');
   await phone.getByRole('alert').waitFor();

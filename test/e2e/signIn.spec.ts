@@ -1,4 +1,5 @@
 import {expect, test} from './support/fixtures.ts';
+import {openTab} from './support/season.ts';
 
 test('a new user signs in with the mailed code and stays signed in after a restart', async ({
   server,
@@ -15,7 +16,7 @@ test('a new user signs in with the mailed code and stays signed in after a resta
 
   await phone.reload();
 
-  await phone.getByRole('tab', {name: 'Settings'}).click();
+  await openTab(phone, 'Settings');
   await expect(phone.getByText('new.parent@example.com')).toBeVisible();
 });
 
@@ -23,7 +24,7 @@ test('signing out revokes the session', async ({server, openPhone}) => {
   const user = await server.createUser();
   const phone = await openPhone(user);
 
-  await phone.getByRole('tab', {name: 'Settings'}).click();
+  await openTab(phone, 'Settings');
   await phone.pressButtons('Sign out');
 
   await expect(phone.getByLabel('Email address')).toBeVisible();

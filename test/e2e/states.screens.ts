@@ -6,12 +6,12 @@ import {openAthlete, openTab} from './support/season.ts';
 /** How a screen looks when nothing is cached and its request hangs or fails. */
 const STATES = {
   loading: {
-    answer: () => undefined,
-    getMarker: phone => phone.getByRole('progressbar', {name: 'Loading'}),
+    handleRoute: () => undefined,
+    getStateIndicator: phone => phone.getByRole('progressbar', {name: 'Loading'}),
   },
   error: {
-    answer: route => route.abort(),
-    getMarker: phone => phone.getByRole('button', {name: /Retry/}),
+    handleRoute: route => route.abort(),
+    getStateIndicator: phone => phone.getByRole('button', {name: /Retry/}),
   },
 };
 
@@ -21,33 +21,33 @@ async function openRosterItem(phone, ...labels) {
 }
 
 const TABS = {
-  home: {url: /\/api\/rings$/, open: () => undefined},
-  today: {url: /\/api\/rings\?date/, open: phone => openTab(phone, 'Today')},
-  roster: {url: /\/api\/athletes$/, open: phone => openTab(phone, 'Roster')},
+  home: {url: /\/api\/rings$/, openScreen: () => undefined},
+  today: {url: /\/api\/rings\?date/, openScreen: phone => openTab(phone, 'Today')},
+  roster: {url: /\/api\/athletes$/, openScreen: phone => openTab(phone, 'Roster')},
 };
 
 const DETAIL_SCREENS = {
-  history: {url: /\/history\?/, open: phone => openAthlete(phone, ATHLETE_NAME)},
+  history: {url: /\/history\?/, openScreen: phone => openAthlete(phone, ATHLETE_NAME)},
   clips: {
     url: /\/athletes\/.*\/clips/,
-    open: phone => openAthlete(phone, ATHLETE_NAME).then(() => phone.choose('Clips')),
+    openScreen: phone => openAthlete(phone, ATHLETE_NAME).then(() => phone.choose('Clips')),
   },
-  links: {url: /\/api\/links$/, open: phone => openRosterItem(phone, /^Links/)},
-  opponents: {url: /\/api\/opponents$/, open: phone => openRosterItem(phone, /^Opponents/)},
+  links: {url: /\/api\/links$/, openScreen: phone => openRosterItem(phone, /^Links/)},
+  opponents: {url: /\/api\/opponents$/, openScreen: phone => openRosterItem(phone, /^Opponents/)},
   opponent: {
     url: /\/api\/opponents\/./,
-    open: phone => openRosterItem(phone, /^Opponents/, /^Hana Kim/),
+    openScreen: phone => openRosterItem(phone, /^Opponents/, /^Hana Kim/),
   },
 };
 
 async function captureScreens(phone, screens, stateName) {
-  const {answer, getMarker} = STATES[stateName];
+  const {handleRoute, getStateIndicator} = STATES[stateName];
   await phone.addInitScript(() => localStorage.removeItem('persist:api'));
-  for (const [screenName, {url, open}] of Object.entries(screens)) {
-    await phone.route(url, answer);
+  for (const [screenName, {url, openScreen}] of Object.entries(screens)) {
+    await phone.route(url, handleRoute);
     await phone.reload();
-    await open(phone);
-    await getMarker(phone).first().waitFor();
+    await openScreen(phone);
+    await getStateIndicator(phone).first().waitFor();
     await phone.capture(`state-${screenName}-${stateName}`);
     await phone.unroute(url);
   }

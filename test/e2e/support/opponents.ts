@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 import {markAthlete} from '../../../backend/test/athletes.ts';
 import {createRing, recordBout, type TestRing} from '../../../backend/test/rings.ts';
 import type {TestServer, TestUser} from '../../../backend/test/testServer.ts';
-import {createMarkedRing} from './season.ts';
+import type {Phone} from './phone.ts';
+import {createMarkedRing, openTab} from './season.ts';
 
 export const ATHLETE_NAME = 'Maya Okafor';
 
@@ -43,4 +44,9 @@ export async function createPastMeeting(
       return rematch;
     },
   };
+}
+
+export async function openOpponents(phone: Phone): Promise<void> {
+  await openTab(phone, 'Roster');
+  await phone.pressButtons(/^Opponents/);
 }

@@ -1,15 +1,15 @@
-import {randomUUID} from 'node:crypto';
 import {seedPremiumSeason} from '../../../backend/dev/seed/season.ts';
 import {createAthlete, markAthlete} from '../../../backend/test/athletes.ts';
 import {createRing, type TestRing} from '../../../backend/test/rings.ts';
 import type {TestServer, TestUser} from '../../../backend/test/testServer.ts';
+import {createEmail} from './email.ts';
 import type {Phone} from './phone.ts';
 
 /** A premium user with the dev seed's three athletes and six tournaments. Ava is the first. */
 export async function createSeasonOwner(
   server: TestServer,
 ): Promise<{owner: TestUser; athleteIds: string[]}> {
-  const email = `karin.${randomUUID().slice(0, 4)}@example.com`;
+  const email = createEmail('karin');
   const login = {email, displayName: 'Karin L.', description: ''};
   const {athletes} = await seedPremiumSeason(server, login);
   const owner = await server.createUser({...login, plan: 'premium'});
