@@ -119,7 +119,7 @@ async function closeOfflineOverConflict(server, openPhone) {
   return {user, phone};
 }
 
-test('a free user’s offline close is refused over a conflict, and the next event’s scores still arrive', async ({
+test('the next event’s scores arrive although a free user’s offline close is refused', async ({
   server,
   openPhone,
 }) => {
@@ -135,7 +135,17 @@ test('a free user’s offline close is refused over a conflict, and the next eve
     {eventType: 'forms_traditional', status: 'open'},
     {eventType: 'weapons_traditional', totals: [27.6]},
   ]);
+});
+
+test('an offline close that is refused over a conflict shows the reason', async ({
+  server,
+  openPhone,
+}) => {
+  const {phone} = await closeOfflineOverConflict(server, openPhone);
+
+  await phone.setAirplaneMode(false);
   await phone.pressButtons('Back', /^1 change wasn’t saved/);
+
   await expect(phone.getByText('Not saved. Some entries still differ.')).toBeVisible();
 });
 

@@ -37,7 +37,6 @@ interface ListRowProps {
   /** Defaults to the title and subtitle. */
   label?: string;
   onPress?: () => void;
-  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -50,7 +49,6 @@ export function ListRow({
   trailing,
   label,
   onPress,
-  isDisabled,
   style,
 }: ListRowProps): ReactElement {
   const content = (
@@ -71,7 +69,6 @@ export function ListRow({
     <Touchable
       label={label ?? [title, subtitle].filter(Boolean).join(', ')}
       onPress={onPress}
-      disabled={isDisabled}
       style={[styles.row, style]}>
       {content}
     </Touchable>

@@ -19,7 +19,7 @@ function Cell({onLayout, index: _index, ...props}: ViewProps & {index: number}):
   return <View {...props} onLayout={event => currentHandler.current?.(event)} />;
 }
 
-/** Every long list of the app. */
+/** Every long list of the app, except those that use ReorderingList. */
 export function VirtualList<Item>(
   props: FlashListProps<Item> & {ref?: Ref<VirtualListRef<Item>>},
 ): ReactElement {

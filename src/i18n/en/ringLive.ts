@@ -3,7 +3,6 @@ export const ringLive = {
   menu: 'Ring options',
   competitors: 'Competitors',
   nextEvent: 'Next event',
-  closeRing: 'Close ring',
   results: 'See final results',
   scoreRing: 'Score this ring',
   watchOnly: 'Watch only',

@@ -1,4 +1,4 @@
-import {act, screen} from '@testing-library/react-native';
+import {act, screen, within} from '@testing-library/react-native';
 import {submitNoteAction, submitRingAction} from 'data/redux/ringCommands';
 import {pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
@@ -43,14 +43,31 @@ describe('describeCloseBlocker', () => {
   });
 });
 
-test('a conflict disables the button and is given as the reason', async () => {
-  const ring = createFinishedRing();
-  ring.enterScore('Ava', [8, 8, 8], {authorId: OTHER_SCORER_ID});
+describe('with an open conflict', () => {
+  const REASON = 'Settle the entries that differ first.';
 
-  await openRing(ring);
+  beforeEach(async () => {
+    const ring = createFinishedRing();
+    ring.enterScore('Ava', [8, 8, 8], {authorId: OTHER_SCORER_ID});
+    await openRing(ring);
+  });
 
-  expect(screen.getByRole('button', {name: 'Close ring'})).toBeDisabled();
-  expect(screen.getByText('Settle the entries that differ first.')).toBeOnTheScreen();
+  test('the button is disabled', () => {
+    expect(screen.getByRole('button', {name: 'Close ring'})).toBeDisabled();
+  });
+
+  test('the button holds the reason, where a toast cannot cover it', () => {
+    expect(
+      within(screen.getByRole('button', {name: 'Close ring'})).getByText(REASON),
+    ).toBeOnTheScreen();
+  });
+
+  test('the menu gives the reason instead of a button', async () => {
+    await pressButtons('Ring options');
+
+    expect(screen.getByText(REASON)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: /^Close ring/})).toBeNull();
+  });
 });
 
 test('the confirmation shows the podium', async () => {

@@ -35,7 +35,7 @@ function NameListForm({
         <TextField
           label={t('competitors.names')}
           placeholder={t('competitors.namesPlaceholder')}
-          value={viewModel.text}
+          value={text}
           error={errorMessage}
           onChangeText={viewModel.changeText}
           multiline
@@ -84,7 +84,7 @@ function NameListForm({
         <Button
           variant="secondary"
           label={t('competitors.addUnnamed')}
-          onPress={viewModel.addUnnamed}
+          onPress={viewModel.addPlaceholder}
         />
       )}
     </>

@@ -71,10 +71,26 @@ test('the arrows change the order', async () => {
   expect(listNames()).toEqual(['Ava', 'Priya', 'Maya']);
 });
 
+test('Mark as withdrawn withdraws the competitor', async () => {
+  const {listCompetitors} = await openCompetitors(['Ava']);
+
+  await pressButtons('Ava', 'Mark as withdrawn');
+
+  expect(listCompetitors()[0].status).toBe('withdrawn');
+});
+
+test('the reading order of the rows follows a move', async () => {
+  await openCompetitors(['Ava', 'Maya', 'Priya']);
+
+  await pressButtons('Move Priya up');
+
+  const rows = screen.getAllByRole('button', {name: /^(Ava|Maya|Priya)$/});
+  expect(rows.map(({props}) => props.accessibilityLabel)).toEqual(['Ava', 'Priya', 'Maya']);
+});
+
 test('a withdrawal can be undone', async () => {
   const {listCompetitors} = await openCompetitors(['Ava']);
   await pressButtons('Ava', 'Mark as withdrawn');
-  expect(listCompetitors()[0].status).toBe('withdrawn');
 
   await pressButtons('Undo');
 

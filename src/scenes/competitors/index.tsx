@@ -5,11 +5,11 @@ import {Header} from 'components/Header';
 import {IconButton} from 'components/IconButton';
 import {getListItemStyle, ListRow} from 'components/List';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
+import {ReorderingList} from 'components/ReorderingList';
 import {RingLoader} from 'components/RingLoader';
 import {Row} from 'components/Row';
 import {Screen} from 'components/Screen';
 import {Text} from 'components/Text';
-import {VirtualList} from 'components/VirtualList';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import {canScore, type RingView} from 'data/redux/slices/rings';
@@ -39,7 +39,7 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
   function renderCompetitor({item: {id, name, order, status}}: {item: Competitor}): ReactElement {
     const isLast = order === competitors.length - 1;
     const isOwnAthlete = markedIds.includes(id);
-    const moveBy = (offset: number): boolean =>
+    const moveCompetitor = (offset: number): boolean =>
       submitAction({type: 'moveCompetitor', competitorId: id, order: order + offset});
     return (
       <Row
@@ -71,14 +71,14 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
               color="textSecondary"
               label={t('competitors.moveUp', {name})}
               isDisabled={order === 0}
-              onPress={() => moveBy(-1)}
+              onPress={() => moveCompetitor(-1)}
             />
             <IconButton
               icon="arrow-down"
               color="textSecondary"
               label={t('competitors.moveDown', {name})}
               isDisabled={isLast}
-              onPress={() => moveBy(1)}
+              onPress={() => moveCompetitor(1)}
             />
           </>
         )}
@@ -107,7 +107,7 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
       {competitors.length === 0 ? (
         <NoCompetitors view={view} />
       ) : (
-        <VirtualList
+        <ReorderingList
           data={competitors}
           keyExtractor={({id}) => id}
           renderItem={renderCompetitor}

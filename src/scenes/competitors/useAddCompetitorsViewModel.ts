@@ -29,10 +29,13 @@ interface AddCompetitorsViewModel {
   changeText: (text: string) => void;
   setFillsPlaceholders: (fillsPlaceholders: boolean) => void;
   addNames: () => void;
-  addUnnamed: () => void;
+  addPlaceholder: () => void;
 }
 
-function findError(plannedNames: PlannedName[], competitorCount: number): string | undefined {
+function findNameListError(
+  plannedNames: PlannedName[],
+  competitorCount: number,
+): string | undefined {
   const excessCount =
     competitorCount +
     plannedNames.filter(({placeholder}) => !placeholder).length -
@@ -95,7 +98,7 @@ export function useAddCompetitorsViewModel(
   return {
     text,
     plannedNames,
-    errorMessage: findError(plannedNames, view.competitors.length),
+    errorMessage: findNameListError(plannedNames, view.competitors.length),
     hasPlaceholders: placeholders.length > 0,
     fillsPlaceholders,
     changeText(newText) {
@@ -104,7 +107,7 @@ export function useAddCompetitorsViewModel(
     },
     setFillsPlaceholders: setFillChoice,
     addNames: () => submitNames(plannedNames),
-    addUnnamed: () =>
+    addPlaceholder: () =>
       submitNames([{name: createUnusedPlaceholderName(view.competitors), placeholder: undefined}]),
   };
 }

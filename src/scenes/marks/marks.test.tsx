@@ -101,7 +101,7 @@ test('a mark in a ring that was created offline is sent after the ring', async (
   const ring = new ScriptedRing();
   const {phone, athlete, dispatch} = await openRing(new ScriptedRing());
   const markRoute = `PUT /rings/${ring.id}/competitors/${ring.ids.Maya}/athlete`;
-  await dispatch(createRing({...ring.state.ring, competitors: ring.state.competitors}));
+  await dispatch(createRing(ring.draft));
   await dispatch(markAthlete(ring.id, ring.ids.Maya, athlete.id));
   expect(phone.server.listRequests(markRoute)).toEqual([]);
 
@@ -117,7 +117,7 @@ test('a practice ring offers no mark', async () => {
   const phone = createFakePhone();
   const {store, navigation} = await renderApp(phone);
   await act(async () => {
-    store.dispatch(createRing({...ring.state.ring, competitors: ring.state.competitors}));
+    store.dispatch(createRing(ring.draft));
     navigation.navigate('RingLive', {ringId: ring.id});
   });
   await advanceTime(100);
@@ -137,7 +137,7 @@ test('someone who reaches a ring only through a link can neither mark nor follow
   expect(screen.queryByRole('button', {name: /Mark my athlete|Follow/})).toBeNull();
 });
 
-test('an athlete from the roster takes the place of an unnamed competitor', async () => {
+test('an athlete from the roster replaces an unnamed competitor', async () => {
   const ring = new ScriptedRing({names: ['Competitor 1', 'Competitor 2']});
   const {store, getMarkedIds} = await openRing(ring, {routeName: 'Competitors'});
 
@@ -150,11 +150,9 @@ test('an athlete from the roster takes the place of an unnamed competitor', asyn
 });
 
 test('the Podium announces a badge that the ring awarded', async () => {
-  const [phone, athlete, ring] = [
-    createFakePhone(),
-    createAthlete(),
-    new ScriptedRing({names: ['Maya']}),
-  ];
+  const phone = createFakePhone();
+  const athlete = createAthlete();
+  const ring = new ScriptedRing({names: ['Maya']});
   ring.enterScore('Maya', [9.5, 9.5, 9.5]);
   ring.apply({type: 'closeRing'});
   const marks = [

@@ -14,7 +14,7 @@ import {useAppNavigation} from 'navigation/useAppNavigation';
 import {formatRecord} from 'scenes/opponents/opponentText';
 import {SavedNoteRow} from './SavedNoteRow';
 import {styles} from './styles';
-import {useCompetitorKnowledge, type RingNote} from './useRingOpponents';
+import {useCompetitorInsights, type RingNote} from './useRingOpponents';
 
 interface CompetitorNotesProps {
   view: RingView;
@@ -31,7 +31,7 @@ export function CompetitorNotes({
 }: CompetitorNotesProps): ReactElement {
   const navigation = useAppNavigation();
   const isPremium = useAppSelector(selectPlanStatus) === 'premium';
-  const {opponentId, records, notes, earlierNotes} = useCompetitorKnowledge(ring.id)(competitor.id);
+  const {opponentId, records, notes, earlierNotes} = useCompetitorInsights(ring.id)(competitor.id);
   const recordText = records
     .flatMap(record => formatRecord(record, ring.format === 'bracket') ?? [])
     .join('\n');

@@ -10,7 +10,7 @@ import {t} from 'i18n';
 import {getShortName} from 'i18n/formatRing';
 import {formatRecord} from 'scenes/opponents/opponentText';
 import {styles} from './styles';
-import {useCompetitorKnowledge} from './useRingOpponents';
+import {useCompetitorInsights} from './useRingOpponents';
 
 interface OpponentInsightsProps {
   view: RingView;
@@ -24,7 +24,7 @@ export function OpponentInsights({
   competitorIds,
 }: OpponentInsightsProps): ReactElement | null {
   const {id: ringId, format} = view.ring;
-  const getKnowledge = useCompetitorKnowledge(ringId);
+  const getInsights = useCompetitorInsights(ringId);
   const marks = useAppSelector(state => selectRingMarks(state, ringId));
   // In a bout, only the record of the athlete who is fighting applies.
   const athleteIds = marks
@@ -32,7 +32,7 @@ export function OpponentInsights({
     .map(({athleteId}) => athleteId);
 
   const lines = competitorIds.flatMap((competitorId): {icon: IconName; text: string}[] => {
-    const {records, notes, earlierNotes} = getKnowledge(competitorId);
+    const {records, notes, earlierNotes} = getInsights(competitorId);
     const recordTexts = records.flatMap(
       record =>
         (athleteIds.includes(record.athleteId) && formatRecord(record, format === 'bracket')) || [],

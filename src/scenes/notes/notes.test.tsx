@@ -1,10 +1,10 @@
 import {fireEvent, screen} from '@testing-library/react-native';
+import {selectOwnCommands} from 'data/redux/selectors';
 import {pressButtons} from '../../../test/controls';
 import {createProblem} from '../../../test/fakeHttp';
 import {createFakePhone, TEST_USER} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
 import {ScriptedRing} from '../../../test/scriptedRing';
-import {selectOwnCommands} from 'data/redux/selectors';
 
 const PREMIUM_UNTIL = {
   free: null,
@@ -80,11 +80,17 @@ test('a refused note keeps its text on the Unsent screen', async () => {
   expect(screen.getByText('Strong kicks')).toBeOnTheScreen();
 });
 
-test('after a lapse a note can be deleted but not changed', async () => {
-  await openAvaSheet('lapsed', [{id: 'note-1', text: 'Strong kicks'}]);
+describe('after a lapse', () => {
+  beforeEach(async () => {
+    await openAvaSheet('lapsed', [{id: 'note-1', text: 'Strong kicks'}]);
+    await pressButtons('Edit note: Strong kicks');
+  });
 
-  await pressButtons('Edit note: Strong kicks');
+  test('a note cannot be changed', () => {
+    expect(screen.queryByLabelText('Save')).toBeNull();
+  });
 
-  expect(screen.queryByLabelText('Save')).toBeNull();
-  expect(screen.getByLabelText('Delete note')).toBeEnabled();
+  test('a note can be deleted', () => {
+    expect(screen.getByLabelText('Delete note')).toBeEnabled();
+  });
 });

@@ -12,7 +12,7 @@ export interface RingNote {
   isPending?: boolean;
 }
 
-export interface CompetitorKnowledge {
+export interface CompetitorInsights {
   opponentId: string | null;
   records: Schemas['AthleteRecord'][];
   /** Of this ring, newest first, with the pending commands applied. */
@@ -66,9 +66,9 @@ function applyNoteCommands(
 }
 
 /** Returns a function that gives what the user has saved about a competitor of the ring. */
-export function useCompetitorKnowledge(
+export function useCompetitorInsights(
   ringId: string,
-): (competitorId: string) => CompetitorKnowledge {
+): (competitorId: string) => CompetitorInsights {
   const {competitors} = useRingOpponentsQuery(ringId);
   const commands = useAppSelector(state => selectPendingRingCommands(state, ringId));
   return competitorId => {

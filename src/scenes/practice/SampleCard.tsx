@@ -21,7 +21,7 @@ export function SampleCard({sample}: {sample: Sample}): ReactElement {
     <Card
       label={[title, progressText, actionText].filter(Boolean).join(', ')}
       isHighlighted={progressText !== undefined}
-      onPress={sample.open}
+      onPress={sample.openRing}
       style={styles.card}>
       <Illustration name={ILLUSTRATIONS[eventType]} size={height * ILLUSTRATION_HEIGHT_RATIO} />
       <Text variant="title" align="center">

@@ -19,7 +19,7 @@ export interface Sample {
   /** Undefined until the sample is started. */
   progressText: string | undefined;
   actionText: string;
-  open: () => void;
+  openRing: () => void;
 }
 
 interface PracticeViewModel {
@@ -47,18 +47,18 @@ export function usePracticeViewModel(): PracticeViewModel {
     const ringId = getSampleRingId(eventType);
     const view = views[ringId];
     if (!view) {
-      const open = (): void => {
+      const openRing = (): void => {
         dispatch(createRing(createSampleDraft(eventType, new Date())));
         navigation.navigate('RingLive', {ringId});
       };
-      return {eventType, progressText: undefined, actionText: t('practice.start'), open};
+      return {eventType, progressText: undefined, actionText: t('practice.start'), openRing};
     }
     const isClosed = view.ring.status === 'closed';
     return {
       eventType,
       progressText: describeProgress(view),
       actionText: t(isClosed ? 'practice.seePodium' : 'common.continue'),
-      open: () => navigation.navigate(isClosed ? 'Podium' : 'RingLive', {ringId}),
+      openRing: () => navigation.navigate(isClosed ? 'Podium' : 'RingLive', {ringId}),
     };
   }
 

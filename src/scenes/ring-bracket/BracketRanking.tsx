@@ -4,10 +4,10 @@ import {listCompetitorBouts, type Bracket, type RankingRow} from '@domain';
 import {getListItemStyle} from 'components/List';
 import {ownAthleteStyles} from 'components/OwnAthleteStar/styles';
 import {PlaceBadge} from 'components/PlaceBadge';
+import {ReorderingList} from 'components/ReorderingList';
 import {SectionLabel} from 'components/Section';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
-import {VirtualList} from 'components/VirtualList';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
@@ -106,7 +106,7 @@ export function BracketRanking({view, model, header}: BracketRankingProps): Reac
     </View>
   );
   return (
-    <VirtualList
+    <ReorderingList
       data={listRankingItems(view)}
       keyExtractor={item => item.competitorId}
       renderItem={renderItem}

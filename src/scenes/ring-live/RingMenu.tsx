@@ -83,11 +83,11 @@ export function RingMenu({view, onClose}: RingMenuProps): ReactElement {
         {isScoring && (
           <ListRow
             icon="flag-checkered"
-            title={t('ringLive.closeRing')}
-            label={t('ringLive.closeRing')}
+            title={t('closing.closeRing')}
+            titleColor={closeBlocker === null ? 'text' : 'textSecondary'}
             subtitle={closeBlocker ?? undefined}
-            isDisabled={Boolean(closeBlocker)}
-            onPress={() => setStep('close')}
+            // A disabled row would dim the reason.
+            onPress={closeBlocker === null ? () => setStep('close') : undefined}
           />
         )}
         {isShared && isScoring && (

@@ -19,7 +19,11 @@ export function UnsentScreen(): ReactElement {
       isScrollable={items.length === 0}
       footer={
         viewModel.canSendNow && (
-          <Button label={t('unsent.retryNow')} icon="refresh" onPress={viewModel.sendNow} />
+          <Button
+            label={t('unsent.retryNow')}
+            icon="refresh"
+            onPress={viewModel.sendPendingCommands}
+          />
         )
       }>
       {items.length === 0 ? (

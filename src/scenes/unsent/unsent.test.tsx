@@ -88,7 +88,8 @@ test('Discard keeps the command until it is confirmed', async () => {
   expect(store.getState().queue.commands).toHaveLength(1);
 });
 
-test('discarding a refused ring discards its scores and its next event, and says so', async () => {
+/** Queues a ring, a score in it, its next event and a competitor there. The server refuses the ring. */
+async function queueRefusedRing() {
   const newRing = new ScriptedRing({label: 'Ring 7'});
   const {ring: fields, competitors} = newRing.state;
   await dispatchCommand(createRing({...fields, competitors}));
@@ -100,9 +101,17 @@ test('discarding a refused ring discards its scores and its next event, and says
   );
   phone.server.on('POST /rings', createProblem(403, 'not_tournament_member'));
   await pressButton('Try sending now');
+}
 
+test('the prompt to discard a refused ring counts the commands that depend on it', async () => {
+  await queueRefusedRing();
   await pressButton('Discard');
   expect(screen.getByText(/^Its scores go too\. All 3 changes/)).toBeOnTheScreen();
+});
+
+test('discarding a refused ring discards its scores and its next event', async () => {
+  await queueRefusedRing();
+  await pressButton('Discard');
   await pressButton('Discard for good');
   expect(store.getState().queue.commands).toEqual([]);
 });

@@ -27,7 +27,7 @@ interface UnsentViewModel {
   /** The refused commands first. */
   items: UnsentItem[];
   canSendNow: boolean;
-  sendNow: () => void;
+  sendPendingCommands: () => void;
   retryCommand: (commandId: string) => void;
   requestDiscard: (commandId: string) => void;
   discardPrompt:
@@ -102,7 +102,7 @@ export function useUnsentViewModel(): UnsentViewModel {
   return {
     items: [...items.filter(item => item.isRefused), ...items.filter(item => !item.isRefused)],
     canSendNow: isOffline && pendingCommands.length > 0,
-    sendNow: () => dispatch(retryRequested()),
+    sendPendingCommands: () => dispatch(retryRequested()),
     retryCommand(commandId) {
       dispatch(commandRetried(commandId));
       dispatch(retryRequested());

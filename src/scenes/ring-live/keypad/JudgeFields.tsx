@@ -15,7 +15,7 @@ interface JudgeFieldsProps {
 
 /** The largest variant in which "10.0" fits a field. */
 function getScoreVariant(widthPerField: number): TextVariant {
-  if (widthPerField >= 105) {
+  if (widthPerField >= 115) {
     return 'score';
   }
   return widthPerField >= 72 ? 'total' : 'title';

@@ -1,5 +1,5 @@
 import {memo, useCallback, useMemo, type ReactElement} from 'react';
-import {FlatList} from 'react-native';
+import {ReorderingList} from 'components/ReorderingList';
 import {Section} from 'components/Section';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {useAppSelector} from 'data/redux/hooks';
@@ -9,9 +9,6 @@ import {CompetitorRow} from './CompetitorRow';
 import {buildListItems, type ListItem} from './listItems';
 import {RankingHeader, type RankingHeaderProps} from './RankingHeader';
 import {styles} from './styles';
-
-/** In screen heights. Every row that is mounted beyond the screen also renders when the ranking shifts. */
-const WINDOW_SIZE = 2;
 
 const getItemKey = ({id}: ListItem): string => id;
 
@@ -46,17 +43,12 @@ export const RankingList = memo(function RankingList(props: RankingHeaderProps):
     [markedIds, openCompetitor],
   );
 
-  // Not VirtualList: FlashList moves its cells without reordering them, so a screen reader would
-  // read a changed ranking in its earlier order.
   return (
-    <FlatList
+    <ReorderingList
       testID="ranking"
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderItem}
-      windowSize={WINDOW_SIZE}
-      // Android would clip a row by its final position while it slides.
-      removeClippedSubviews={false}
       ListHeaderComponent={<RankingHeader {...props} />}
       contentContainerStyle={styles.list}
     />

@@ -47,8 +47,8 @@ export function ScoredRingSheet({
         <ScoreSheet
           view={view}
           initialTarget={sheet.target}
-          onSaved={viewModel.focusAfter}
-          onUndone={viewModel.focusOn}
+          onSaved={viewModel.advanceFocus}
+          onUndone={viewModel.restoreFocus}
           onClose={closeSheet}
         />
       );

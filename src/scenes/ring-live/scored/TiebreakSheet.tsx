@@ -12,7 +12,7 @@ import {useToast} from 'components/Toast';
 import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatScore, formatScores, formatShortName} from 'i18n/format';
-import {formatTiebreakTitle} from 'i18n/formatRing';
+import {formatTiebreakTitle, getShortName} from 'i18n/formatRing';
 import {useIsCramped} from 'theme';
 import {listTargetEntries, listTiebreakEntries, type ScoreTarget} from './scoreTargets';
 import {styles} from './styles';
@@ -80,11 +80,10 @@ export function TiebreakSheet({
   }
 
   function renderPickRow({id, name}: {id: string; name: string}): ReactElement {
-    const message = t('ringLive.tiebreak.picked', {name});
     function pickCompetitor(): void {
       const action = savePick({competitorId: id, round, groupIds});
       if (action) {
-        showToast({message, action});
+        showToast({message: t('ringLive.tiebreak.picked', {name: getShortName(view, id)}), action});
         onClose();
       }
     }
@@ -98,7 +97,7 @@ export function TiebreakSheet({
       <ListRow
         key={id}
         title={name}
-        label={message}
+        label={t('ringLive.tiebreak.picked', {name})}
         trailing={icon}
         onPress={isEditable ? pickCompetitor : undefined}
       />

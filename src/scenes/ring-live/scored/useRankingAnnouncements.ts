@@ -5,7 +5,7 @@ import {t} from 'i18n';
 import {formatPlace, formatScore} from 'i18n/format';
 import {getCompetitorName} from 'i18n/formatRing';
 
-/** Tells a screen reader the new totals or, when only the order changed, the first row that moved. */
+/** Tells a screen reader the first row with a new total or, without one, the first with a new place. */
 export function useRankingAnnouncements(state: RingState): void {
   const previousRanking = useRef(state.ranking);
   useEffect(() => {

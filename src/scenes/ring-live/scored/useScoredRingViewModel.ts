@@ -20,8 +20,10 @@ export interface ScoredRingViewModel {
   focusedCompetitor: Competitor | undefined;
   sheet: OpenSheet | null;
   toggleFocus: (competitorId: string) => void;
-  focusAfter: (target: ScoreTarget) => void;
-  focusOn: (target: ScoreTarget) => void;
+  /** Focuses the next waiting competitor after `target`. */
+  advanceFocus: (target: ScoreTarget) => void;
+  /** Focuses `target` again after its score was undone. */
+  restoreFocus: (target: ScoreTarget) => void;
   openSheet: (sheet: OpenSheet) => void;
   closeSheet: () => void;
 }
@@ -41,8 +43,8 @@ export function useScoredRingViewModel(view: RingView): ScoredRingViewModel {
       id => setFocus(current => ({...current, chosenId: current.chosenId === id ? undefined : id})),
       [],
     ),
-    focusAfter: ({competitorId}) => setFocus({lastScoredId: competitorId}),
-    focusOn: ({competitorId, round}) => setFocus(round === 0 ? {chosenId: competitorId} : {}),
+    advanceFocus: ({competitorId}) => setFocus({lastScoredId: competitorId}),
+    restoreFocus: ({competitorId, round}) => setFocus(round === 0 ? {chosenId: competitorId} : {}),
     openSheet: setSheet,
     closeSheet: useCallback(() => setSheet(null), []),
   };
