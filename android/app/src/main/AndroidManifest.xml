@@ -30,6 +30,7 @@
     <!--
       The React Native Gradle plugin sets usesCleartextTraffic, to true in debug builds only.
       A dependency of react-native-compressor declares allowBackup="true", hence tools:replace.
+      React Navigation does not support predictive back, hence enableOnBackInvokedCallback.
     -->
     <application
       android:name=".MainApplication"
@@ -37,6 +38,7 @@
       android:icon="@mipmap/ic_launcher"
       android:allowBackup="false"
       android:dataExtractionRules="@xml/data_extraction_rules"
+      android:enableOnBackInvokedCallback="false"
       android:theme="@style/AppTheme"
       android:usesCleartextTraffic="${usesCleartextTraffic}"
       android:supportsRtl="false"
