@@ -91,7 +91,7 @@ export class RingCreationService {
   }
 
   /**
-   * The event type of the group's first ring is accepted from a later ring, and makes a second ring
+   * The event type of the group's first ring is accepted, and makes a second ring
    * of that type. The phone has already addressed its queued scores to the derived ring id, so a
    * refusal or a redirect to the first ring would leave them undeliverable.
    */
@@ -113,9 +113,6 @@ export class RingCreationService {
 
       if (!(await this.ringCommands.findEarlierEvents(stores, origin, linkAction))) {
         requireScorer(access);
-        if (choice.eventType === sourceState.ring.eventType) {
-          throw new Problem(409, 'duplicate_id', 'eventType must differ from that of ringId.');
-        }
         const now = this.dependencies.getNow();
         const nextState = await this.ensureNextRing(stores, draft, origin);
         await stores.memberships.copyAsWatchers(ringId, draft.id, now.toISOString());
@@ -148,7 +145,7 @@ export class RingCreationService {
     if (!existingState) {
       return newState;
     }
-    if (existingState.ring.firstRingId !== draft.firstRingId) {
+    if (existingState.ring.firstRingId !== draft.firstRingId || draft.id === origin.ringId) {
       throw createRefusalProblem('duplicate_id');
     }
     const competitors = draft.competitors.filter(({originId}) =>

@@ -123,10 +123,11 @@ test('a repeat succeeds after it made a free user a watcher of the open source r
   expect(second.body).toEqual(first.body);
 });
 
-test("the source ring's own event type is refused", async () => {
+test('a next ring cannot be its own next ring', async () => {
   const {ring, creator} = await createSharedRing(server);
+  const {body} = await startWeapons(creator, ring);
 
-  const response = await startNextEvent(creator, ring, FORMS);
+  const response = await startNextEvent(creator, body.ring, WEAPONS);
 
   expect(describeResponse(response)).toBe('409 duplicate_id');
 });
