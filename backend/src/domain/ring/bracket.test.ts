@@ -133,7 +133,7 @@ describe('the third-place bout', () => {
 });
 
 describe('a correction', () => {
-  const createFinished = () => createBracket('ABCD', 'A 3-5 B', 'C 4-2 D', 'B 5-1 C');
+  const createFinishedBracket = () => createBracket('ABCD', 'A 3-5 B', 'C 4-2 D', 'B 5-1 C');
 
   test('of a semifinal winner changes the final', () => {
     const ring = createBracket('ABCD', 'A 3-5 B', 'C 4-2 D');
@@ -143,20 +143,20 @@ describe('a correction', () => {
   });
 
   test('of the winner clears the recorded final on confirmation', () => {
-    const ring = createFinished();
+    const ring = createFinishedBracket();
     ring.recordBout('A 5-3 B', {roundNo: 1, retractedBoutIds: getBoutIds(ring)});
     expect(listPairs(getActiveResults(ring.state.bouts))).toEqual(['AB', 'CD']);
     expect(ring.tryAction({type: 'closeRing'})).toBe('bracket_undecided');
   });
 
   test('of the winner without confirmation flags the final', () => {
-    const ring = createFinished();
+    const ring = createFinishedBracket();
     ring.recordBout('A 5-3 B', {roundNo: 1});
     expect(ring.getOpenConflicts()).toMatchObject([{kind: 'bout', competitorId: 'B'}]);
   });
 
   test('of the points keeps the final', () => {
-    const ring = createFinished();
+    const ring = createFinishedBracket();
     ring.recordBout('A 2-5 B', {roundNo: 1, retractedBoutIds: getBoutIds(ring)});
     expect(ring.getPlaces()).toEqual({B: 1, C: 2, A: 3, D: 3});
   });

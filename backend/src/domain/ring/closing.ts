@@ -43,13 +43,13 @@ export function closeRing(
     return refuse(blocker);
   }
   const placements = getPlacements(state);
-  if (expectedPlacements && !matchPlacements(placements, expectedPlacements)) {
+  if (expectedPlacements && !arePlacementsExpected(placements, expectedPlacements)) {
     return refuse('placements_changed');
   }
   return [{type: 'ring.closed', closedAt, placements}];
 }
 
-function matchPlacements(
+function arePlacementsExpected(
   placements: Placement[],
   expectedPlacements: ExpectedPlacement[],
 ): boolean {

@@ -143,7 +143,7 @@ describe('run-off conflicts', () => {
   test.each([
     ['the pick', 0, {A: 1, B: 2}],
     ['one score, which keeps the whole round,', 1, {B: 1, A: 2}],
-  ])('choosing %s settles a pick against scores', (_description, chosenIndex, expectedPlaces) => {
+  ])('choosing %s resolves a pick against scores', (_description, chosenIndex, expectedPlaces) => {
     const ring = createTie();
     ring.enterPick('A');
     ring.enterScores({A: 5, B: 6}, {round: 1, authorId: 'lee'});

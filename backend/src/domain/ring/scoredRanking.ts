@@ -35,7 +35,7 @@ export function rankScoredRing(state: RingState): Standings {
   const ranking: RankingRow[] = [];
   const tiebreaks: Tiebreak[] = [];
 
-  function placeGroup(competitorIds: string[], round: number): void {
+  function rankGroup(competitorIds: string[], round: number): void {
     const place = ranking.length + 1;
     if (competitorIds.length > 1 && place <= LAST_MEDAL_PLACE) {
       const groupIds = [...competitorIds].sort();
@@ -47,7 +47,7 @@ export function rankScoredRing(state: RingState): Standings {
       );
       tiebreaks.push(tiebreak);
       if (tiebreak.status === 'finished') {
-        splitGroup(competitorIds, tiebreak).forEach(subgroup => placeGroup(subgroup, round + 1));
+        splitGroup(competitorIds, tiebreak).forEach(subgroup => rankGroup(subgroup, round + 1));
         return;
       }
     }
@@ -62,7 +62,7 @@ export function rankScoredRing(state: RingState): Standings {
   }
 
   const scoredIds = getParticipantIds(state).filter(id => countedEntries.has(id));
-  groupDescending(scoredIds, getTotal).forEach(group => placeGroup(group, 1));
+  groupDescending(scoredIds, getTotal).forEach(group => rankGroup(group, 1));
   return {ranking, tiebreaks};
 }
 
