@@ -41,10 +41,7 @@ async function expectPlaces(phone, placesByName) {
   }
 }
 
-test('a bracket is scored on one phone and watched live on another', async ({
-  server,
-  openPhone,
-}) => {
+test('a bout is scored on one phone and watched live on another', async ({server, openPhone}) => {
   const {scorer, other} = await createBracket(server);
   const phone = await openRing(openPhone, scorer);
   const watcher = await openRing(openPhone, other);
@@ -56,9 +53,21 @@ test('a bracket is scored on one phone and watched live on another', async ({
   await expect(watcher.getByLabel('Zoe: 5 points')).toBeVisible();
   await phone.pressButtons('Finish: Zoe wins 5–2');
   await expect(watcher.getByText('Last bout: Zoe beat Ava (5–2).')).toBeVisible();
-  await watcher.pressButtons('Back to the bracket');
+});
 
-  await phone.pressButtons('Pick the next pair', 'Start bout', '+1 for Maya', /^Finish/);
+test('the suggested bouts decide the bracket, and the watcher sees the places', async ({
+  server,
+  openPhone,
+}) => {
+  const {scorer, other, ring} = await createBracket(server);
+  await recordBout(scorer, ring, 1, ['Zoe', 5], ['Ava', 2]).expect(200);
+  const phone = await openRing(openPhone, scorer);
+  const watcher = await openRing(openPhone, other);
+
+  await phone.pressButtons('Pick the next pair', 'Start bout', '+1 for Maya');
+  await watcher.pressButtons(/Now · Maya vs Priya/);
+  await phone.pressButtons(/^Finish/);
+  await watcher.pressButtons('Back to the bracket');
   await phone.pressButtons('Score the final', '+2 for Zoe', /^Finish/);
 
   await expectPlaces(watcher, {Zoe: '1st', Maya: '2nd', Ava: '3rd', Priya: '3rd'});

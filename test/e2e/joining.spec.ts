@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {createRing, enterScore} from '../../backend/test/rings.ts';
+import {createRing, enterScore, joinRing} from '../../backend/test/rings.ts';
 import {expect, test} from './support/fixtures.ts';
 import {fillRingForm, joinByCode, restartApp, scanQrCode} from './support/joining.ts';
 
@@ -55,10 +55,7 @@ test('a free scorer creates a ring to watch and keeps scoring the first', async 
   await expect.poll(() => listRoles(user)).toEqual({'Ring 14': 'scorer', 'Ring 6': 'watcher'});
 });
 
-test('a ring created offline gets its code on reconnecting, and another phone scans it', async ({
-  server,
-  openPhone,
-}) => {
+test('a ring created offline gets its code on reconnecting', async ({server, openPhone}) => {
   const creator = await openPhone(await server.createUser());
   await creator.pressButtons('Create ring');
   await creator.setAirplaneMode(true);
@@ -68,13 +65,17 @@ test('a ring created offline gets its code on reconnecting, and another phone sc
 
   await creator.setAirplaneMode(false);
   const joinCode = await creator.getByRole('img', {name: /^Join code/}).textContent();
+  await joinRing(await server.createUser(), {joinCode}, 'watcher').expect(200);
   await creator.pressButtons('Go to ring');
   await expect(getRingHeading(creator)).toBeVisible();
+});
 
-  const watcher = await openPhone(await server.createUser());
-  await watcher.pressButtons('Join ring');
-  await scanQrCode(watcher, `ringtally://join/${joinCode}`, 20);
-  await expect(getRingHeading(watcher)).toBeVisible();
+test('scanning the QR code opens the ring', async ({server, openPhone}) => {
+  const ring = await createRing(await server.createUser());
+  const phone = await openPhone(await server.createUser());
+  await phone.pressButtons('Join ring');
+  await scanQrCode(phone, `ringtally://join/${ring.joinCode}`, 20);
+  await expect(getRingHeading(phone)).toBeVisible();
 });
 
 test('a deep link before sign-in leads to the ring, and Back to Home', async ({

@@ -6,6 +6,7 @@ import {
   createBracketRing,
   listQueuedActions,
   openBracketRing,
+  pushEvents,
   scriptBout,
 } from '../../../test/bracketRing';
 import {pressButtons} from '../../../test/controls';
@@ -24,7 +25,7 @@ function listReports({socketServer}) {
   return socketServer.receivedMessages.filter(({type}) => type === 'bout.points');
 }
 
-test('Undo takes back only the last points', async () => {
+test('Undo removes only the last award', async () => {
   await startBout();
   await pressButtons('+3 for Ava', '+2 for Ava', 'Undo +2');
 
@@ -109,9 +110,7 @@ test('the count survives a restart', async () => {
 test('the count stays when another scorer finishes the bout first', async () => {
   const {ring, phone} = await startBout();
   await pressButtons('+2 for Maya');
-  const events = scriptBout(ring, 1, ['Ava', 5], ['Maya', 2], OTHER_SCORER_ID);
-  act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events}));
-  await advanceTime();
+  await pushEvents(phone, ring, scriptBout(ring, 1, ['Ava', 5], ['Maya', 2], OTHER_SCORER_ID));
 
   expect(screen.getByText('Already entered: Ava beat Maya (5–2)')).toBeVisible();
   expect(screen.getByLabelText('Maya: 2 points')).toBeVisible();

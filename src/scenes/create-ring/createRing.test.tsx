@@ -119,11 +119,15 @@ test('creates one placeholder per competitor', async () => {
   expect((await submitForm()).competitors.at(-1).name).toBe('Competitor 9');
 });
 
-test('keeps typed text on Back until the user discards it', async () => {
+test('Keep editing after Back keeps the typed text', async () => {
   await openFormAfter(new ScriptedRing());
   await pressButton('Back');
   await pressButton('Keep editing');
   expect(screen.getByLabelText('Ring number or name')).toHaveDisplayValue('7');
+});
+
+test('Discard after Back leaves the form', async () => {
+  await openFormAfter(new ScriptedRing());
   await pressButton('Back');
   await pressButton('Discard');
   expect(app.navigation.getCurrentRoute().name).toBe('Home');

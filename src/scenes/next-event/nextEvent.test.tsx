@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {pressControl} from '../../../test/controls';
+import {chooseOption, pressButtons, pressControl} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {renderApp} from '../../../test/render';
 import {OTHER_SCORER_ID, ScriptedRing} from '../../../test/scriptedRing';
@@ -30,13 +30,19 @@ function linkWeaponsRing(ring) {
   return nextRing;
 }
 
-test('two taps open the next ring, in place of this one, without an answer from the server', async () => {
-  const {navigation} = await openPodium(createClosedRing());
+test('two taps open the next ring without a response from the server', async () => {
+  await openPodium(createClosedRing());
 
-  await pressControl('button', 'Next event');
-  await pressControl('button', 'Start Traditional Weapons');
+  await pressButtons('Next event', 'Start Traditional Weapons');
 
   expect(screen.getByRole('button', {name: 'Enter score for Ava'})).toBeOnTheScreen();
+});
+
+test('the next ring replaces the screens of this one', async () => {
+  const {navigation} = await openPodium(createClosedRing());
+
+  await pressButtons('Next event', 'Start Traditional Weapons');
+
   expect(navigation.getRootState().routes.map(({name}) => name)).toEqual(['Tabs', 'RingLive']);
 });
 
@@ -44,9 +50,9 @@ test('those who withdrew and those who are unticked sit out', async () => {
   const ring = createClosedRing();
   const {listChoices} = await openPodium(ring);
 
-  await pressControl('button', 'Next event');
+  await pressButtons('Next event');
   await pressControl('checkbox', 'Ava');
-  await pressControl('button', 'Start Traditional Weapons');
+  await pressButtons('Start Traditional Weapons');
 
   expect(listChoices()[0].withdrawnIds).toEqual([ring.ids.Zoe, ring.ids.Ava]);
 });
@@ -54,7 +60,7 @@ test('those who withdrew and those who are unticked sit out', async () => {
 test('an event cannot start with nobody', async () => {
   await openPodium(createClosedRing());
 
-  await pressControl('button', 'Next event');
+  await pressButtons('Next event');
   await pressControl('checkbox', 'Ava');
   await pressControl('checkbox', 'Maya');
 
@@ -64,10 +70,10 @@ test('an event cannot start with nobody', async () => {
 test('One-Steps can start as a bracket', async () => {
   const {listChoices} = await openPodium(createClosedRing());
 
-  await pressControl('button', 'Next event');
-  await pressControl('radio', 'One-Steps');
-  await pressControl('radio', 'Bracket');
-  await pressControl('button', 'Start One-Steps');
+  await pressButtons('Next event');
+  await chooseOption('One-Steps');
+  await chooseOption('Bracket');
+  await pressButtons('Start One-Steps');
 
   expect(listChoices()[0]).toMatchObject({eventType: 'one_steps', format: 'bracket'});
 });
@@ -77,9 +83,9 @@ test('an event that the group already has is opened, not started again', async (
   const nextRing = linkWeaponsRing(ring);
   const {navigation, listChoices} = await openPodium(ring, nextRing);
 
-  await pressControl('button', 'Next event');
-  await pressControl('radio', 'Traditional Weapons, already started');
-  await pressControl('button', 'Open Traditional Weapons');
+  await pressButtons('Next event');
+  await chooseOption('Traditional Weapons, already started');
+  await pressButtons('Open Traditional Weapons');
 
   expect(navigation.getCurrentRoute().params).toEqual({ringId: nextRing.id});
   expect(listChoices()).toEqual([]);
@@ -89,7 +95,7 @@ test('another member is offered the next ring and watches it', async () => {
   const ring = createClosedRing({role: 'watcher'});
   await openPodium(ring, linkWeaponsRing(ring));
 
-  await pressControl('button', /^Next: Traditional Weapons.*Watch$/);
+  await pressButtons(/^Next: Traditional Weapons.*Watch$/);
 
   expect(screen.getByRole('button', {name: 'Score this ring'})).toBeOnTheScreen();
 });
@@ -114,8 +120,8 @@ describe('after the next ring was deleted', () => {
   test('its event can be started again', async () => {
     await openPodiumWithDeletedNextRing();
 
-    await pressControl('button', 'Next event');
-    await pressControl('button', 'Start Traditional Weapons');
+    await pressButtons('Next event');
+    await pressButtons('Start Traditional Weapons');
 
     expect(screen.getByRole('button', {name: 'Enter score for Ava'})).toBeOnTheScreen();
   });

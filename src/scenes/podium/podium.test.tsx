@@ -144,18 +144,29 @@ test('Mark my athlete lists the competitors by place, and the withdrawn last', a
   ]);
 });
 
-test('the shared image is labelled unofficial and holds no surname', async () => {
-  await openClosedPodium(
-    createScoredRing({'Maya Okafor': 9.9, Ava: 9.8, Zoe: 9.7, 'Priya Nair': 9.6}),
-  );
-
-  await pressButton('Share');
-
-  const image = within(getSummaryImage());
+describe('the shared image', () => {
   const options = {includeHiddenElements: true};
-  expect(image.getByText('Unofficial results', options)).toBeTruthy();
-  expect(image.getAllByText(/^(Maya O|Priya N)\.$/, options)).toHaveLength(2);
-  expect(image.queryByText(/Okafor|Nair/, options)).toBeNull();
+
+  async function shareImage() {
+    await openClosedPodium(
+      createScoredRing({'Maya Okafor': 9.9, Ava: 9.8, Zoe: 9.7, 'Priya Nair': 9.6}),
+    );
+    await pressButton('Share');
+    return within(getSummaryImage());
+  }
+
+  test('is labelled unofficial', async () => {
+    const image = await shareImage();
+
+    expect(image.getByText('Unofficial results', options)).toBeTruthy();
+  });
+
+  test('holds no surname', async () => {
+    const image = await shareImage();
+
+    expect(image.getAllByText(/^(Maya O|Priya N)\.$/, options)).toHaveLength(2);
+    expect(image.queryByText(/Okafor|Nair/, options)).toBeNull();
+  });
 });
 
 test('a failed share is reported', async () => {

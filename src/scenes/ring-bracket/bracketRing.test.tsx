@@ -1,21 +1,17 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {
   createBracketRing,
   listQueuedActions,
   openBracketRing,
+  pushEvents,
   scriptBout,
 } from '../../../test/bracketRing';
-import {pressButtons} from '../../../test/controls';
+import {chooseOption, pressButtons} from '../../../test/controls';
 import {advanceTime} from '../../../test/render';
 import {OTHER_SCORER_ID} from '../../../test/scriptedRing';
 import {REPORT_LIFETIME_MS} from './useRunningBout';
 
 const THIRD_SCORER_ID = '00000000-0000-4000-8000-000000000003';
-
-function pushEvents({phone}, ring, events) {
-  act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events}));
-  return advanceTime();
-}
 
 function createFinishedRing() {
   const ring = createBracketRing();
@@ -58,7 +54,7 @@ describe('running points', () => {
 
   test('are ignored once the bout is finished', async () => {
     const {ring, app, reportPoints} = await openAsWatcher();
-    await pushEvents(app, ring, scriptBout(ring, 1, ['Ava', 5], ['Maya', 0]));
+    await pushEvents(app.phone, ring, scriptBout(ring, 1, ['Ava', 5], ['Maya', 0]));
     await reportPoints({redPoints: 4});
 
     expect(queryNowCard()).toBeNull();
@@ -99,7 +95,7 @@ describe('picking a pair', () => {
     const ring = createBracketRing({names: ['Ava', 'Maya', 'Priya', 'Zoe', 'Hana', 'Imani']});
     const {store} = await openBracketRing(ring);
     await pressButtons('Pick the next pair', 'Maya', 'Hana');
-    fireEvent.press(screen.getByRole('radio', {name: 'Semifinal'}));
+    await chooseOption('Semifinal');
     await pressButtons('Start bout');
 
     expect(store.getState().boutDrafts.byRingId[ring.id].pairing).toEqual({
@@ -130,15 +126,14 @@ test('withdrawing the unused placeholder decides the bracket', async () => {
 test('a third-place bout separates the two bronze medals', async () => {
   await openBracketRing(createFinishedRing());
   await pressButtons('Score a third-place bout', '+1 for Zoe', /^Finish/);
-  fireEvent.press(screen.getByRole('radio', {name: 'Ranking'}));
-  await advanceTime();
+  await chooseOption('Ranking');
 
   expect(screen.getByRole('button', {name: /^Zoe · 3rd place/})).toBeVisible();
   expect(screen.getByRole('button', {name: /^Ava · 4th place/})).toBeVisible();
 });
 
 describe('changing a result', () => {
-  test('refuses level points', async () => {
+  test('refuses equal points', async () => {
     await openBracketRing(createFinishedRing());
     await pressButtons(/^Maya beat Ava/, 'Correct this result');
     await pressButtons('Add a point for Ava', 'Add a point for Ava');
@@ -198,19 +193,23 @@ describe('the conflict sheet', () => {
     return {ring, app};
   }
 
-  test('says so when a result is added while it is open', async () => {
+  test('shows a notice when a result is added while it is open', async () => {
     const {ring, app} = await openConflict();
-    await pushEvents(app, ring, scriptBout(ring, 1, ['Ava', 4], ['Maya', 5], THIRD_SCORER_ID));
+    await pushEvents(
+      app.phone,
+      ring,
+      scriptBout(ring, 1, ['Ava', 4], ['Maya', 5], THIRD_SCORER_ID),
+    );
 
     expect(screen.getByText('These results have just changed')).toBeVisible();
     expect(screen.getAllByRole('button', {name: /^Use/})).toHaveLength(3);
   });
 
-  test('closes when another scorer settles it first', async () => {
+  test('closes when another scorer resolves it first', async () => {
     const {ring, app} = await openConflict();
     const {competitorId, round, entryIds} = ring.state.conflicts[0];
     const resolution = {competitorId, round, entryIds, chosenId: entryIds[0]};
-    await pushEvents(app, ring, ring.apply({type: 'resolveConflict', ...resolution}));
+    await pushEvents(app.phone, ring, ring.apply({type: 'resolveConflict', ...resolution}));
 
     expect(screen.queryByText('Which result is right?')).toBeNull();
   });
