@@ -5,6 +5,10 @@ import {openRingFromHome} from './support/scoring.ts';
 const LONG_NAME = 'Maya Alexandrina Okafor-Featherstonehaugh';
 const OTHER_NAMES = ['Priya Nair', 'Grace Whitfield', 'Zoe Martínez', 'Hana Kim', 'Ava Lindqvist'];
 
+function createPlaceholderNames(count) {
+  return Array.from({length: count}, (_, index) => `Competitor ${index + 1}`);
+}
+
 async function openBracket({server, openPhone}, names) {
   const scorer = await server.createUser();
   const other = await server.createUser({displayName: 'Sam T.'});
@@ -78,10 +82,26 @@ test('bracket of six', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('bracket-conflict');
 });
 
+test('late arrival after the semifinals', async ({server, openPhone}) => {
+  const {scorer, ring, phone} = await openBracket({server, openPhone}, OTHER_NAMES);
+  await recordBout(scorer, ring, 1, ['Priya Nair', 5], ['Grace Whitfield', 3]).expect(200);
+  await recordBout(scorer, ring, 1, ['Zoe Martínez', 1], ['Hana Kim', 5]).expect(200);
+  await phone.getByText('3 still in').waitFor();
+  await phone.capture('bracket-late-arrival');
+});
+
+test('bracket of nine before its first bout', async ({server, openPhone}) => {
+  const {phone} = await openBracket({server, openPhone}, createPlaceholderNames(9));
+  await phone.getByText('9 still in').waitFor();
+  await phone.capture('bracket-byes');
+});
+
 for (const count of [1, 2, 29, 128]) {
   test(`bracket of ${count} placeholders`, async ({server, openPhone}) => {
-    const names = Array.from({length: count}, (_, index) => `Competitor ${index + 1}`);
-    const {scorer, ring, phone} = await openBracket({server, openPhone}, names);
+    const {scorer, ring, phone} = await openBracket(
+      {server, openPhone},
+      createPlaceholderNames(count),
+    );
     if (count > 2) {
       await recordBout(scorer, ring, 1, ['Competitor 1', 10], ['Competitor 22', 12]).expect(200);
     }

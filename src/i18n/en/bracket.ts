@@ -28,7 +28,7 @@ export const bracket = {
   },
   marks: {won: 'W', disqualification: 'DQ', withdrawal: 'WD', none: '–'},
   now: 'Now',
-  upNext: 'Up next',
+  upNext: 'Up\u00A0next',
   winner: 'Winner',
   provisionalWinner: 'Winner so far',
   stillIn: '%{count} still in',

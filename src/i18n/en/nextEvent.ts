@@ -3,7 +3,6 @@ export const nextEvent = {
   subtitle: 'Same group, same watchers.',
   event: 'Event',
   format: 'One-Steps format',
-  formats: {scored: 'Judges’ scores', bracket: 'Bracket'},
   competitors: 'Who’s competing',
   competitorCount: '%{count} of %{total}',
   sitsOut: 'Sits out',

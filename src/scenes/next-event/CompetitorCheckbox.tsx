@@ -1,4 +1,5 @@
 import type {ReactElement} from 'react';
+import {FittedText} from 'components/FittedText';
 import {Icon} from 'components/Icon';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -25,9 +26,7 @@ export function CompetitorCheckbox({
       onPress={onPress}
       style={styles.checkbox}>
       <Icon name={isChecked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={color} />
-      <Text variant="bodyStrong" color={color} style={styles.name}>
-        {name}
-      </Text>
+      <FittedText text={name} variant="bodyStrong" color={color} style={styles.name} />
       {!isChecked && (
         <Text variant="caption" color="textSecondary" maxScale={1.3}>
           {t('nextEvent.sitsOut')}

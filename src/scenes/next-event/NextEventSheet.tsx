@@ -39,7 +39,7 @@ export function NextEventSheet({view, onClose}: NextEventSheetProps): ReactEleme
       <Button
         label={t(isStarted ? 'nextEvent.open' : 'nextEvent.start', {event})}
         isDisabled={isNobodyCompeting}
-        onPress={viewModel.submit}
+        onPress={viewModel.submitChoice}
       />
     </>
   );
@@ -64,7 +64,7 @@ export function NextEventSheet({view, onClose}: NextEventSheetProps): ReactEleme
       {!isStarted && viewModel.eventType === 'one_steps' && (
         <SegmentedControl
           label={t('nextEvent.format')}
-          options={RING_FORMATS.map(value => ({value, text: t(`nextEvent.formats.${value}`)}))}
+          options={RING_FORMATS.map(value => ({value, text: t(`createRing.formats.${value}`)}))}
           value={viewModel.format}
           onChange={viewModel.setFormat}
         />

@@ -23,7 +23,7 @@ interface NextEventViewModel {
   setEventType: (eventType: EventType) => void;
   setFormat: (format: RingFormat) => void;
   toggleCompetitor: (competitorId: string) => void;
-  submit: () => void;
+  submitChoice: () => void;
 }
 
 function useGroupRingIds({ring}: RingView): RingIdsByEventType {
@@ -57,7 +57,7 @@ export function useNextEventViewModel(view: RingView, onClose: () => void): Next
   );
   const startedRingId = groupRingIds[eventType];
 
-  function submit(): void {
+  function submitChoice(): void {
     const choice = {eventType, format: getRingFormat(eventType, format), withdrawnIds};
     const submission = startedRingId
       ? {ringId: startedRingId}
@@ -87,6 +87,6 @@ export function useNextEventViewModel(view: RingView, onClose: () => void): Next
       setWithdrawnIds(ids =>
         ids.includes(competitorId) ? ids.filter(id => id !== competitorId) : [...ids, competitorId],
       ),
-    submit,
+    submitChoice,
   };
 }

@@ -105,11 +105,13 @@ export function BracketDrawing({header, ...context}: BracketDrawingProps): React
         </>
       }
       ListEmptyComponent={
-        <EmptyState
-          illustration="guard"
-          title={t('bracket.emptyTitle')}
-          message={t('bracket.emptyMessage')}
-        />
+        <View style={styles.emptyState}>
+          <EmptyState
+            illustration="guard"
+            title={t('bracket.emptyTitle')}
+            message={t('bracket.emptyMessage')}
+          />
+        </View>
       }
       ListFooterComponent={
         <View style={styles.footer}>

@@ -35,7 +35,7 @@ function Heading({title, direction, onPress}: HeadingProps): ReactElement {
       onPress={onPress}
       style={[styles.heading, !isLeft && styles.reversedHeading]}>
       <View style={styles.headingArrow}>
-        <Icon name={`chevron-${direction}`} size={20} />
+        <Icon name={`chevron-${direction}`} size={16} />
       </View>
       {text}
     </Touchable>

@@ -35,12 +35,7 @@ function CandidateRow({view, competitorId, side, onPick}: CandidateRowProps): Re
     <View style={styles.candidate}>
       <Touchable label={name} onPress={onPick} style={styles.candidateName}>
         <View style={styles.fill}>
-          <CompetitorName
-            view={view}
-            competitorId={competitorId}
-            maxScale={1.15}
-            numberOfLines={3}
-          />
+          <CompetitorName view={view} competitorId={competitorId} maxScale={1.15} />
         </View>
         {side && (
           <View style={[styles.sideTag, {backgroundColor: colors[`${side}Side`]}]}>
@@ -50,7 +45,9 @@ function CandidateRow({view, competitorId, side, onPick}: CandidateRowProps): Re
           </View>
         )}
       </Touchable>
-      {!hasResult(view, competitorId) && (
+      {hasResult(view, competitorId) ? (
+        <View style={styles.withdrawSpacer} />
+      ) : (
         <IconButton
           icon="account-minus-outline"
           color="textSecondary"

@@ -46,6 +46,7 @@ export function SideButton({
           view={view}
           competitorId={competitorId}
           isShort
+          align="center"
           maxScale={1.15}
           numberOfLines={1}
         />

@@ -41,6 +41,7 @@ export const drawingStyles = StyleSheet.create({
   exit: {alignSelf: 'center', width: spacing.lg, height: LINE_WIDTH},
   continuedExit: {backgroundColor: colors.inputBorder},
   onlyBout: {paddingHorizontal: spacing.lg},
+  emptyState: {paddingTop: spacing.xl},
   footer: {gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.sm},
 
   card: {

@@ -3,7 +3,7 @@ import {colors, radii, sizes, spacing} from 'theme';
 
 export const styles = StyleSheet.create({
   fill: {flex: 1},
-  shrink: {flexShrink: 1},
+  name: {alignSelf: 'stretch'},
   header: {gap: spacing.md, paddingHorizontal: spacing.lg},
   nowCard: {minHeight: 80, flexDirection: 'row', alignItems: 'center', paddingVertical: spacing.md},
 
@@ -30,6 +30,8 @@ export const styles = StyleSheet.create({
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
+  // Takes the width of the Withdraw button, so that the side tags line up.
+  withdrawSpacer: {width: sizes.target},
   rounds: {flexGrow: 0, flexShrink: 0},
 
   stepper: {
