@@ -21,6 +21,7 @@ function Heading({title, direction, onPress}: HeadingProps): ReactElement {
       color={onPress ? 'text' : 'textSecondary'}
       maxScale={1}
       numberOfLines={1}
+      adjustsFontSizeToFit
       style={styles.headingText}>
       {title}
     </Text>

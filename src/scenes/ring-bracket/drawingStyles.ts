@@ -13,7 +13,7 @@ export const drawingStyles = StyleSheet.create({
     minHeight: sizes.target,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.xs,
+    gap: 2,
   },
   reversedHeading: {flexDirection: 'row-reverse', justifyContent: 'space-between'},
   headingText: {flexShrink: 1, textTransform: 'uppercase'},
