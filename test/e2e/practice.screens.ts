@@ -1,5 +1,6 @@
 import {test} from './support/fixtures.ts';
-import {closeRing, scorePracticeRing} from './support/results.ts';
+import {scorePracticeRing} from './support/practice.ts';
+import {closeRing} from './support/results.ts';
 
 test('practice', async ({openPhone}) => {
   const phone = await openPhone();

@@ -1,6 +1,7 @@
 import {createAthlete} from '../../backend/test/athletes.ts';
 import {expect, test} from './support/fixtures.ts';
-import {closeRing, getPlacement, scorePracticeRing, startNextEvent} from './support/results.ts';
+import {scorePracticeRing} from './support/practice.ts';
+import {closeRing, getPlacement, startNextEvent} from './support/results.ts';
 import {openAthlete, openTab} from './support/season.ts';
 
 function recordApiTraffic(phone) {
