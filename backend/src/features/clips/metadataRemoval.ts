@@ -1,4 +1,5 @@
 import type {FileHandle} from 'node:fs/promises';
+import {setImmediate as yieldToEventLoop} from 'node:timers/promises';
 import {
   Conversion,
   EncodedPacketSink,
@@ -18,6 +19,8 @@ import {createUnsupportedVideoProblem, withVideoInput} from './videoInput.ts';
 const MAX_TRACK_COUNT = 8;
 /** Three minutes at 240 frames per second, with sound, have about 52,000 packets. */
 const MAX_PACKET_COUNT = 100_000;
+/** Counting does no I/O, so without yielding it would delay every other request. */
+const PACKETS_PER_YIELD = 500;
 
 /** Also bounds the copy, since a corrupt index can list the same bytes any number of times. */
 async function countPackets(input: Input): Promise<Map<InputTrack, number>> {
@@ -40,6 +43,9 @@ async function countPackets(input: Input): Promise<Map<InputTrack, number>> {
         throw createUnsupportedVideoProblem(
           `video must have at most ${MAX_PACKET_COUNT} packets, no larger in total than the file.`,
         );
+      }
+      if (remainingPacketCount % PACKETS_PER_YIELD === 0) {
+        await yieldToEventLoop();
       }
     }
   }
