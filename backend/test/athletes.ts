@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import type supertest from 'supertest';
 import {formatLocalDate} from '../dev/seed/context.ts';
+import type {PlanStatus} from '../src/domain/index.ts';
 import type {RequestBody, Schemas} from '../src/http/api.ts';
 import type {ApiClient} from './apiClient.ts';
 import {createRing, finishRing, type TestRing} from './rings.ts';
-import type {TestUser} from './testServer.ts';
+import type {TestServer, TestUser} from './testServer.ts';
 
 type AthleteBody = RequestBody<'createAthlete'>;
 
@@ -27,6 +28,18 @@ export async function createAthlete(
   const body = createAthleteBody(fields);
   await owner.post('/athletes', body).expect(200);
   return body.id;
+}
+
+export interface TestOwner extends TestUser {
+  athleteId: string;
+}
+
+export async function createOwner(
+  server: TestServer,
+  plan: PlanStatus = 'premium',
+): Promise<TestOwner> {
+  const user = await server.createUser({plan});
+  return {...user, athleteId: await createAthlete(user)};
 }
 
 export async function listAthletes(user: ApiClient): Promise<Schemas['RosterAthlete'][]> {

@@ -1,23 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type supertest from 'supertest';
-import type {PlanStatus} from '../src/domain/index.ts';
 import type {ResponseBody, Schemas} from '../src/http/api.ts';
 import type {ApiClient} from './apiClient.ts';
-import {createAthlete, markAthlete} from './athletes.ts';
+import {markAthlete, type TestOwner} from './athletes.ts';
 import {createRing, type TestRing} from './rings.ts';
-import type {TestServer, TestUser} from './testServer.ts';
-
-export interface TestOwner extends TestUser {
-  athleteId: string;
-}
-
-export async function createOwner(
-  server: TestServer,
-  plan: PlanStatus = 'premium',
-): Promise<TestOwner> {
-  const user = await server.createUser({plan});
-  return {...user, athleteId: await createAthlete(user)};
-}
 
 /** Creates a ring of the owner's athlete, as competitor "Ava", and `opponentNames`. */
 export async function createSharedRing(

@@ -3,15 +3,8 @@ import {getPlanStatus, isAthleteEditable} from '../../domain/index.ts';
 import {Problem} from '../../problem.ts';
 import {requirePremium} from '../users/requirePremium.ts';
 import type {User} from '../users/store.ts';
+import {listLinkedUserIds} from './signals.ts';
 import type {Athlete} from './store.ts';
-
-export interface AthleteAccess {
-  athlete: Athlete;
-  /** False for a user with an accepted link. */
-  isOwner: boolean;
-  /** The owner's plan decides what a linked user sees. */
-  owner: User;
-}
 
 /** The one answer for an athlete who does not exist and for one whom the caller may not know of. */
 function createAthleteNotFoundProblem(): Problem {
@@ -22,23 +15,21 @@ function createAthleteNotFoundProblem(): Problem {
   );
 }
 
-/** Throws 404 unless the user owns the athlete or has an accepted link. */
+/** Throws 404 unless the user owns the athlete or has an accepted link. Returns the owner. */
 export async function requireAthleteAccess(
   stores: Stores,
   athleteId: string,
   userId: string,
-): Promise<AthleteAccess> {
+): Promise<User> {
   const athlete = await stores.athletes.find(athleteId);
   const owner = athlete && (await stores.users.find(athlete.ownerId));
-  if (!athlete || !owner) {
+  if (!owner) {
     throw createAthleteNotFoundProblem();
   }
-  const isOwner = owner.id === userId;
-  const links = isOwner ? [] : await stores.links.listAcceptedByAthletes([athleteId]);
-  if (!isOwner && !links.some(({linkedUserId}) => linkedUserId === userId)) {
+  if (owner.id !== userId && !(await listLinkedUserIds(stores, [athleteId])).includes(userId)) {
     throw createAthleteNotFoundProblem();
   }
-  return {athlete, isOwner, owner};
+  return owner;
 }
 
 /** Throws 404 unless the user owns the athlete. */

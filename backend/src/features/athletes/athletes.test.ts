@@ -13,6 +13,13 @@ import {MAX_ATHLETE_COUNT} from '../../domain/index.ts';
 
 const server = await useTestServer();
 
+async function createLinkedAthlete() {
+  const [owner, viewer] = [await server.createUser(), await server.createUser()];
+  const id = await createAthlete(owner);
+  await linkUser(owner, id, viewer);
+  return {owner, viewer, id};
+}
+
 async function createLapsedOwner() {
   const owner = await server.createUser({plan: 'premium'});
   const oldestId = await createAthlete(owner);
@@ -60,7 +67,7 @@ describe('adding an athlete', () => {
     expect(response.body).toMatchObject({status: 403, code: 'athlete_limit'});
   });
 
-  it('holds the free limit under simultaneous requests', async () => {
+  it('enforces the free limit under simultaneous requests', async () => {
     const owner = await server.createUser();
     const responses = await Promise.all(
       Array.from({length: 6}, () => owner.post('/athletes', createAthleteBody())),
@@ -68,7 +75,7 @@ describe('adding an athlete', () => {
     expect(responses.map(({status}) => status).sort()).toEqual([200, 403, 403, 403, 403, 403]);
   });
 
-  it('holds the premium limit under simultaneous requests', async () => {
+  it('enforces the premium limit under simultaneous requests', async () => {
     const owner = await server.createUser({plan: 'premium'});
     await server.knex('athletes').insert(
       Array.from({length: MAX_ATHLETE_COUNT - 1}, () => ({
@@ -96,18 +103,14 @@ describe('editing an athlete', () => {
   });
 
   it("tells a linked user's phones to fetch athletes again", async () => {
-    const [owner, viewer] = [await server.createUser(), await server.createUser()];
-    const id = await createAthlete(owner);
-    await linkUser(owner, id, viewer);
+    const {owner, viewer, id} = await createLinkedAthlete();
     const socket = await openTestSocket(server.url, viewer.token);
     await owner.patch(`/athletes/${id}`, {rank: 'degree_2'}).expect(200);
     expect(await socket.receive('user.updated')).toMatchObject({topic: 'athletes'});
   });
 
   it.each(['patch', 'delete'] as const)('refuses %s by a linked user', async method => {
-    const [owner, viewer] = [await server.createUser(), await server.createUser()];
-    const id = await createAthlete(owner);
-    await linkUser(owner, id, viewer);
+    const {viewer, id} = await createLinkedAthlete();
     const body = method === 'patch' ? {name: 'Changed'} : undefined;
     const response = await viewer[method](`/athletes/${id}`, body);
     expect(response.body).toMatchObject({status: 404, code: 'athlete_not_found'});
@@ -128,15 +131,13 @@ describe('deleting an athlete', () => {
     const owner = await server.createUser();
     const athleteId = await createAthlete(owner);
     const ring = await recordPlacement(owner, athleteId, 1);
-    const before = await owner.get(`/rings/${ring.id}`);
+    const previousResponse = await owner.get(`/rings/${ring.id}`);
     await owner.delete(`/athletes/${athleteId}`).expect(204);
-    await owner.get(`/rings/${ring.id}`).expect(200, before.body);
+    await owner.get(`/rings/${ring.id}`).expect(200, previousResponse.body);
   });
 
   it('removes their links', async () => {
-    const [owner, viewer] = [await server.createUser(), await server.createUser()];
-    const id = await createAthlete(owner);
-    await linkUser(owner, id, viewer);
+    const {owner, viewer, id} = await createLinkedAthlete();
     await owner.delete(`/athletes/${id}`).expect(204);
     expect(await listLinks(viewer)).toEqual([]);
   });

@@ -17,10 +17,15 @@ async function createLinkedResult() {
   return {owner, viewer, athleteId, ring: await recordPlacement(owner, athleteId, 1)};
 }
 
-it("shows a linked user the athlete's result and badge", async () => {
+it("shows a linked user the athlete's result", async () => {
   const {viewer, athleteId, ring} = await createLinkedResult();
-  const {results, badges} = await getHistory(viewer, athleteId);
+  const {results} = await getHistory(viewer, athleteId);
   expect(results).toMatchObject([{ringId: ring.id, place: 1}]);
+});
+
+it("shows a linked user the athlete's badge", async () => {
+  const {viewer, athleteId, ring} = await createLinkedResult();
+  const {badges} = await getHistory(viewer, athleteId);
   expect(badges[0]).toMatchObject({kind: 'first_gold', award: {ringId: ring.id}});
 });
 

@@ -15,7 +15,7 @@ function getAthleteIds(marks: AthleteMark[]): string[] {
   return marks.map(({athleteId}) => athleteId);
 }
 
-/** A user who reads the ring only through a link may not mark: that would pass the access on. */
+/** A user who reads the ring only through a link may not mark, which would grant their own links access. */
 async function lockRingForMarking(
   stores: Stores,
   ringId: string,

@@ -64,7 +64,7 @@ describe('setting a mark', () => {
     ]);
   });
 
-  it('keeps the marks of two users on one competitor apart', async () => {
+  it('stores a separate mark per user on one competitor', async () => {
     const {scorer, owner, ring, athleteId} = await createMarkedRing();
     const scorerAthleteId = await createAthlete(scorer);
     await markAthlete(scorer, ring, 'Ava', scorerAthleteId).expect(204);
@@ -91,8 +91,13 @@ describe('setting a mark', () => {
 
   it('refuses a user outside the tournament', async () => {
     const {ring} = await createMarkedRing();
-    const stranger = await server.createUser();
-    const response = await markAthlete(stranger, ring, 'Ava', await createAthlete(stranger));
+    const unrelatedUser = await server.createUser();
+    const response = await markAthlete(
+      unrelatedUser,
+      ring,
+      'Ava',
+      await createAthlete(unrelatedUser),
+    );
     expect(response.body).toMatchObject({status: 404, code: 'ring_not_found'});
   });
 

@@ -18,12 +18,8 @@ export async function listLinkedUserIds(stores: Stores, athleteIds: string[]): P
 
 /** Makes the phones of the athletes' owners and linked users fetch them again. */
 export async function publishAthletesUpdated(stores: Stores, athletes: Athlete[]): Promise<void> {
-  const userIds = [
-    ...athletes.map(({ownerId}) => ownerId),
-    ...(await listLinkedUserIds(
-      stores,
-      athletes.map(({id}) => id),
-    )),
-  ];
+  const athleteIds = athletes.map(({id}) => id);
+  const ownerIds = athletes.map(({ownerId}) => ownerId);
+  const userIds = [...ownerIds, ...(await listLinkedUserIds(stores, athleteIds))];
   await stores.signals.publish(...createUpdateSignals(userIds, 'athletes'));
 }

@@ -1,6 +1,6 @@
 import type {Stores} from '../../database/stores.ts';
 import type {AthleteObserver} from '../athletes/observer.ts';
-import {createUpdateSignals} from '../athletes/signals.ts';
+import {createUpdateSignals, listLinkedUserIds} from '../athletes/signals.ts';
 import type {Clip, ClipFilter} from './store.ts';
 
 export interface FileDeletionJob {
@@ -18,8 +18,7 @@ export function enqueueFileDeletion(
 
 /** The owner, and the users with an accepted link to the clip's athlete. */
 export async function listViewerIds(stores: Stores, clip: Clip): Promise<string[]> {
-  const links = await stores.links.listAcceptedByAthletes([clip.athleteId]);
-  return [clip.ownerId, ...links.map(({linkedUserId}) => linkedUserId)];
+  return [clip.ownerId, ...(await listLinkedUserIds(stores, [clip.athleteId]))];
 }
 
 export async function publishClipsUpdated(stores: Stores, clip: Clip): Promise<void> {

@@ -126,13 +126,13 @@ describe('an audio track in an unknown codec', () => {
     expect(response.body).toMatchObject({status: 422, code: 'video_unsupported'});
   });
 
-  test('is left out when another audio track is copied', async () => {
+  test('is omitted when another audio track is copied', async () => {
     const stored = await uploadAndDownload(readFixture('alternativeAudio.mov'));
 
     expect(await describeTracks(stored)).toMatchObject([{codec: 'avc'}, {codec: 'aac'}]);
   });
 
-  test('is logged when it is left out', async () => {
+  test('is logged when it is omitted', async () => {
     server.logLines.length = 0;
 
     await uploadAndDownload(readFixture('alternativeAudio.mov'));

@@ -94,7 +94,7 @@ describe('refusals before the first write', () => {
     await expectRefusal(uploadClip(await createClipOwner(server), {id}), 'duplicate_id');
   });
 
-  test('refuses a text field in place of the video', async () => {
+  test('refuses a text field instead of the video', async () => {
     const owner = await createClipOwner(server);
 
     await expectRefusal(

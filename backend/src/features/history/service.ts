@@ -79,7 +79,7 @@ export class HistoryService {
     const {stores} = this.dependencies.database;
     const now = this.dependencies.getNow();
     const {today} = query;
-    const {owner} = await requireAthleteAccess(stores, athleteId, userId);
+    const owner = await requireAthleteAccess(stores, athleteId, userId);
     if (!isTodayAnywhere(today, now)) {
       throw new Problem(422, 'invalid_today', 'today is not the current date in any time zone.');
     }

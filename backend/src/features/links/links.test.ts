@@ -207,11 +207,11 @@ describe('answering', () => {
   it('refuses an unrelated user', async () => {
     const {owner, viewer, athleteId} = await createParties();
     const {id} = await createLink(owner, viewer.email, athleteId);
-    const stranger = await server.createUser();
+    const unrelatedUser = await server.createUser();
     const responses = [
-      await stranger.post(`/links/${id}/accept`, {}),
-      await stranger.post(`/links/${id}/decline`),
-      await stranger.delete(`/links/${id}`),
+      await unrelatedUser.post(`/links/${id}/accept`, {}),
+      await unrelatedUser.post(`/links/${id}/decline`),
+      await unrelatedUser.delete(`/links/${id}`),
     ];
     expect(responses.map(({status}) => status)).toEqual([404, 404, 404]);
   });
@@ -230,12 +230,21 @@ describe('refused addresses and limits', () => {
     expect(response.body).toMatchObject({status: 422, code: 'invalid_email'});
   });
 
-  it('limits the rate per account', async () => {
+  async function createRateLimitedUser() {
     const user = await server.createUser();
     for (let index = 0; index < LINK_CREATION_LIMIT.points; index++) {
       await createLink(user, `parent${index}@example.com`);
     }
+    return user;
+  }
+
+  it('refuses a link over the rate limit', async () => {
+    const user = await createRateLimitedUser();
     await user.post('/links', {email: 'a@example.com', relationship: 'parent'}).expect(429);
+  });
+
+  it("does not apply one account's rate limit to another", async () => {
+    await createRateLimitedUser();
     expect(await createLink(await server.createUser(), 'a@example.com')).toMatchObject({
       status: 'pending',
     });

@@ -51,6 +51,6 @@ export async function presentLink(
   link: Link,
   viewerId: string,
 ): Promise<Schemas['Link']> {
-  const present = await createLinkPresenter(stores, [link], viewerId);
-  return present(link);
+  const presentToViewer = await createLinkPresenter(stores, [link], viewerId);
+  return presentToViewer(link);
 }

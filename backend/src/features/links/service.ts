@@ -14,7 +14,7 @@ function createLinkNotFoundProblem(): Problem {
   return new Problem(
     404,
     'link_not_found',
-    'The link does not exist or is not open to the caller.',
+    'The link does not exist or is not visible to the caller.',
   );
 }
 
@@ -49,8 +49,8 @@ export class LinkService {
     const links = (user ? await stores.links.listByParty(userId, user.email) : []).filter(
       link => link.requesterId === userId || link.status !== 'declined',
     );
-    const present = await createLinkPresenter(stores, links, userId);
-    return {links: links.map(present)};
+    const presentToUser = await createLinkPresenter(stores, links, userId);
+    return {links: links.map(presentToUser)};
   }
 
   acceptLink(

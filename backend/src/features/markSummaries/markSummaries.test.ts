@@ -1,7 +1,6 @@
 import {describe, expect, test} from 'vitest';
-import {getHistory, markAthlete, unmarkAthlete} from '../../../test/athletes.ts';
+import {createOwner, getHistory, markAthlete, unmarkAthlete} from '../../../test/athletes.ts';
 import {
-  createOwner,
   createSharedRing,
   getOpponentId,
   listOpponentNames,

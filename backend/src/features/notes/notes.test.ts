@@ -76,9 +76,9 @@ test('a note on a removed competitor is refused', async () => {
 
 test('a note in a ring that the user cannot read is refused', async () => {
   const {ring} = await createFixture();
-  const outsider = await server.createUser({plan: 'premium'});
+  const unrelatedUser = await server.createUser({plan: 'premium'});
 
-  expect((await saveNote(outsider, ring, 'Maya', 'Tall')).body.code).toBe('ring_not_found');
+  expect((await saveNote(unrelatedUser, ring, 'Maya', 'Tall')).body.code).toBe('ring_not_found');
 });
 
 test('a note past the account limit is refused', async () => {
@@ -129,7 +129,7 @@ test('a note on a placeholder does not match that placeholder in another group',
   expect(await listRingOpponents(user, await createRing(user, {names}))).toEqual([]);
 });
 
-test("another member's requests with the same id leave the note alone", async () => {
+test("another member's requests with the same id do not change the note", async () => {
   const {user, ring, noteId} = await createFixture();
   const member = await server.createUser({plan: 'premium'});
   await joinRing(member, ring, 'watcher').expect(200);

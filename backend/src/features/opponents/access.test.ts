@@ -1,8 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {expect, test} from 'vitest';
-import {linkUser} from '../../../test/athletes.ts';
+import {createOwner, linkUser} from '../../../test/athletes.ts';
 import {
-  createOwner,
   createSharedRing,
   listOpponentNames,
   listOpponents,

@@ -1,6 +1,6 @@
 import {describe, expect, test} from 'vitest';
+import {createOwner} from '../../../test/athletes.ts';
 import {
-  createOwner,
   createSharedRing,
   getOpponentId,
   listOpponentNames,

@@ -1,8 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {describe, expect, test} from 'vitest';
-import {createAthlete, markAthlete, unmarkAthlete} from '../../../test/athletes.ts';
+import {createAthlete, createOwner, markAthlete, unmarkAthlete} from '../../../test/athletes.ts';
 import {
-  createOwner,
   createSharedRing,
   getOpponentId,
   listOpponentNames,
@@ -17,7 +16,7 @@ const server = await useTestServer();
 const createTournament = date => ({id: randomUUID(), name: 'Regional', date});
 
 describe('saving opponents', () => {
-  test("takes the named competitors of the athlete's rings only", async () => {
+  test("includes the named competitors of the athlete's rings only", async () => {
     const owner = await createOwner(server);
     await createSharedRing(owner, ['Maya', 'Competitor 3']);
     await createRing(owner, {names: ['Priya', 'Zoe']});
@@ -35,7 +34,7 @@ describe('saving opponents', () => {
     ]);
   });
 
-  test("leaves out the owner's other athletes", async () => {
+  test("excludes the owner's other athletes", async () => {
     const owner = await createOwner(server);
     const ring = await createSharedRing(owner, ['Maya', 'Zoe']);
 
