@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
+import {View, type StyleProp, type ViewStyle} from 'react-native';
 import type {ChoiceProps} from 'components/Chip';
 import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
@@ -10,11 +10,12 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
-}: ChoiceProps<Value>): ReactElement {
+  style,
+}: ChoiceProps<Value> & {style?: StyleProp<ViewStyle>}): ReactElement {
   // At 320 pt, a fourth segment leaves no width for a larger label.
   const maxScale = options.length > 3 ? 1 : 1.15;
   return (
-    <View role="radiogroup" aria-label={label} style={styles.control}>
+    <View role="radiogroup" aria-label={label} style={[styles.control, style]}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (

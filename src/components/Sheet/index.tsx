@@ -84,7 +84,11 @@ function SheetPanel({
                 {title}
               </Text>
             )}
-            {subtitle !== undefined && <Text color="textSecondary">{subtitle}</Text>}
+            {subtitle !== undefined && (
+              <Text color="textSecondary" style={styles.subtitle}>
+                {subtitle}
+              </Text>
+            )}
           </View>
         </GestureDetector>
         {isScrollable ? (

@@ -22,6 +22,7 @@ export const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.inputBorder,
   },
+  subtitle: {marginBottom: spacing.xs},
   body: {flexGrow: 0, flexShrink: 1},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.sm},
   footer: {gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md},

@@ -34,6 +34,7 @@ export function RingFields({control}: {control: Control<RingFormValues>}): React
             options={JUDGE_COUNT_OPTIONS}
             value={judgeCount.value}
             onChange={judgeCount.onChange}
+            style={styles.judgeCount}
           />
         </Section>
       )}

@@ -5,6 +5,7 @@ export const styles = StyleSheet.create({
   fill: {flex: 1},
   content: {gap: spacing.md},
   dateButton: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  judgeCount: {minHeight: sizes.button},
   band: {flex: 1, gap: spacing.sm},
   select: {
     minHeight: sizes.button,
