@@ -159,6 +159,18 @@ describe('the query cache', () => {
     expect(getCachedPage(1)).toEqual({text: 'cached'});
   });
 
+  test('fetches a recent result again when it is first used after a restart', async () => {
+    await fetchPage(1, 'cached');
+    await restartApp();
+    await runTimers(1000);
+    phone.server.on('GET /pages/1', {body: {text: 'changed while the app was closed'}});
+
+    app.dispatch(testApi.endpoints.getTestPage.initiate(1));
+    await runTimers(1000);
+
+    expect(getCachedPage(1)).toEqual({text: 'changed while the app was closed'});
+  });
+
   test("does not take a captive portal's page for a result", async () => {
     await fetchPage(1, 'cached');
     phone.server.on('GET /pages/1', {body: '<h1>Welcome</h1>'});

@@ -70,6 +70,9 @@ export const RING_CACHE_OPTIONS = {
   transforms: [createTransform(selectStoredRings, null, {whitelist: ['confirmed']})],
 };
 
+/** A closed app misses `user.updated`, so every stored result counts as stale. RTK Query reads 0 as never fetched. */
+const STALE_TIMESTAMP_MS = 1;
+
 interface CachedQuery {
   data?: unknown;
   fulfilledTimeStamp?: number;
@@ -83,7 +86,10 @@ function selectStoredQueries(queries: Record<string, CachedQuery>): Record<strin
       .sort(
         ([, left], [, right]) => (left.fulfilledTimeStamp ?? 0) - (right.fulfilledTimeStamp ?? 0),
       )
-      .map(([key, query]) => [key, {...query, status: 'fulfilled', error: undefined}]),
+      .map(([key, query]) => [
+        key,
+        {...query, status: 'fulfilled', error: undefined, fulfilledTimeStamp: STALE_TIMESTAMP_MS},
+      ]),
   );
 }
 
