@@ -64,13 +64,16 @@ export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void
       {listShownRows(item, markedIds).map(({competitorId, place, name, total}) => (
         <Row key={competitorId}>
           <PlaceBadge place={place} />
-          <FittedText
-            variant="bodyStrong"
-            maxScale={1.3}
-            text={isCramped ? formatShortName(name, item.view?.competitors ?? item.leaders) : name}
-            style={styles.fill}>
-            {markedIds.includes(competitorId) && <OwnAthleteStar />}
-          </FittedText>
+          <View style={styles.fill}>
+            <FittedText
+              variant="bodyStrong"
+              maxScale={1.3}
+              text={
+                isCramped ? formatShortName(name, item.view?.competitors ?? item.leaders) : name
+              }>
+              {markedIds.includes(competitorId) && <OwnAthleteStar />}
+            </FittedText>
+          </View>
           {ring.format === 'scored' && (
             <Text variant={isOpenRing(item) ? 'total' : 'title'}>{formatScore(total)}</Text>
           )}
