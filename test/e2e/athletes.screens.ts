@@ -49,7 +49,7 @@ test('a season and its links', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('links');
   await phone.pressButtons('Accept');
   await phone.capture('links-accept');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
   await phone.pressButtons('Invite someone');
   await phone.capture('links-invite');
 });
@@ -119,7 +119,7 @@ test('marks and live positions', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('marks-competitor');
   await phone.pressButtons(/^Your athlete:/);
   await phone.capture('marks-picker');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
   await phone.pressButtons('Add competitors');
   await phone.capture('marks-add-from-roster');
 

@@ -71,7 +71,7 @@ test('bracket of six', async ({server, openPhone, isSmallPhone}) => {
   await phone.pressButtons('Save');
   await phone.capture('bracket-correction-confirm');
   await phone.pressButtons('Cancel');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
 
   await joinRing(other, ring, 'scorer').expect(200);
   await recordBout(other, ring, 3, [maya, 2], ['Hana Kim', 5]).expect(200);

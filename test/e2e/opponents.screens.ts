@@ -19,7 +19,7 @@ test('opponents', async ({server, openPhone, isSmallPhone}) => {
   await phone.capture('opponents-detail');
   await phone.pressButtons('Back', /^Hana Kim/, 'Opponent options', 'Merge with a duplicate');
   await phone.capture('opponents-merge');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
   await phone.pressButtons('Opponent options', 'Rename');
   await phone.capture('opponents-rename');
 });

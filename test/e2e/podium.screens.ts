@@ -101,7 +101,7 @@ test('two placeholders, closed offline', async ({server, openPhone}) => {
   await phone.capture('podium-missing-names');
   await phone.pressButtons('Add a name for Competitor 2');
   await phone.capture('podium-add-name');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
   await phone.capture('podium-pending');
 
   await enterScore(otherScorer, ring, 'Competitor 1', [9.5, 9.5, 9.9]).expect(200);

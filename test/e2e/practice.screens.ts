@@ -13,7 +13,7 @@ test('practice', async ({openPhone}) => {
   await phone.capture('practice-forms');
   await phone.pressButtons('Enter score for Priya');
   await phone.capture('practice-keypad');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
 
   await scorePracticeRing(phone);
   await closeRing(phone);

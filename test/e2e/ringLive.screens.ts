@@ -56,7 +56,7 @@ test('scoring a ring', async ({server, openPhone, isSmallPhone}) => {
   await phone.pressButtons('9.9', '9.1', '9.4', 'Save', /^Scores differ/);
   await phone.getByText('Dana R.').waitFor();
   await phone.capture('ring-conflict');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
 
   await phone.setAirplaneMode(true);
   await phone.pressButtons('Enter score for Sofia', '9.6', '9.6', '9.6', 'Save');
@@ -109,13 +109,13 @@ test('a new ring with five judges', async ({server, openPhone}) => {
   await phone.pressButtons('Enter score for Competitor 1');
   await typeScores(phone, '9.5 10.0 9.');
   await phone.capture('competitors-five-judges');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
 
   await phone.pressButtons('Ring options', 'Competitors');
   await phone.capture('competitors');
   await phone.pressButtons('Competitor 1', 'Add name');
   await phone.capture('competitors-rename');
-  await phone.getButton('Close').click({position: {x: 4, y: 4}});
+  await phone.closeSheet();
   await phone.pressButtons('Add competitors');
   await phone.getByLabel('Names').fill('1. Ava Lindqvist\n2) Zoe Martínez\n\n• Hana Kim');
   await phone.capture('competitors-paste');

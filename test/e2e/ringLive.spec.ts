@@ -169,3 +169,30 @@ test('the chip of the competitor who is up is in view when the ring opens', asyn
 
   await expect(phone.getByRole('radio', {name: 'Girl21'})).toBeInViewport({ratio: 1});
 });
+
+test('the last competitor of a long ranking can be scrolled into view', async ({
+  server,
+  openPhone,
+}) => {
+  const {phone, list} = await openLongRanking({server, openPhone});
+
+  await expect(async () => {
+    await list.evaluate(element => (element.scrollTop = element.scrollHeight));
+    await expect(getRankingRow(phone, 'Girl24, Waiting')).toBeInViewport({timeout: 500});
+  }).toPass();
+});
+
+test('Home shows a score that was entered while the ring covered it', async ({
+  server,
+  openPhone,
+}) => {
+  const {
+    phones: [phone],
+  } = await openTwoPhones({server, openPhone}, 'watcher');
+  await phone.setAirplaneMode(true);
+  await scoreCompetitor(phone, 'Ava', '9.5 9.6 9.4');
+
+  await phone.pressButtons('Back');
+
+  await expect(phone.getButton(/^Ring 14\b/)).toContainText('28.5');
+});

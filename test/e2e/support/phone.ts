@@ -24,6 +24,8 @@ export interface Phone extends Page {
   pressButtons(...labels: (string | RegExp)[]): Promise<void>;
   /** Taps a chip or segment. */
   choose(label: string | RegExp): Promise<void>;
+  /** Taps the scrim in its corner, which no sheet covers. */
+  closeSheet(): Promise<void>;
   /** Cuts the phone off from the server. `reload()` still works, as a restart of the app. */
   setAirplaneMode(isEnabled: boolean): Promise<void>;
   /** Writes screenshots/<project>/<name>.png, and fails if a control on the screen has no label. */
@@ -85,6 +87,7 @@ export async function createPhone(
       }
     },
     choose: (name: string | RegExp) => page.getByRole('radio', {name, exact: true}).click(),
+    closeSheet: () => getButton('Close').click({position: {x: 4, y: 4}}),
     async setAirplaneMode(isEnabled: boolean) {
       isOffline = isEnabled;
       await Promise.all(sockets.splice(0).map(socket => socket.close()));
