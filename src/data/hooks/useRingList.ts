@@ -12,7 +12,7 @@ export interface RingList {
   isLoading: boolean;
   /** Set when the last request failed. `rings` still holds what the phone has. */
   errorCode: string | undefined;
-  refresh: () => void;
+  refreshRings: () => void;
 }
 
 /**
@@ -37,7 +37,7 @@ export function useRingList(date?: string, pollingIntervalMs = 0): RingList {
     rings,
     isLoading: currentData === undefined && error === undefined,
     errorCode: getErrorCode(error),
-    refresh() {
+    refreshRings() {
       dispatch(retryRequested());
       void refetch();
     },

@@ -33,7 +33,7 @@ export function HomeScreen(): ReactElement {
           icon="alert-circle-outline"
           title={t('home.loadFailed')}
           message={describeError(errorCode)}
-          action={{label: t('common.retry'), onPress: viewModel.refresh}}
+          action={{label: t('common.retry'), onPress: viewModel.refreshRings}}
         />
       )}
       {viewModel.status === 'loading' && <Skeleton rowCount={3} />}

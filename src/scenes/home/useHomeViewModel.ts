@@ -18,7 +18,7 @@ interface HomeViewModel {
   status: 'loading' | 'empty' | 'ready';
   /** Not set while offline, which has a banner of its own. */
   errorCode: string | undefined;
-  refresh: () => void;
+  refreshRings: () => void;
   openRing: (ring: Ring) => void;
 }
 
@@ -26,7 +26,7 @@ export function useHomeViewModel(): HomeViewModel {
   const today = useToday();
   const displayName = useAppSelector(state => state.session.user?.displayName ?? '');
   const isOffline = useAppSelector(selectIsOffline);
-  const {rings, isLoading, errorCode, refresh} = useRingList();
+  const {rings, isLoading, errorCode, refreshRings} = useRingList();
   const currentRings = rings.filter(item => isCurrentRing(item, today));
   useRingSubscriptions(currentRings.filter(isOpenRing).map(({ring}) => ring.id));
 
@@ -39,7 +39,7 @@ export function useHomeViewModel(): HomeViewModel {
     followedRings: sortOpenFirst(currentRings.filter(item => !isScoredOpenRing(item))),
     status: currentRings.length > 0 ? 'ready' : statusWithoutRings,
     errorCode: isOffline ? undefined : errorCode,
-    refresh,
+    refreshRings,
     openRing: useOpenRing(),
   };
 }

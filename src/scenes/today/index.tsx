@@ -26,7 +26,7 @@ export function TodayScreen(): ReactElement {
       return <Skeleton />;
     }
     if (errorCode !== undefined) {
-      return <ErrorState code={errorCode} onRetry={viewModel.refresh} />;
+      return <ErrorState code={errorCode} onRetry={viewModel.refreshRings} />;
     }
     return (
       <EmptyState

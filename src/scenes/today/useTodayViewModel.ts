@@ -22,7 +22,7 @@ interface TodayViewModel {
   items: DayItem[];
   isLoading: boolean;
   errorCode: string | undefined;
-  refresh: () => void;
+  refreshRings: () => void;
   /** Newest first. */
   earlierTournaments: Tournament[];
   isDaySheetOpen: boolean;
@@ -52,7 +52,7 @@ export function useTodayViewModel(): TodayViewModel {
   const [isDaySheetOpen, setIsDaySheetOpen] = useState(false);
   const date = earlierDate ?? today;
 
-  const {rings, isLoading, errorCode, refresh} = useRingList(
+  const {rings, isLoading, errorCode, refreshRings} = useRingList(
     date,
     isFocused && date === today ? POLLING_INTERVAL_MS : 0,
   );
@@ -66,7 +66,7 @@ export function useTodayViewModel(): TodayViewModel {
     items: listDayItems(rings),
     isLoading,
     errorCode,
-    refresh,
+    refreshRings,
     earlierTournaments: listTournaments(useRingList().rings)
       .filter(tournament => tournament.date < today)
       .sort((left, right) => right.date.localeCompare(left.date)),
