@@ -6,6 +6,7 @@ export const common = {
   close: 'Close',
   continue: 'Continue',
   discard: 'Discard',
+  discardName: 'Discard this name?',
   done: 'Done',
   keepEditing: 'Keep editing',
   retry: 'Retry',

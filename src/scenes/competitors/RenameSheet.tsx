@@ -1,7 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {isPlaceholderName, type Competitor} from '@domain';
-import {NameForm} from 'components/NameForm';
-import {Sheet} from 'components/Sheet';
+import {NameSheet} from 'components/NameSheet';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
@@ -27,23 +26,21 @@ export function RenameSheet({
   const renameCompetitor = (name: string): boolean =>
     submitAction({type: 'renameCompetitor', competitorId: competitor.id, name});
   return (
-    <Sheet title={t('competitors.renameTitle', {name: competitor.name})} onClose={onClose}>
-      <NameForm
-        initialName={isUnnamed ? '' : competitor.name}
-        renderHint={(typedName, setName) =>
-          !view.ring.isPractice && (
-            <OpponentSuggestions
-              query={typedName}
-              usedNames={view.competitors.map(({name}) => name)}
-              onSelect={setName}
-            />
-          )
-        }
-        onSave={name => renameCompetitor(name) && onClose()}
-        onSaveAndNext={
-          nextUnnamed && (name => renameCompetitor(name) && setCompetitor(nextUnnamed))
-        }
-      />
-    </Sheet>
+    <NameSheet
+      title={t('competitors.renameTitle', {name: competitor.name})}
+      onClose={onClose}
+      initialName={isUnnamed ? '' : competitor.name}
+      renderHint={(typedName, setName) =>
+        !view.ring.isPractice && (
+          <OpponentSuggestions
+            query={typedName}
+            usedNames={view.competitors.map(({name}) => name)}
+            onSelect={setName}
+          />
+        )
+      }
+      onSave={name => renameCompetitor(name) && onClose()}
+      onSaveAndNext={nextUnnamed && (name => renameCompetitor(name) && setCompetitor(nextUnnamed))}
+    />
   );
 }

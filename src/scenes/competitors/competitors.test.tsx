@@ -51,6 +51,25 @@ test('closing the sheet asks before discarding typed names', async () => {
   expect(screen.getByText('Discard these names?')).toBeOnTheScreen();
 });
 
+test('closing the rename sheet asks before discarding a typed name', async () => {
+  await openCompetitors(['Competitor 1']);
+  await pressButtons('Competitor 1', 'Add name');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Zoe');
+
+  await pressButtons('Close');
+
+  expect(screen.getByText('Discard this name?')).toBeOnTheScreen();
+});
+
+test('the rename sheet closes at once when nothing was typed', async () => {
+  await openCompetitors(['Competitor 1']);
+  await pressButtons('Competitor 1', 'Add name');
+
+  await pressButtons('Close');
+
+  expect(screen.queryByLabelText('Name')).toBeNull();
+});
+
 test('Save and next names one placeholder after another', async () => {
   const {listNames} = await openCompetitors(['Competitor 1', 'Competitor 2']);
   await pressButtons('Competitor 1', 'Add name');

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {ConfirmSheet} from 'components/ConfirmSheet';
 import {ListGroup, ListRow} from 'components/List';
-import {NameForm} from 'components/NameForm';
+import {NameSheet} from 'components/NameSheet';
 import {Sheet} from 'components/Sheet';
 import {
   useDeleteOpponentMutation,
@@ -29,14 +29,14 @@ function RenameSheet({opponent, onClose}: OpponentSheetProps): ReactElement {
     }
   }
   return (
-    <Sheet title={t('opponents.rename')} onClose={onClose}>
-      <NameForm
-        initialName={opponent.name}
-        requestError={describeRequestError(error)}
-        isSaving={isLoading}
-        onSave={name => void saveName(name)}
-      />
-    </Sheet>
+    <NameSheet
+      title={t('opponents.rename')}
+      onClose={onClose}
+      initialName={opponent.name}
+      requestError={describeRequestError(error)}
+      isSaving={isLoading}
+      onSave={name => void saveName(name)}
+    />
   );
 }
 

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {isPlaceholderName, normalizeName} from '@domain';
 import {ListGroup, ListRow} from 'components/List';
-import {NameForm} from 'components/NameForm';
+import {NameSheet} from 'components/NameSheet';
 import {PlaceBadge} from 'components/PlaceBadge';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
@@ -38,20 +38,18 @@ export function MissingNamesSheet({ringId, rows, onClose}: MissingNamesSheetProp
   }
 
   return selectedRow ? (
-    <Sheet
+    <NameSheet
       title={t('podium.names.add')}
       subtitle={joinDetails(selectedRow.name, formatPlace(selectedRow.place))}
-      onClose={onClose}>
-      <NameForm
-        schema={realNameSchema}
-        renderHint={() => (
-          <Text variant="caption" color="textSecondary">
-            {t('podium.names.hint')}
-          </Text>
-        )}
-        onSave={name => saveName(selectedRow.competitorId, name)}
-      />
-    </Sheet>
+      onClose={onClose}
+      schema={realNameSchema}
+      renderHint={() => (
+        <Text variant="caption" color="textSecondary">
+          {t('podium.names.hint')}
+        </Text>
+      )}
+      onSave={name => saveName(selectedRow.competitorId, name)}
+    />
   ) : (
     <Sheet title={t('podium.names.title')} onClose={onClose}>
       <ListGroup>

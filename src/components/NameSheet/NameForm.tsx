@@ -1,5 +1,5 @@
 import {yupResolver} from '@hookform/resolvers/yup';
-import type {ReactElement, ReactNode} from 'react';
+import {useEffect, type ReactElement, type ReactNode} from 'react';
 import {useForm, useWatch} from 'react-hook-form';
 import {object} from 'yup';
 import {normalizeName} from '@domain';
@@ -9,7 +9,7 @@ import {FormField} from 'components/TextField';
 import {nameSchema} from 'data/validation';
 import {t} from 'i18n';
 
-interface NameFormProps {
+export interface NameFormProps {
   initialName?: string;
   /** Replaces `nameSchema`, to add a rule. */
   schema?: typeof nameSchema;
@@ -22,7 +22,6 @@ interface NameFormProps {
   onSaveAndNext?: (name: string) => void;
 }
 
-/** The content of a sheet that takes one name. The callbacks receive it validated and normalized. */
 export function NameForm({
   initialName = '',
   schema = nameSchema,
@@ -31,12 +30,15 @@ export function NameForm({
   renderHint,
   onSave,
   onSaveAndNext,
-}: NameFormProps): ReactElement {
+  onDirtyChange,
+}: NameFormProps & {onDirtyChange: (isDirty: boolean) => void}): ReactElement {
   const {control, handleSubmit, reset, setValue} = useForm({
     defaultValues: {name: initialName},
     resolver: yupResolver(object({name: schema})),
   });
   const typedName = useWatch({control, name: 'name'});
+  const isDirty = !['', initialName].includes(normalizeName(typedName));
+  useEffect(() => void onDirtyChange(isDirty), [isDirty, onDirtyChange]);
   const saveName = handleSubmit(({name}) => onSave(normalizeName(name)));
   // The field stays mounted, so that the keyboard stays open for the next name.
   const saveAndClearName = handleSubmit(({name}) => {
