@@ -18,7 +18,7 @@ const storage: KeyValueStorage = {
   removeItem: async key => localStorage.removeItem(key),
 };
 
-const doNothing = (): void => undefined;
+const noop = (): void => undefined;
 
 function listenToWindow(eventNames: string[], listener: () => void): Unsubscribe {
   eventNames.forEach(name => window.addEventListener(name, listener));
@@ -44,9 +44,9 @@ export function createPreviewServices(): AppServices {
     },
     DatePicker: PreviewDatePicker,
     deepLinks,
-    haptics: {confirmKey: doNothing, confirmSave: doNothing, signalError: doNothing},
+    haptics: {confirmKey: noop, confirmSave: noop, signalError: noop},
     imageSharing,
-    keepAwake: {activate: doNothing, deactivate: doNothing},
+    keepAwake: {activate: noop, deactivate: noop},
     legalUrls: {
       terms: 'https://ringtally.example/terms',
       privacy: 'https://ringtally.example/privacy',
@@ -55,7 +55,7 @@ export function createPreviewServices(): AppServices {
     qrScanner,
     notificationCenter: createMockNotificationCenter(),
     pushGateway,
-    openSettings: doNothing,
+    openSettings: noop,
     openUrl: url => Linking.openURL(url),
     storage,
     textSharing,

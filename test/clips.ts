@@ -41,13 +41,13 @@ export class FakeClipServer {
         server.on(`GET ${config.url}`, clip ? {body: clip} : createProblem(404, 'clip_not_found'));
       } else if (config.url === '/clips') {
         this.uploadRequests.push({...config});
-        server.on('POST /clips', () => this.answerUpload(createClip(config.params)));
+        server.on('POST /clips', () => this.handleUpload(createClip(config.params)));
       }
       return config;
     });
   }
 
-  private answerUpload(clip: Clip): FakeResponse | Promise<FakeResponse> {
+  private handleUpload(clip: Clip): FakeResponse | Promise<FakeResponse> {
     switch (this.uploadBehavior) {
       case 'pending':
         return new Promise(() => undefined);

@@ -8,8 +8,8 @@ type ServerMessage = Schemas['ServerMessage'];
 export class FakeSocketServer {
   readonly receivedMessages: ClientMessage[] = [];
   isReachable = true;
-  /** The script: returns the messages with which the server answers. */
-  answer: (message: ClientMessage) => ServerMessage[] = () => [];
+  /** The script: returns the messages with which the server responds. */
+  getResponses: (message: ClientMessage) => ServerMessage[] = () => [];
   private listener: SocketListener | undefined;
 
   get isConnected(): boolean {
@@ -24,9 +24,9 @@ export class FakeSocketServer {
     return {
       send: message => {
         this.receivedMessages.push(message);
-        const answers: ServerMessage[] =
-          message.type === 'ping' ? [{type: 'pong'}] : this.answer(message);
-        void Promise.resolve().then(() => this.push(...answers));
+        const responses: ServerMessage[] =
+          message.type === 'ping' ? [{type: 'pong'}] : this.getResponses(message);
+        void Promise.resolve().then(() => this.push(...responses));
       },
       close: () => {
         if (this.listener === listener) {

@@ -101,10 +101,10 @@ export class ScriptedRing {
 
   /** Makes the phone's socket answer a join of this ring with a snapshot or a replay. */
   serve({socketServer}: FakePhone): this {
-    const answerOtherMessages = socketServer.answer;
-    socketServer.answer = message => {
+    const getOtherResponses = socketServer.getResponses;
+    socketServer.getResponses = message => {
       if (message.type !== 'ring.join' || message.ringId !== this.id) {
-        return answerOtherMessages(message);
+        return getOtherResponses(message);
       }
       const {ringId, lastSequenceNumber} = message;
       return [

@@ -28,10 +28,6 @@ export function isOpenRing({ring}: RingSummary): boolean {
   return ring.status === 'open';
 }
 
-export function isScoredOpenRing(summary: RingSummary): boolean {
-  return summary.role === 'scorer' && isOpenRing(summary);
-}
-
 /** Open rings first; otherwise the order is kept. */
 export function sortOpenFirst(rings: ListedRing[]): ListedRing[] {
   return [...rings.filter(isOpenRing), ...rings.filter(item => !isOpenRing(item))];

@@ -67,7 +67,7 @@ export function getFittingScale(variant: TextVariant, wordLength: number, width:
 const MIN_UNSCALED_ROW_WIDTH = 290;
 
 /** True when the text is so large for the screen that a name needs a line of its own. */
-export function useIsCramped(): boolean {
+export function useIsCompactLayout(): boolean {
   const {width, fontScale} = useWindowDimensions();
   return width / (fontScale * use(TextScaleContext)) < MIN_UNSCALED_ROW_WIDTH;
 }

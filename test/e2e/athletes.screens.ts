@@ -30,28 +30,28 @@ test('a season and its links', async ({server, openPhone, isSmallPhone}) => {
 
   await openTab(phone, 'Roster');
   await phone.getByText('1 link request').waitFor();
-  await phone.capture('athletes-roster');
+  await phone.captureScreenshot('athletes-roster');
   await openAthlete(phone, name);
   await phone.getByText('Average form score').first().waitFor();
-  await phone.capture('athletes-history');
+  await phone.captureScreenshot('athletes-history');
   await phone
     .getByText('Average form score')
     .first()
     .evaluate(node => node.scrollIntoView());
-  await phone.capture('athletes-history-badges');
+  await phone.captureScreenshot('athletes-history-badges');
   await phone.getButton('Show as a list').first().click();
-  await phone.capture('athletes-history-list');
-  await phone.choose('Results');
-  await phone.capture('athletes-history-results');
-  await phone.choose('People');
-  await phone.capture('athletes-history-people');
+  await phone.captureScreenshot('athletes-history-list');
+  await phone.chooseOption('Results');
+  await phone.captureScreenshot('athletes-history-results');
+  await phone.chooseOption('People');
+  await phone.captureScreenshot('athletes-history-people');
   await phone.pressButtons('Back', /^1 link request/);
-  await phone.capture('links');
+  await phone.captureScreenshot('links');
   await phone.pressButtons('Accept');
-  await phone.capture('links-accept');
+  await phone.captureScreenshot('links-accept');
   await phone.closeSheet();
   await phone.pressButtons('Invite someone');
-  await phone.capture('links-invite');
+  await phone.captureScreenshot('links-invite');
 });
 
 test('a past season', async ({server, openPhone}) => {
@@ -62,10 +62,10 @@ test('a past season', async ({server, openPhone}) => {
   const phone = await openPhone(user);
   await openAthlete(phone, 'Ava Lindqvist');
   await phone.getByLabel(/^First gold/).scrollIntoViewIfNeeded();
-  await phone.capture('athletes-history-seasons');
-  await phone.choose('2025–26 season');
+  await phone.captureScreenshot('athletes-history-seasons');
+  await phone.chooseOption('2025–26 season');
   await phone.getByText('Badges earned in 2025–26').scrollIntoViewIfNeeded();
-  await phone.capture('athletes-history-past-season');
+  await phone.captureScreenshot('athletes-history-past-season');
 });
 
 test('a new, a free and a lapsed roster', async ({server, openPhone, isSmallPhone}) => {
@@ -73,13 +73,13 @@ test('a new, a free and a lapsed roster', async ({server, openPhone, isSmallPhon
   const phone = await openPhone(user);
   await openTab(phone, 'Roster');
   await phone.getByText('Who are you cheering for?').waitFor();
-  await phone.capture('athletes-roster-empty');
+  await phone.captureScreenshot('athletes-roster-empty');
   await phone.pressButtons('Follow an athlete');
-  await phone.capture('links-empty');
+  await phone.captureScreenshot('links-empty');
   await phone.pressButtons('Back', 'Add athlete', 'Save');
-  await phone.capture('athletes-form');
+  await phone.captureScreenshot('athletes-form');
   await phone.pressButtons('Rank, Choose a rank');
-  await phone.capture('athletes-form-rank');
+  await phone.captureScreenshot('athletes-form-rank');
 
   const name = isSmallPhone ? LONG_NAME : 'Maya Okafor';
   const athleteId = await createAthlete(user, {name});
@@ -88,7 +88,7 @@ test('a new, a free and a lapsed roster', async ({server, openPhone, isSmallPhon
   await phone.reload();
   await openAthlete(phone, name);
   await phone.getButton('See the whole season').scrollIntoViewIfNeeded();
-  await phone.capture('athletes-history-free');
+  await phone.captureScreenshot('athletes-history-free');
 
   await server.setPlan(user.id, 'premium');
   await createAthlete(user, {name: 'Theo Okafor', gender: 'male', rank: 'camo'});
@@ -97,7 +97,7 @@ test('a new, a free and a lapsed roster', async ({server, openPhone, isSmallPhon
   await openTab(phone, 'Roster');
   await phone.getByText('Premium has ended').waitFor();
   await phone.setAirplaneMode(true);
-  await phone.capture('athletes-roster-lapsed-offline');
+  await phone.captureScreenshot('athletes-roster-lapsed-offline');
 });
 
 test('marks and live positions', async ({server, openPhone, isSmallPhone}) => {
@@ -112,22 +112,22 @@ test('marks and live positions', async ({server, openPhone, isSmallPhone}) => {
   await createAthlete(user, {name: 'Theo Okafor', gender: 'male', rank: 'camo'});
   const phone = await openPhone(user);
   await phone.getByText(/2nd so far/).waitFor();
-  await phone.capture('athletes-home');
+  await phone.captureScreenshot('athletes-home');
   await phone.pressButtons(/^Ring 14/);
-  await phone.capture('marks-ring');
+  await phone.captureScreenshot('marks-ring');
   await phone.pressButtons(/^2nd place.*Your athlete$/);
-  await phone.capture('marks-competitor');
+  await phone.captureScreenshot('marks-competitor');
   await phone.pressButtons(/^Your athlete:/);
-  await phone.capture('marks-picker');
+  await phone.captureScreenshot('marks-picker');
   await phone.closeSheet();
   await phone.pressButtons('Add competitors');
-  await phone.capture('marks-add-from-roster');
+  await phone.captureScreenshot('marks-add-from-roster');
 
   await finishRing(user, ring, [maya, 'Ava Lindqvist', 'Priya Nair', 'Hana Kim']);
   await phone.reload();
   await phone.pressButtons(/1st in Traditional Forms/);
   await phone.getByText(/first gold!/).scrollIntoViewIfNeeded();
-  await phone.capture('marks-podium');
+  await phone.captureScreenshot('marks-podium');
 
   const names = ['Leo Tran', 'Imani Brooks', 'Zoe Martínez', 'Sofia Rossi'];
   const sparring = await createMarkedRing(user, ['Leo Tran'], {
@@ -137,7 +137,7 @@ test('marks and live positions', async ({server, openPhone, isSmallPhone}) => {
   });
   await recordBout(user, sparring.ring, 1, ['Leo Tran', 5], ['Imani Brooks', 3]).expect(200);
   await phone.pressButtons('Back', /^Ring 6/);
-  await phone.capture('marks-bracket');
+  await phone.captureScreenshot('marks-bracket');
 });
 
 test('an instructor’s day', async ({server, openPhone}) => {
@@ -165,5 +165,5 @@ test('an instructor’s day', async ({server, openPhone}) => {
   }
   const phone = await openPhone(instructor);
   await phone.getButton(/5th so far/).waitFor();
-  await phone.capture('athletes-home-instructor');
+  await phone.captureScreenshot('athletes-home-instructor');
 });

@@ -40,7 +40,7 @@ test('an added athlete is listed on the roster', async ({server, openPhone}) => 
   await phone.getByLabel('Name', {exact: true}).fill('Maya Okafor');
   await phone.getByLabel('Birth year').fill('2014');
   await phone.pressButtons('Rank, Choose a rank');
-  await phone.choose('Red belt');
+  await phone.chooseOption('Red belt');
 
   await phone.pressButtons('Save');
 
@@ -50,7 +50,7 @@ test('an added athlete is listed on the roster', async ({server, openPhone}) => 
 test('an edited rank is shown on the athlete’s screen', async ({server, openPhone}) => {
   const phone = await openEditForm(server, openPhone);
   await phone.pressButtons('Rank, Red belt');
-  await phone.choose('1st Degree');
+  await phone.chooseOption('1st Degree');
 
   await phone.pressButtons('Save');
 
@@ -110,7 +110,7 @@ test('an accepted request shares the History read-only', async ({server, openPho
   await openTab(phone, 'Roster');
   await phone.pressButtons('Follow an athlete', 'Ask to follow');
   await phone.getByLabel('Their email').fill(owner.email);
-  await phone.choose('Instructor');
+  await phone.chooseOption('Instructor');
   await phone.pressButtons('Send request');
   await openTab(ownerPhone, 'Roster');
   await ownerPhone.pressButtons(/^1 link request/, 'Accept', /^Ava Lindqvist/);
@@ -137,7 +137,7 @@ test('a removed link clears the athlete and their rings from the other phone', a
   await expect.poll(readStorage).toContain('Priya Nair');
 
   await openAthlete(ownerPhone, 'Maya Okafor');
-  await ownerPhone.choose('People');
+  await ownerPhone.chooseOption('People');
   await ownerPhone.pressButtons('Remove link with Ms. Navarro', 'Remove link');
 
   await expect(phone.getByText('This athlete isn’t available')).toBeVisible();

@@ -29,57 +29,57 @@ test('bracket of six', async ({server, openPhone, isSmallPhone}) => {
   await recordBout(scorer, ring, 1, ['Zoe Martínez', 1], ['Hana Kim', 5]).expect(200);
   await phone.getByText('4 still in').waitFor();
   await phone.pressButtons('Pick the next pair');
-  await phone.capture('bracket-pair');
+  await phone.captureScreenshot('bracket-pair');
 
   await phone.pressButtons('Start bout', '+3 for Maya', '+1 for Maya', '+2 for Priya', 'Back');
-  await phone.capture('bracket-running');
+  await phone.captureScreenshot('bracket-running');
   await phone.pressButtons('Score this bout', '+1 for Maya');
-  await phone.capture('bout-counter');
+  await phone.captureScreenshot('bout-counter');
 
   const watcher = await openPhone(other);
   await openRingFromHome(watcher);
   await joinRing(other, ring, 'watcher').expect(200);
   await watcher.getButton('Score this bout').waitFor({state: 'hidden'});
   await watcher.pressButtons(/Now · Maya vs Priya/);
-  await watcher.capture('bout-watcher');
+  await watcher.captureScreenshot('bout-watcher');
 
   await phone.pressButtons('Other endings and options');
-  await phone.capture('bout-options');
+  await phone.captureScreenshot('bout-options');
   await phone.pressButtons('Disqualification');
-  await phone.capture('bout-ending');
+  await phone.captureScreenshot('bout-ending');
   await phone.setAirplaneMode(true);
   await phone.pressButtons('Blue: Priya Nair');
-  await phone.capture('bracket-pending');
+  await phone.captureScreenshot('bracket-pending');
   await phone.setAirplaneMode(false);
   await watcher.getByText('No bout right now').waitFor();
-  await watcher.capture('bout-idle');
+  await watcher.captureScreenshot('bout-idle');
 
   await recordBout(scorer, ring, 2, ['Hana Kim', 5], ['Ava Lindqvist', 4]).expect(200);
   await recordBout(scorer, ring, 3, [maya, 5], ['Hana Kim', 2]).expect(200);
   await phone.reload();
   await openRingFromHome(phone);
   await phone.getButton('Close ring').waitFor();
-  await phone.capture('bracket-decided');
-  await phone.choose('Ranking');
-  await phone.capture('bracket-ranking');
+  await phone.captureScreenshot('bracket-decided');
+  await phone.chooseOption('Ranking');
+  await phone.captureScreenshot('bracket-ranking');
 
-  await phone.choose('Bracket');
+  await phone.chooseOption('Bracket');
   await phone.pressButtons('Hana beat Ava (5–4)');
-  await phone.capture('bracket-result');
+  await phone.captureScreenshot('bracket-result');
   await phone.pressButtons('Correct this result', 'Add a point for Ava', 'Add a point for Ava');
-  await phone.capture('bracket-correction');
+  await phone.captureScreenshot('bracket-correction');
   await phone.pressButtons('Save');
-  await phone.capture('bracket-correction-confirm');
+  await phone.captureScreenshot('bracket-correction-confirm');
   await phone.pressButtons('Cancel');
   await phone.closeSheet();
 
   await joinRing(other, ring, 'scorer').expect(200);
   await recordBout(other, ring, 3, [maya, 2], ['Hana Kim', 5]).expect(200);
   await phone.getButton(/^Results differ/).waitFor();
-  await phone.capture('bracket-conflict-banner');
+  await phone.captureScreenshot('bracket-conflict-banner');
   await phone.pressButtons(/^Results differ/);
   await phone.getByText('Sam T.').waitFor();
-  await phone.capture('bracket-conflict');
+  await phone.captureScreenshot('bracket-conflict');
 });
 
 test('late arrival after the semifinals', async ({server, openPhone}) => {
@@ -87,13 +87,13 @@ test('late arrival after the semifinals', async ({server, openPhone}) => {
   await recordBout(scorer, ring, 1, ['Priya Nair', 5], ['Grace Whitfield', 3]).expect(200);
   await recordBout(scorer, ring, 1, ['Zoe Martínez', 1], ['Hana Kim', 5]).expect(200);
   await phone.getByText('3 still in').waitFor();
-  await phone.capture('bracket-late-arrival');
+  await phone.captureScreenshot('bracket-late-arrival');
 });
 
 test('bracket of nine before its first bout', async ({server, openPhone}) => {
   const {phone} = await openBracket({server, openPhone}, createPlaceholderNames(9));
   await phone.getByText('9 still in').waitFor();
-  await phone.capture('bracket-byes');
+  await phone.captureScreenshot('bracket-byes');
 });
 
 for (const count of [1, 2, 29, 128]) {
@@ -106,6 +106,6 @@ for (const count of [1, 2, 29, 128]) {
       await recordBout(scorer, ring, 1, ['Competitor 1', 10], ['Competitor 22', 12]).expect(200);
     }
     await phone.getByRole('radio', {name: 'Bracket'}).waitFor();
-    await phone.capture(`bracket-size-${count}`);
+    await phone.captureScreenshot(`bracket-size-${count}`);
   });
 }

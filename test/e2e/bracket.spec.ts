@@ -35,7 +35,7 @@ async function reverseSemifinal(phone) {
 }
 
 async function expectPlaces(phone, placesByName) {
-  await phone.choose('Ranking');
+  await phone.chooseOption('Ranking');
   for (const [name, place] of Object.entries(placesByName)) {
     await expect(phone.getButton(new RegExp(`^${name} · ${place} place`))).toBeVisible();
   }

@@ -21,40 +21,40 @@ test('clips', async ({server, openPhone, isSmallPhone}) => {
   await recordPlacement(owner, await createAthlete(owner, {name}), 1);
   const phone = await openPhone(owner);
   await openAthlete(phone, name);
-  await phone.choose('Results');
+  await phone.chooseOption('Results');
   await phone.pressButtons(/^Traditional Forms/);
   await phone.getButton(/Attach clip$/).scrollIntoViewIfNeeded();
-  await phone.capture('clips-podium');
+  await phone.captureScreenshot('clips-podium');
   await phone.pressButtons('Back');
-  await phone.choose('Clips');
+  await phone.chooseOption('Clips');
   await phone.getByText('No clips yet').waitFor();
-  await phone.capture('clips-empty');
+  await phone.captureScreenshot('clips-empty');
 
   await phone.pressButtons('Add clip');
-  await phone.capture('clips-results');
+  await phone.captureScreenshot('clips-results');
   await phone.pressButtons(/^Traditional Forms/);
-  await phone.capture('clips-permission');
+  await phone.captureScreenshot('clips-permission');
   await phone.pressButtons('Back');
   await setPermission(phone, 'camera', 'denied');
   await openRecorder(phone);
-  await phone.capture('clips-camera-denied');
+  await phone.captureScreenshot('clips-camera-denied');
   await phone.pressButtons('Back');
   await setPermission(phone, 'camera', 'granted');
   await setPermission(phone, 'microphone', 'denied');
   await openRecorder(phone);
-  await phone.capture('clips-microphone-denied');
+  await phone.captureScreenshot('clips-microphone-denied');
   await phone.pressButtons('Back');
 
   await setPermission(phone, 'microphone', 'granted');
   await openRecorder(phone);
-  await phone.capture('clips-recorder');
+  await phone.captureScreenshot('clips-recorder');
   await phone.pressButtons('Start recording');
-  await phone.capture('clips-recording');
+  await phone.captureScreenshot('clips-recording');
   await phone.pressButtons('Back');
-  await phone.capture('clips-recording-leave');
+  await phone.captureScreenshot('clips-recording-leave');
   await phone.pressButtons('Stop and review');
   await phone.getByText('Saved to your photo library').waitFor();
-  await phone.capture('clips-review');
+  await phone.captureScreenshot('clips-review');
   await phone.pressButtons('Attach clip');
   await phone.getButton(/^Play /).waitFor();
 
@@ -62,17 +62,17 @@ test('clips', async ({server, openPhone, isSmallPhone}) => {
   await openRecorder(phone);
   await phone.pressButtons('Start recording', 'Stop recording');
   await phone.getByText('Not saved to your photos').waitFor();
-  await phone.capture('clips-review-photos-denied');
+  await phone.captureScreenshot('clips-review-photos-denied');
   await phone.pressButtons('Discard');
-  await phone.capture('clips-review-discard');
+  await phone.captureScreenshot('clips-review-discard');
   await phone.pressButtons('Cancel', 'Back');
-  await phone.capture('clips-review-leave');
+  await phone.captureScreenshot('clips-review-leave');
   await phone.pressButtons('Keep for later', /Not attached yet$/);
   await phone.route(UPLOAD_URL, () => undefined);
   await phone.pressButtons('Attach clip');
   await phone.getByText(/^Uploading/).scrollIntoViewIfNeeded();
   await phone.getByText(/^Clip attached/).waitFor({state: 'hidden'});
-  await phone.capture('clips-uploading');
+  await phone.captureScreenshot('clips-uploading');
 
   await phone.route(UPLOAD_URL, route =>
     route.fulfill({status: 409, json: {code: 'clip_quota_exceeded'}}),
@@ -81,32 +81,32 @@ test('clips', async ({server, openPhone, isSmallPhone}) => {
   await phone.getByText(/^Your clip storage is full/).waitFor();
   await phone.reload();
   await phone.getButton(/^1 clip isn’t uploaded yet/).waitFor();
-  await phone.capture('clips-home');
+  await phone.captureScreenshot('clips-home');
   await phone.pressButtons(/^1 clip isn’t uploaded yet/);
-  await phone.capture('clips-refused');
+  await phone.captureScreenshot('clips-refused');
 
   await phone.unrouteAll({behavior: 'ignoreErrors'});
   await phone.pressButtons('Retry upload');
   await phone.getByText('Everything is uploaded').waitFor();
-  await phone.capture('clips-uploaded');
+  await phone.captureScreenshot('clips-uploaded');
   await phone.pressButtons('Back');
   await openAthlete(phone, name);
-  await phone.choose('Clips');
+  await phone.chooseOption('Clips');
   await phone
     .getButton(/^Play /)
     .nth(1)
     .waitFor();
-  await phone.capture('clips-list');
+  await phone.captureScreenshot('clips-list');
   await phone
     .getButton(/^Play /)
     .first()
     .click();
   await phone.locator('video').waitFor();
-  await phone.capture('clips-player');
+  await phone.captureScreenshot('clips-player');
   await phone.setAirplaneMode(true);
   await phone.pressButtons(/^Play /);
   await phone.getButton('Retry').waitFor();
-  await phone.capture('clips-player-offline');
+  await phone.captureScreenshot('clips-player-offline');
   await phone.pressButtons('Delete clip');
-  await phone.capture('clips-delete');
+  await phone.captureScreenshot('clips-delete');
 });

@@ -7,7 +7,7 @@ const PLAY_LABEL = /^Play Traditional Forms/;
 
 async function openClips(phone) {
   await openAthlete(phone, 'Ava Lindqvist');
-  await phone.choose('Clips');
+  await phone.chooseOption('Clips');
 }
 
 function readVideoProperty(phone, name) {
@@ -47,7 +47,7 @@ test('a clip attached on the Podium streams to a linked parent', async ({server,
   await openClips(parentPhone);
 
   await openAthlete(ownerPhone, 'Ava Lindqvist');
-  await ownerPhone.choose('Results');
+  await ownerPhone.chooseOption('Results');
   await ownerPhone.pressButtons(/^Traditional Forms/, /Attach clip$/, 'Use the camera');
   await ownerPhone.pressButtons('Start recording', 'Stop recording', 'Attach clip');
   const videoResponse = parentPhone.waitForResponse(/\/video\?/);
@@ -102,11 +102,11 @@ test('removing a link revokes the signed URL', async ({server, openPhone}) => {
   expect((await phone.request.get(videoUrl)).status()).toBe(404);
 });
 
-test('a stranger is refused the clip and the list', async ({server}) => {
+test('an unrelated user is refused the clip and the list', async ({server}) => {
   const owner = await prepareClipOwner(await server.createUser({plan: 'premium'}));
   const clip = await createClip(owner);
-  const stranger = await server.createUser({plan: 'premium'});
+  const unrelatedUser = await server.createUser({plan: 'premium'});
 
-  await stranger.get(`/clips/${clip.id}`).expect(404);
-  await stranger.get(`/athletes/${owner.athleteId}/clips`).expect(404);
+  await unrelatedUser.get(`/clips/${clip.id}`).expect(404);
+  await unrelatedUser.get(`/athletes/${owner.athleteId}/clips`).expect(404);
 });

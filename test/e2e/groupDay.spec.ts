@@ -131,7 +131,7 @@ test('the second scorer brings Zoe back for sparring', async ({server, openPhone
   await finishRing(group.scorer, group.ring, WEAPONS_ORDER);
 
   await scorer.pressButtons('See final results', 'Next event');
-  await scorer.choose('Point Sparring');
+  await scorer.chooseOption('Point Sparring');
   await scorer.getByRole('checkbox', {name: 'Zoe'}).click();
   await scorer.pressButtons('Start Point Sparring');
   await watcher.pressButtons(/^Next: Point Sparring/);

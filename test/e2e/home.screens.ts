@@ -15,10 +15,10 @@ const LONG_TOURNAMENT_NAME = 'Pacific Northwest Spring Regional Finals';
 test('home and today without rings', async ({server, openPhone}) => {
   const phone = await openPhone(await server.createUser());
   await phone.getByText('Ready for tournament day').waitFor();
-  await phone.capture('home-empty');
+  await phone.captureScreenshot('home-empty');
   await openTab(phone, 'Today');
   await phone.getByText('No rings today').waitFor();
-  await phone.capture('today-empty');
+  await phone.captureScreenshot('today-empty');
 });
 
 test('home and today on a tournament day', async ({server, openPhone, isSmallPhone}) => {
@@ -61,17 +61,17 @@ test('home and today on a tournament day', async ({server, openPhone, isSmallPho
 
   const phone = await openPhone(user);
   await phone.getByText(/1 of 3 bouts/).waitFor();
-  await phone.capture('home');
+  await phone.captureScreenshot('home');
   await phone.getButton(/^Ring 2, /).scrollIntoViewIfNeeded();
-  await phone.capture('home-following');
+  await phone.captureScreenshot('home-following');
   await openTab(phone, 'Today');
   await phone.getByText('3 rings').waitFor();
-  await phone.capture('today');
+  await phone.captureScreenshot('today');
   await phone.pressButtons('Earlier days');
-  await phone.capture('today-earlier-days');
+  await phone.captureScreenshot('today-earlier-days');
   await phone.pressButtons(/^Winter Open/);
   await phone.getByText('1 ring', {exact: true}).waitFor();
-  await phone.capture('today-earlier-day');
+  await phone.captureScreenshot('today-earlier-day');
 });
 
 test('unsent changes', async ({server, openPhone, isSmallPhone}) => {
@@ -106,13 +106,13 @@ test('unsent changes', async ({server, openPhone, isSmallPhone}) => {
   );
   await phone.reload();
   await phone.getByText('No signal').waitFor();
-  await phone.capture('home-offline');
+  await phone.captureScreenshot('home-offline');
   await phone.pressButtons(/^1 change wasn’t saved/);
-  await phone.capture('unsent');
+  await phone.captureScreenshot('unsent');
   await phone.pressButtons('Discard');
-  await phone.capture('unsent-discard');
+  await phone.captureScreenshot('unsent-discard');
   await phone.pressButtons('Discard for good');
   await phone.setAirplaneMode(false);
   await phone.getByText('Everything’s sent').waitFor();
-  await phone.capture('unsent-empty');
+  await phone.captureScreenshot('unsent-empty');
 });

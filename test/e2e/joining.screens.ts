@@ -5,26 +5,26 @@ import {fillRingForm, joinByCode, restartApp} from './support/joining.ts';
 test('create and invite', async ({server, openPhone, isSmallPhone}) => {
   const phone = await openPhone(await server.createUser());
   await phone.pressButtons('Create ring', 'Create ring');
-  await phone.capture('create-errors');
+  await phone.captureScreenshot('create-errors');
   await fillRingForm(phone, {
     tournamentName: isSmallPhone ? 'Pacific Northwest Spring Regional Finals' : 'Spring Regional',
   });
-  await phone.capture('create');
-  await phone.choose('One-Steps');
+  await phone.captureScreenshot('create');
+  await phone.chooseOption('One-Steps');
   await phone.pressButtons(/^Age group/);
-  await phone.capture('create-age-group');
-  await phone.choose('11–12');
-  await phone.choose('Forms');
+  await phone.captureScreenshot('create-age-group');
+  await phone.chooseOption('11–12');
+  await phone.chooseOption('Forms');
   await phone.pressButtons('Back');
-  await phone.capture('create-discard');
+  await phone.captureScreenshot('create-discard');
 
   await phone.setAirplaneMode(true);
   await phone.pressButtons('Keep editing', 'Create ring');
   await phone.getByText('No signal, so no code yet').waitFor();
-  await phone.capture('invite-offline');
+  await phone.captureScreenshot('invite-offline');
   await phone.setAirplaneMode(false);
   await phone.getButton('Copy').waitFor();
-  await phone.capture('invite');
+  await phone.captureScreenshot('invite');
 });
 
 test('join', async ({server, openPhone}) => {
@@ -34,14 +34,14 @@ test('join', async ({server, openPhone}) => {
   const phone = await openPhone(user);
   await phone.pressButtons('Join ring');
   await phone.getByTestId('camera').waitFor();
-  await phone.capture('join');
+  await phone.captureScreenshot('join');
   await phone.pressButtons('Back');
   await joinByCode(phone, otherRing.joinCode, 'Scorer');
   await phone.getButton('Switch').waitFor();
-  await phone.capture('join-scoring-limit');
+  await phone.captureScreenshot('join-scoring-limit');
 
   await restartApp(phone, {camera: 'denied'});
   await joinByCode(phone, 'K7M4QX', 'Watcher');
   await phone.getByText('Ring not found or closed').waitFor();
-  await phone.capture('join-camera-denied');
+  await phone.captureScreenshot('join-camera-denied');
 });

@@ -87,7 +87,7 @@ test('two offline scorers who start the same next event get one ring', async ({
     await startNextEvent(phone, WEAPONS);
   }
   await scoreCompetitor(phones[0], 'Ava', '9.1 9.2 9.3');
-  await phones[1].choose(/^Maya/);
+  await phones[1].chooseOption(/^Maya/);
   await scoreCompetitor(phones[1], 'Maya', '9.5 9.6 9.4');
 
   await Promise.all(phones.map(phone => phone.setAirplaneMode(false)));

@@ -10,18 +10,18 @@ test('opponents', async ({server, openPhone, isSmallPhone}) => {
   const phone = await openPhone(owner);
   await openOpponents(phone);
   await phone.getByLabel('Search opponents').waitFor();
-  await phone.capture('opponents');
+  await phone.captureScreenshot('opponents');
   await phone.getByLabel('Search opponents').fill('Xavier');
-  await phone.capture('opponents-no-match');
+  await phone.captureScreenshot('opponents-no-match');
   await phone.getByLabel('Search opponents').fill('');
   await phone.pressButtons(/^Zoë/);
   await phone.getByText('Shared results').waitFor();
-  await phone.capture('opponents-detail');
+  await phone.captureScreenshot('opponents-detail');
   await phone.pressButtons('Back', /^Hana Kim/, 'Opponent options', 'Merge with a duplicate');
-  await phone.capture('opponents-merge');
+  await phone.captureScreenshot('opponents-merge');
   await phone.closeSheet();
   await phone.pressButtons('Opponent options', 'Rename');
-  await phone.capture('opponents-rename');
+  await phone.captureScreenshot('opponents-rename');
 });
 
 test('opponents on the free plan', async ({server, openPhone}) => {
@@ -29,7 +29,7 @@ test('opponents on the free plan', async ({server, openPhone}) => {
   await server.setPlan(owner.id, 'free');
   const phone = await openPhone(owner);
   await openOpponents(phone);
-  await phone.capture('opponents-locked');
+  await phone.captureScreenshot('opponents-locked');
 });
 
 test('an opponent in a ring', async ({server, openPhone, isSmallPhone}) => {
@@ -39,15 +39,15 @@ test('an opponent in a ring', async ({server, openPhone, isSmallPhone}) => {
   const phone = await openPhone(owner);
   await openRingFromHome(phone);
   await phone.getByText('Zoë: Leads with the left leg').waitFor();
-  await phone.capture('opponents-ring');
+  await phone.captureScreenshot('opponents-ring');
   await phone.pressButtons(/^Up now/);
-  await phone.capture('opponents-ring-sheet');
+  await phone.captureScreenshot('opponents-ring-sheet');
   await phone.pressButtons('Add a note');
   await phone.getByRole('textbox', {name: 'Note'}).fill('Much sharper stances than in October.');
-  await phone.capture('opponents-note');
+  await phone.captureScreenshot('opponents-note');
   await phone.pressButtons('Save', 'Add competitors');
   await phone.getButton('Use the name Hana Kim').waitFor();
-  await phone.capture('opponents-suggestions');
+  await phone.captureScreenshot('opponents-suggestions');
 });
 
 test('an opponent in a bout', async ({server, openPhone, isSmallPhone}) => {
@@ -58,5 +58,5 @@ test('an opponent in a bout', async ({server, openPhone, isSmallPhone}) => {
   await openRingFromHome(phone);
   await phone.pressButtons('Score the final');
   await phone.getByText('Maya leads 1–0 in their past bouts').waitFor();
-  await phone.capture('opponents-bout');
+  await phone.captureScreenshot('opponents-bout');
 });

@@ -46,7 +46,7 @@ test('a reused opponent comes with the record and the earlier note', async ({
   await openRingFromHome(phone);
 
   await phone.pressButtons('Add competitors', 'Use the name Zoë Martínez', 'Add 1 competitor');
-  await phone.choose('Zoë Martínez');
+  await phone.chooseOption('Zoë Martínez');
 
   await expect(phone.getByText('Maya placed ahead in 1 of 1')).toBeVisible();
   await expect(phone.getByText('Zoë: Leads with the left leg')).toBeVisible();

@@ -5,20 +5,20 @@ test('purchase', async ({server, openPhone}) => {
   const phone = await openPhone(await server.createUser());
   await openPaywall(phone);
   await phone.getByRole('radiogroup', {name: 'Plans'}).waitFor();
-  await phone.capture('paywall');
+  await phone.captureScreenshot('paywall');
 
   await phone.pressButtons('Restore purchases');
   await phone.getByRole('alert').waitFor();
-  await phone.capture('paywall-nothing-to-restore');
+  await phone.captureScreenshot('paywall-nothing-to-restore');
 
   await phone.setAirplaneMode(true);
   await phone.pressButtons('Continue with yearly');
   await phone.getByText('Your purchase is saved').waitFor();
-  await phone.capture('paywall-pending');
+  await phone.captureScreenshot('paywall-pending');
 
   await phone.setAirplaneMode(false);
   await phone.getButton('Done').waitFor();
-  await phone.capture('paywall-premium');
+  await phone.captureScreenshot('paywall-premium');
 });
 
 test('store states', async ({server, openPhone}) => {
@@ -26,15 +26,15 @@ test('store states', async ({server, openPhone}) => {
   await phone.evaluate(() => (window.fakes.billing.isReachable = false));
   await openPaywall(phone);
   await phone.getByText('Prices didn’t load').waitFor();
-  await phone.capture('paywall-lapsed-store-error');
+  await phone.captureScreenshot('paywall-lapsed-store-error');
 
   await phone.evaluate(() => {
     window.fakes.billing.getPlans = () => new Promise(resolve => (window.resolvePlans = resolve));
   });
   await phone.pressButtons('Retry');
-  await phone.capture('paywall-loading');
+  await phone.captureScreenshot('paywall-loading');
 
   await phone.evaluate(() => window.resolvePlans([]));
   await phone.getByText('Purchases are not available').waitFor();
-  await phone.capture('paywall-unavailable');
+  await phone.captureScreenshot('paywall-unavailable');
 });

@@ -35,7 +35,7 @@ test('a monthly purchase gives 30 days of Premium', async ({server, openPhone}) 
   const phone = await openPhone(user);
   await openPaywall(phone);
 
-  await phone.choose(/^Monthly/);
+  await phone.chooseOption(/^Monthly/);
   await phone.pressButtons('Continue with monthly');
 
   await expect(getPremiumHeading(phone)).toBeVisible();

@@ -33,7 +33,7 @@ async function createScoredRing(user, winnerName) {
 async function captureShareSheet(phone, name) {
   await phone.pressButtons('Share');
   await phone.getByAltText('Shared image').waitFor();
-  await phone.capture(name);
+  await phone.captureScreenshot(name);
   await phone.pressButtons('Done');
 }
 
@@ -48,18 +48,18 @@ test('close, podium, share and next event', async ({server, openPhone, isSmallPh
   const phone = await openPhone(user);
 
   await phone.pressButtons(/^Ring 14/, 'Close ring');
-  await phone.capture('podium-close');
+  await phone.captureScreenshot('podium-close');
   await phone.pressButtons('Close and show podium');
   await captureShareSheet(phone, 'podium-share');
-  await phone.capture('podium');
+  await phone.captureScreenshot('podium');
   await scrollToEnd(phone);
-  await phone.capture('podium-ties');
+  await phone.captureScreenshot('podium-ties');
 
   await phone.pressButtons('Next event');
-  await phone.capture('next-event');
-  await phone.choose('One-Steps');
+  await phone.captureScreenshot('next-event');
+  await phone.chooseOption('One-Steps');
   await phone.getByRole('checkbox', {name: 'Hana Kim'}).click();
-  await phone.capture('next-event-one-steps');
+  await phone.captureScreenshot('next-event-one-steps');
 });
 
 test('a bracket with two 3rds and a next event', async ({server, openPhone, isSmallPhone}) => {
@@ -82,7 +82,7 @@ test('a bracket with two 3rds and a next event', async ({server, openPhone, isSm
     .post(`/rings/${ring.id}/next-events`, {eventType: 'combat_weapons', withdrawnIds: []})
     .expect(200);
   await captureShareSheet(phone, 'podium-bracket-share');
-  await phone.capture('podium-bracket');
+  await phone.captureScreenshot('podium-bracket');
 });
 
 test('two placeholders, closed offline', async ({server, openPhone}) => {
@@ -98,16 +98,16 @@ test('two placeholders, closed offline', async ({server, openPhone}) => {
 
   await closeRing(phone);
   await phone.pressButtons('Fill in 2 missing names');
-  await phone.capture('podium-missing-names');
+  await phone.captureScreenshot('podium-missing-names');
   await phone.pressButtons('Add a name for Competitor 2');
-  await phone.capture('podium-add-name');
+  await phone.captureScreenshot('podium-add-name');
   await phone.closeSheet();
-  await phone.capture('podium-pending');
+  await phone.captureScreenshot('podium-pending');
 
   await enterScore(otherScorer, ring, 'Competitor 1', [9.5, 9.5, 9.9]).expect(200);
   await phone.setAirplaneMode(false);
   await phone.getByText('The ring didn’t close').waitFor();
-  await phone.capture('podium-refused');
+  await phone.captureScreenshot('podium-refused');
 });
 
 test('one competitor', async ({server, openPhone}) => {
@@ -117,7 +117,7 @@ test('one competitor', async ({server, openPhone}) => {
 
   await phone.pressButtons(/^Ring 14/);
   await captureShareSheet(phone, 'podium-single-share');
-  await phone.capture('podium-single');
+  await phone.captureScreenshot('podium-single');
 });
 
 test('128 competitors', async ({server, openPhone}) => {
@@ -134,5 +134,5 @@ test('128 competitors', async ({server, openPhone}) => {
   await phone.pressButtons(/^Ring 14/);
   await captureShareSheet(phone, 'podium-128-share');
   await scrollToEnd(phone);
-  await phone.capture('podium-128');
+  await phone.captureScreenshot('podium-128');
 });

@@ -5,22 +5,22 @@ import {closeRing} from './support/results.ts';
 test('practice', async ({openPhone}) => {
   const phone = await openPhone();
   await phone.pressButtons('Try a practice ring first');
-  await phone.capture('practice');
+  await phone.captureScreenshot('practice');
 
   await phone.pressButtons('Point Sparring, Start');
-  await phone.capture('practice-sparring');
+  await phone.captureScreenshot('practice-sparring');
   await phone.pressButtons('Back', 'Traditional Forms, Start');
-  await phone.capture('practice-forms');
+  await phone.captureScreenshot('practice-forms');
   await phone.pressButtons('Enter score for Priya');
-  await phone.capture('practice-keypad');
+  await phone.captureScreenshot('practice-keypad');
   await phone.closeSheet();
 
   await scorePracticeRing(phone);
   await closeRing(phone);
-  await phone.capture('practice-podium');
+  await phone.captureScreenshot('practice-podium');
 
   await phone.pressButtons('Back', 'Back');
-  await phone.capture('practice-started');
+  await phone.captureScreenshot('practice-started');
   await phone.pressButtons('Reset');
-  await phone.capture('practice-reset');
+  await phone.captureScreenshot('practice-reset');
 });

@@ -39,30 +39,30 @@ test('scoring a ring', async ({server, openPhone, isSmallPhone}) => {
   const phone = await openPhone(scorer);
   await openRingFromHome(phone);
   await phone.getButton('Enter score for Hana').waitFor();
-  await phone.capture('ring');
+  await phone.captureScreenshot('ring');
 
   await phone.pressButtons('Enter score for Hana');
   await typeScores(phone, '9.5 10.5');
-  await phone.capture('ring-keypad-error');
-  await phone.choose('9.0–9.9');
+  await phone.captureScreenshot('ring-keypad-error');
+  await phone.chooseOption('9.0–9.9');
   await phone.pressButtons('9.6');
-  await phone.capture('ring-keypad');
+  await phone.captureScreenshot('ring-keypad');
   await phone.pressButtons('9.0', 'Save and next');
-  await phone.capture('ring-keypad-next');
+  await phone.captureScreenshot('ring-keypad-next');
 
   const otherScorer = await server.createUser();
   await joinRing(otherScorer, ring, 'scorer').expect(200);
   await enterScore(otherScorer, ring, names[3], [9.4, 9.8, 9.4]).expect(200);
   await phone.pressButtons('9.9', '9.1', '9.4', 'Save', /^Scores differ/);
   await phone.getByText('Dana R.').waitFor();
-  await phone.capture('ring-conflict');
+  await phone.captureScreenshot('ring-conflict');
   await phone.closeSheet();
 
   await phone.setAirplaneMode(true);
   await phone.pressButtons('Enter score for Sofia', '9.6', '9.6', '9.6', 'Save');
-  await phone.capture('ring-offline');
+  await phone.captureScreenshot('ring-offline');
   await phone.pressButtons('Ring options');
-  await phone.capture('ring-menu');
+  await phone.captureScreenshot('ring-menu');
 });
 
 test('watching a ring', async ({server, openPhone, isSmallPhone}) => {
@@ -71,7 +71,7 @@ test('watching a ring', async ({server, openPhone, isSmallPhone}) => {
   await joinRing(watcher, ring, 'watcher').expect(200);
   const phone = await openPhone(watcher);
   await openRingFromHome(phone);
-  await phone.capture('ring-watcher');
+  await phone.captureScreenshot('ring-watcher');
 });
 
 test('a run-off', async ({server, openPhone, isSmallPhone}) => {
@@ -86,15 +86,15 @@ test('a run-off', async ({server, openPhone, isSmallPhone}) => {
   await enterScore(scorer, ring, names[0], [9.6, 9.6, 9.6], 1).expect(200);
   const phone = await openPhone(scorer);
   await openRingFromHome(phone);
-  await phone.capture('ring-tie');
+  await phone.captureScreenshot('ring-tie');
   await phone.pressButtons('Start tiebreak');
-  await phone.capture('ring-tiebreak');
-  await phone.choose('Judges’ pick');
-  await phone.capture('ring-tiebreak-pick');
+  await phone.captureScreenshot('ring-tiebreak');
+  await phone.chooseOption('Judges’ pick');
+  await phone.captureScreenshot('ring-tiebreak-pick');
   await phone.pressButtons(/^Judges picked Hana/);
-  await phone.capture('ring-tie-decided');
+  await phone.captureScreenshot('ring-tie-decided');
   await phone.pressButtons(/^1st place, Hana/);
-  await phone.capture('ring-competitor');
+  await phone.captureScreenshot('ring-competitor');
 });
 
 test('a new ring with five judges', async ({server, openPhone}) => {
@@ -105,20 +105,20 @@ test('a new ring with five judges', async ({server, openPhone}) => {
   });
   const phone = await openPhone(scorer);
   await openRingFromHome(phone);
-  await phone.capture('competitors-new-ring');
+  await phone.captureScreenshot('competitors-new-ring');
   await phone.pressButtons('Enter score for Competitor 1');
   await typeScores(phone, '9.5 10.0 9.');
-  await phone.capture('competitors-five-judges');
+  await phone.captureScreenshot('competitors-five-judges');
   await phone.closeSheet();
 
   await phone.pressButtons('Ring options', 'Competitors');
-  await phone.capture('competitors');
+  await phone.captureScreenshot('competitors');
   await phone.pressButtons('Competitor 1', 'Add name');
-  await phone.capture('competitors-rename');
+  await phone.captureScreenshot('competitors-rename');
   await phone.closeSheet();
   await phone.pressButtons('Add competitors');
   await phone.getByLabel('Names').fill('1. Ava Lindqvist\n2) Zoe Martínez\n\n• Hana Kim');
-  await phone.capture('competitors-paste');
+  await phone.captureScreenshot('competitors-paste');
 });
 
 test('a ring without competitors', async ({server, openPhone}) => {
@@ -126,5 +126,5 @@ test('a ring without competitors', async ({server, openPhone}) => {
   await createRing(scorer, {names: []});
   const phone = await openPhone(scorer);
   await openRingFromHome(phone);
-  await phone.capture('competitors-none');
+  await phone.captureScreenshot('competitors-none');
 });

@@ -146,7 +146,7 @@ test('switching competitors keeps the scroll position', async ({server, openPhon
   const {phone, list} = await openLongRanking({server, openPhone});
   await list.evaluate(element => (element.scrollTop = 400));
 
-  await phone.choose('Girl22');
+  await phone.chooseOption('Girl22');
 
   await phone.getButton('Enter score for Girl22').waitFor();
   expect(await list.evaluate(element => element.scrollTop)).toBe(400);

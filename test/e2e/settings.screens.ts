@@ -11,24 +11,24 @@ test('settings', async ({server, openPhone, isSmallPhone}) => {
   });
   const phone = await openPhone(user, {permissions: ['notifications']});
   await openTab(phone, 'Settings');
-  await phone.capture('settings');
+  await phone.captureScreenshot('settings');
 
   await phone.pressButtons(/Edit your name$/);
-  await phone.capture('settings-name');
+  await phone.captureScreenshot('settings-name');
 
   await phone.pressButtons('Save', 'Delete account');
-  await phone.capture('settings-deletion');
+  await phone.captureScreenshot('settings-deletion');
 
   await phone.pressButtons('Keep my account');
   await phone.evaluate(() => window.fakes.pushGateway.trigger('athlete_placed'));
-  await phone.capture('settings-notification');
+  await phone.captureScreenshot('settings-notification');
 });
 
 test('failures', async ({server, openPhone}) => {
   const phone = await openPhone(await server.createUser({email: createEmail('dana')}));
   await openTab(phone, 'Settings');
   await phone.getByText('Notifications are off').scrollIntoViewIfNeeded();
-  await phone.capture('settings-permission-denied');
+  await phone.captureScreenshot('settings-permission-denied');
 
   await openPaywall(phone);
   await phone.setAirplaneMode(true);
@@ -39,7 +39,7 @@ test('failures', async ({server, openPhone}) => {
   });
   await phone.pressButtons('Continue with yearly', 'Close');
   await phone.getByText('This phone can’t save').waitFor();
-  await phone.capture('failure-storage');
+  await phone.captureScreenshot('failure-storage');
 
   await phone.evaluate(() => {
     window.fakes.billing.getPlans = () => {
@@ -48,7 +48,7 @@ test('failures', async ({server, openPhone}) => {
   });
   await openPaywall(phone);
   await phone.getButton('Restart RingTally').waitFor();
-  await phone.capture('failure-crash');
+  await phone.captureScreenshot('failure-crash');
 
   phone.consoleErrors = phone.consoleErrors.filter(text => !/Injected \w+ failure/.test(text));
 });

@@ -30,7 +30,7 @@ const DETAIL_SCREENS = {
   history: {url: /\/history\?/, openScreen: phone => openAthlete(phone, ATHLETE_NAME)},
   clips: {
     url: /\/athletes\/.*\/clips/,
-    openScreen: phone => openAthlete(phone, ATHLETE_NAME).then(() => phone.choose('Clips')),
+    openScreen: phone => openAthlete(phone, ATHLETE_NAME).then(() => phone.chooseOption('Clips')),
   },
   links: {url: /\/api\/links$/, openScreen: phone => openRosterItem(phone, /^Links/)},
   opponents: {url: /\/api\/opponents$/, openScreen: phone => openRosterItem(phone, /^Opponents/)},
@@ -48,7 +48,7 @@ async function captureScreens(phone, screens, stateName) {
     await phone.reload();
     await openScreen(phone);
     await getStateIndicator(phone).first().waitFor();
-    await phone.capture(`state-${screenName}-${stateName}`);
+    await phone.captureScreenshot(`state-${screenName}-${stateName}`);
     await phone.unroute(url);
   }
 }
@@ -76,10 +76,10 @@ test('a ring that is not on the phone', async ({server, openPhone}) => {
 
   await phone.pressButtons(/^Ring 14/);
   await phone.getButton('Retry').waitFor();
-  await phone.capture('state-ring-error');
+  await phone.captureScreenshot('state-ring-error');
 
   await scorer.delete(`/rings/${ring.id}`).expect(204);
   await phone.setAirplaneMode(false);
   await phone.getByText('This ring isn’t available').waitFor();
-  await phone.capture('state-ring-deleted');
+  await phone.captureScreenshot('state-ring-deleted');
 });

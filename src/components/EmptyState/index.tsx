@@ -4,7 +4,7 @@ import {Illustration, type IllustrationName} from 'assets/illustrations';
 import {Button} from 'components/Button';
 import {Text} from 'components/Text';
 import {describeError, t} from 'i18n';
-import {useIsCramped} from 'theme';
+import {useIsCompactLayout} from 'theme';
 import {styles} from './styles';
 
 interface EmptyStateProps {
@@ -23,7 +23,7 @@ export function EmptyState({
 }: EmptyStateProps): ReactElement {
   return (
     <View style={styles.state}>
-      <Illustration name={illustration} size={useIsCramped() ? 96 : 148} />
+      <Illustration name={illustration} size={useIsCompactLayout() ? 96 : 148} />
       <Text role="heading" variant="title" align="center">
         {title}
       </Text>

@@ -4,12 +4,12 @@ import {View} from 'react-native';
 import {IconButton} from 'components/IconButton';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
-import {useIsCramped} from 'theme';
+import {useIsCompactLayout} from 'theme';
 import {styles} from './styles';
 
 /** The characters that fit in the heading size: on two lines, or on one when the text is large. */
 const HEADING_LENGTH = 34;
-const CRAMPED_HEADING_LENGTH = 12;
+const COMPACT_HEADING_LENGTH = 12;
 
 interface HeaderProps {
   title?: string;
@@ -48,7 +48,7 @@ export function Header({title, subtitle, children}: HeaderProps): ReactElement {
 /** The large title of a tab. `subtitle` stands above it. */
 export function TabHeader({title, subtitle, children}: HeaderProps): ReactElement {
   const isLongTitle =
-    (title ?? '').length > (useIsCramped() ? CRAMPED_HEADING_LENGTH : HEADING_LENGTH);
+    (title ?? '').length > (useIsCompactLayout() ? COMPACT_HEADING_LENGTH : HEADING_LENGTH);
   return (
     <View style={[styles.bar, styles.tabBar]}>
       <View style={styles.titles}>

@@ -9,9 +9,10 @@ import {getRingProgress} from 'components/RingRow/progress';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
-import {isOpenRing, isScoredOpenRing, type ListedRing} from 'data/ringList';
+import {canScore} from 'data/redux/slices/rings';
+import {isOpenRing, type ListedRing} from 'data/ringList';
 import {formatRingSubtitle, formatScore, formatShortName} from 'i18n/format';
-import {useIsCramped} from 'theme';
+import {useIsCompactLayout} from 'theme';
 import {styles} from './styles';
 
 /** The medallists of a closed ring. For an open one, the user's athletes once scored, or else the leader. */
@@ -47,11 +48,11 @@ function Progress({item}: {item: ListedRing}): ReactElement {
 }
 
 export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void}): ReactElement {
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const {ring} = item;
   const markedIds = useMarkedCompetitorIds(ring.id);
   return (
-    <Card isHighlighted={isScoredOpenRing(item)} label={getRingLabel(item)} onPress={onPress}>
+    <Card isHighlighted={canScore(item)} label={getRingLabel(item)} onPress={onPress}>
       <Row>
         <View style={styles.fill}>
           <Text variant="title">{ring.label}</Text>
@@ -69,7 +70,9 @@ export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void
               variant="bodyStrong"
               maxScale={1.3}
               text={
-                isCramped ? formatShortName(name, item.view?.competitors ?? item.leaders) : name
+                isCompactLayout
+                  ? formatShortName(name, item.view?.competitors ?? item.leaders)
+                  : name
               }>
               {markedIds.includes(competitorId) && <OwnAthleteStar />}
             </FittedText>

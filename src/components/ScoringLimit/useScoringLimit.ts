@@ -3,7 +3,7 @@ import {canScoreAnotherRing} from '@domain';
 import {useRingList} from 'data/hooks/useRingList';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectPlanStatus} from 'data/redux/selectors';
-import {isScoredOpenRing} from 'data/ringList';
+import {canScore} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatEventType} from 'i18n/format';
 import {useAppNavigation} from 'navigation/useAppNavigation';
@@ -36,7 +36,7 @@ interface ScoringLimit {
 export function useScoringLimit(): ScoringLimit {
   const navigation = useAppNavigation();
   const planStatus = useAppSelector(selectPlanStatus);
-  const scoredRings = useRingList().rings.filter(isScoredOpenRing);
+  const scoredRings = useRingList().rings.filter(canScore);
   const [choices, setChoices] = useState<ScoringChoices>();
 
   const createChoiceHandler = (action?: () => void) => (): void => {

@@ -63,7 +63,7 @@ export function getErrorCode(error: unknown): string | undefined {
   return (error as Partial<ApiError> | undefined)?.code;
 }
 
-export function isUnanswered(error: unknown): boolean {
+export function isNetworkError(error: unknown): boolean {
   const code = getErrorCode(error);
   return code === 'network' || code === 'timeout';
 }

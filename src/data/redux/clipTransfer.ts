@@ -17,7 +17,10 @@ export interface ClipFailure {
   isTransient: boolean;
 }
 
-const createRefusal = (errorCode: string): ClipFailure => ({errorCode, isTransient: false});
+const createPermanentFailure = (errorCode: string): ClipFailure => ({
+  errorCode,
+  isTransient: false,
+});
 
 function reportProgress(progress: ClipProgress, signal: AbortSignal): AppThunk {
   return dispatch => {
@@ -34,7 +37,7 @@ export function prepareClip(
 ): AppThunk<Promise<ClipFailure | undefined>> {
   return async (dispatch, _getState, {clipFiles, videoProcessor}) => {
     if (isClipTooLong(durationSec)) {
-      return createRefusal('clip_too_long');
+      return createPermanentFailure('clip_too_long');
     }
     const onProgress = (fraction: number): void =>
       dispatch(reportProgress({id, phase: 'compressing', fraction}, signal));
@@ -52,10 +55,10 @@ export function prepareClip(
       return undefined;
     }
     if (sizeBytes === null) {
-      return createRefusal('clip_file_missing');
+      return createPermanentFailure('clip_file_missing');
     }
     if (sizeBytes > MAX_CLIP_BYTES) {
-      return createRefusal('clip_too_large');
+      return createPermanentFailure('clip_too_large');
     }
     // On Android a thumbnail has the video's dimensions, so that of a 4K original can exceed the limit.
     if (thumbnailPath === null) {
@@ -88,7 +91,7 @@ export function sendClip(
       .then(() => clipFiles.createUploadForm(uploadPath, thumbnailPath))
       .catch(() => null);
     if (form === null) {
-      return createRefusal('clip_file_missing');
+      return createPermanentFailure('clip_file_missing');
     }
     const onProgress = (fraction: number): void =>
       dispatch(reportProgress({id, phase: 'uploading', fraction}, signal));

@@ -4,7 +4,7 @@ import {
   createNextRingDraft,
   createRingState,
   isRefusal,
-  refuse,
+  createRefusal,
   type Refusal,
   type RingAction,
   type RingDraft,
@@ -38,7 +38,7 @@ function computeChanges(
   if (action.type === 'createRing') {
     outcomes = [view ?? createView(action.draft, command)];
   } else if (!view) {
-    outcomes = [refuse('ring_closed')];
+    outcomes = [createRefusal('ring_closed')];
   } else if (action.type === 'setRole') {
     outcomes = [{...view, role: action.role}];
   } else if (isPrivateAction(action)) {

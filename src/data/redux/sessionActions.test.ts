@@ -83,7 +83,7 @@ describe('a response that arrives after another account has signed in', () => {
     app.enterScore(ring, 'Ava');
     await runTimers();
     app.dispatch(signOut());
-    phone.socketServer.answer = () => [];
+    phone.socketServer.getResponses = () => [];
     await signIn(OTHER_USER, 'other-token');
   });
 

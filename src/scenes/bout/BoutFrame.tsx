@@ -11,7 +11,7 @@ import {OpponentInsights} from 'scenes/notes/OpponentInsights';
 import {formatBoutRound} from 'scenes/ring-bracket/bracketText';
 import type {LiveBout} from 'scenes/ring-bracket/bracketTree';
 import {SIDES} from 'scenes/ring-bracket/runningBout';
-import {useIsCramped} from 'theme';
+import {useIsCompactLayout} from 'theme';
 import {SidePanel} from './SidePanel';
 import {styles} from './styles';
 
@@ -27,7 +27,7 @@ interface BoutFrameProps {
 
 export function BoutFrame({view, bout, onAward, footer, children}: BoutFrameProps): ReactElement {
   const {id, label, eventType} = view.ring;
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const insights = <OpponentInsights view={view} competitorIds={[bout.redId, bout.blueId]} />;
   const header = (
     <Header
@@ -52,10 +52,10 @@ export function BoutFrame({view, bout, onAward, footer, children}: BoutFrameProp
           />
         ))}
       </Row>
-      {!isCramped && insights}
+      {!isCompactLayout && insights}
       {children}
       {/* Undo must stay in view on a small phone. */}
-      {isCramped && insights}
+      {isCompactLayout && insights}
     </Screen>
   );
 }

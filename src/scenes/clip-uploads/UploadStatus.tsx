@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {Text} from 'components/Text';
-import {isUnanswered} from 'data/api/client';
+import {isNetworkError} from 'data/api/client';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectIsOffline} from 'data/redux/selectors';
 import type {ClipProgress, ClipUpload} from 'data/redux/slices/clipUploads';
@@ -25,7 +25,7 @@ function describeUpload(
   if (progress) {
     return t(`clips.upload.${progress.phase}`, {percent: Math.floor(progress.fraction * 100)});
   }
-  if (status === 'queued' && (isOffline || isUnanswered({code: errorCode}))) {
+  if (status === 'queued' && (isOffline || isNetworkError({code: errorCode}))) {
     return t('clips.upload.waitingForSignal');
   }
   if (errorCode === 'premium_lapsed') {

@@ -4,7 +4,8 @@ import {useRingList} from 'data/hooks/useRingList';
 import {useToday} from 'data/hooks/useToday';
 import {useAppSelector} from 'data/redux/hooks';
 import {selectIsOffline} from 'data/redux/selectors';
-import {isOpenRing, isScoredOpenRing, sortOpenFirst, type ListedRing} from 'data/ringList';
+import {canScore} from 'data/redux/slices/rings';
+import {isOpenRing, sortOpenFirst, type ListedRing} from 'data/ringList';
 import {t} from 'i18n';
 import {formatCalendarDate, formatShortName} from 'i18n/format';
 import {useOpenRing} from 'navigation/useOpenRing';
@@ -35,8 +36,8 @@ export function useHomeViewModel(): HomeViewModel {
   return {
     title: tournament?.name ?? t('home.greeting', {name: formatShortName(displayName)}),
     dateText: formatCalendarDate(today, 'EEEE, MMMM d'),
-    scoredRings: currentRings.filter(isScoredOpenRing),
-    followedRings: sortOpenFirst(currentRings.filter(item => !isScoredOpenRing(item))),
+    scoredRings: currentRings.filter(canScore),
+    followedRings: sortOpenFirst(currentRings.filter(item => !canScore(item))),
     status: currentRings.length > 0 ? 'ready' : statusWithoutRings,
     errorCode: isOffline ? undefined : errorCode,
     refreshRings,

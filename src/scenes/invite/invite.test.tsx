@@ -9,7 +9,7 @@ import {ScriptedRing} from '../../../test/scriptedRing';
 async function openInvite(snapshot = new ScriptedRing().snapshot) {
   const phone = createFakePhone();
   const ringId = snapshot.ring.id;
-  phone.socketServer.answer = ({type}) =>
+  phone.socketServer.getResponses = ({type}) =>
     type === 'ring.join' ? [{type: 'ring.snapshot', ringId, snapshot}] : [];
   const app = await renderApp(phone, {name: 'Invite', params: {ringId}});
   await advanceTime();

@@ -31,7 +31,7 @@ async function writeNote(text) {
 }
 
 /** A note's id is generated on the phone, so its route is known only after the first attempt. */
-async function answerNoteRequest(phone, response) {
+async function respondToNoteRequest(phone, response) {
   phone.server.on(
     phone.server.requests.find(({route}) => route.startsWith('PUT /notes/')).route,
     response,
@@ -61,7 +61,7 @@ test('an accepted note stays on screen when the signal then fails', async () => 
   await pressButtons('Save');
   phone.server.on(`GET /rings/${ring.id}/opponents`, 'network');
 
-  await answerNoteRequest(phone, ({route}) => ({
+  await respondToNoteRequest(phone, ({route}) => ({
     body: {id: route.split('/').at(-1), text: 'Strong kicks'},
   }));
 
@@ -73,7 +73,7 @@ test('a refused note keeps its text on the Unsent screen', async () => {
   const {phone} = await openAvaSheet('premium');
   await writeNote('Strong kicks');
   await pressButtons('Save');
-  await answerNoteRequest(phone, createProblem(403, 'premium_lapsed'));
+  await respondToNoteRequest(phone, createProblem(403, 'premium_lapsed'));
 
   await pressButtons(/^1 change wasn’t saved/);
 

@@ -3,7 +3,7 @@ import {useForm, type Control} from 'react-hook-form';
 import {object} from 'yup';
 import {normalizeEmail} from '@domain';
 import {useRequestCodeMutation} from 'data/api/account';
-import {isUnanswered} from 'data/api/client';
+import {isNetworkError} from 'data/api/client';
 import {useAppSelector} from 'data/redux/hooks';
 import {emailSchema} from 'data/validation';
 import {describeRequestError} from 'i18n/describeRequestError';
@@ -43,7 +43,7 @@ export function useSignInViewModel(): SignInViewModel {
     isSessionExpired,
     isSending: isLoading,
     requestError: describeRequestError(error),
-    canRetry: isUnanswered(error),
+    canRetry: isNetworkError(error),
     sendCode: () => void sendCode(),
     openPractice: () => navigation.navigate('Practice'),
   };

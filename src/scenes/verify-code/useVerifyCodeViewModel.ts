@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useToast} from 'components/Toast';
 import {useRequestCodeMutation, useVerifyCodeMutation} from 'data/api/account';
-import {getErrorCode, isUnanswered} from 'data/api/client';
+import {getErrorCode, isNetworkError} from 'data/api/client';
 import {useAppDispatch} from 'data/redux/hooks';
 import {startSession} from 'data/redux/sessionActions';
 import {describeError, t} from 'i18n';
@@ -71,7 +71,7 @@ export function useVerifyCodeViewModel(email: string): VerifyCodeViewModel {
     errorMessage,
     isVerifying: verification.isLoading,
     isResending: codeRequest.isLoading,
-    canRetry: isUnanswered(verification.error),
+    canRetry: isNetworkError(verification.error),
     changeCode,
     submitCode: () => void signIn(code),
     resendCode: () => void resendCode(),

@@ -27,7 +27,7 @@ export async function joinByCode(
   role: 'Watcher' | 'Scorer',
 ): Promise<void> {
   await phone.pressButtons('Join ring');
-  await phone.choose(role);
+  await phone.chooseOption(role);
   await phone.getByLabel('Join code').fill(joinCode);
   await phone.pressButtons('Join');
 }
@@ -40,7 +40,7 @@ export async function fillRingForm(
   await phone.getByLabel('Tournament name').fill(tournamentName);
   await phone.getByLabel('Ring number or name').fill(label);
   await phone.pressButtons(/^Age group/);
-  await phone.choose('11–12');
+  await phone.chooseOption('11–12');
   await phone.pressButtons(/^Rank/);
-  await phone.choose('1st Degree');
+  await phone.chooseOption('1st Degree');
 }

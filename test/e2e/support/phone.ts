@@ -23,13 +23,13 @@ export interface Phone extends Page {
   /** Taps the buttons one after another. */
   pressButtons(...labels: (string | RegExp)[]): Promise<void>;
   /** Taps a chip or segment. */
-  choose(label: string | RegExp): Promise<void>;
+  chooseOption(label: string | RegExp): Promise<void>;
   /** Taps the scrim in its corner, which no sheet covers. */
   closeSheet(): Promise<void>;
   /** Cuts the phone off from the server. `reload()` still works, as a restart of the app. */
   setAirplaneMode(isEnabled: boolean): Promise<void>;
   /** Writes screenshots/<project>/<name>.png, and fails if a control on the screen has no label. */
-  capture(name: string): Promise<void>;
+  captureScreenshot(name: string): Promise<void>;
 }
 
 interface PhoneOptions {
@@ -86,7 +86,7 @@ export async function createPhone(
         await getButton(label).click();
       }
     },
-    choose: (name: string | RegExp) => page.getByRole('radio', {name, exact: true}).click(),
+    chooseOption: (name: string | RegExp) => page.getByRole('radio', {name, exact: true}).click(),
     closeSheet: () => getButton('Close').click({position: {x: 4, y: 4}}),
     async setAirplaneMode(isEnabled: boolean) {
       isOffline = isEnabled;
@@ -96,7 +96,7 @@ export async function createPhone(
         isEnabled ? 'offline' : 'online',
       );
     },
-    async capture(name: string) {
+    async captureScreenshot(name: string) {
       await page.evaluate(() => document.fonts.ready);
       await page.waitForTimeout(ANIMATION_SETTLE_MS);
       await expect(page.locator(UNLABELLED_CONTROLS)).toHaveCount(0);

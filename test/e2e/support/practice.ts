@@ -2,7 +2,7 @@ import type {Phone} from './phone.ts';
 
 /** Enters what the keypad suggests for `competitorCount` competitors in a row, then saves. */
 async function enterSuggestedScores(phone: Phone, competitorCount: number): Promise<void> {
-  await phone.choose('9.0–9.9');
+  await phone.chooseOption('9.0–9.9');
   for (let number = 1; number <= competitorCount; number += 1) {
     const hint = await phone.getByRole('dialog').getByText(/^Try /).innerText();
     const scores = hint.match(/9\.\d/g) ?? [];

@@ -14,6 +14,6 @@ export async function closeRing(phone: Phone): Promise<void> {
 /** Starts from Podium. */
 export async function startNextEvent(phone: Phone, eventName: string): Promise<void> {
   await phone.pressButtons('Next event');
-  await phone.choose(eventName);
+  await phone.chooseOption(eventName);
   await phone.pressButtons(`Start ${eventName}`);
 }

@@ -6,7 +6,7 @@ import {addCompetitors, editCompetitor} from './competitorCommands.ts';
 import {reconcileConflicts, resolveConflict} from './conflicts.ts';
 import {addEntry, retractEntry} from './entryCommands.ts';
 import type {Decision, RingChange, RingEvent} from './events.ts';
-import {isRefusal, refuse, type Refusal} from './refusals.ts';
+import {isRefusal, createRefusal, type Refusal} from './refusals.ts';
 import {reconcileStandings} from './standings.ts';
 import type {RingState} from './state.ts';
 
@@ -50,7 +50,7 @@ function decideChanges(state: RingState, command: RingCommand): Decision {
   const isAllowedAfterClose =
     command.type === 'renameCompetitor' || command.type === 'linkNextRing';
   if (state.ring.status === 'closed' && !isAllowedAfterClose) {
-    return refuse('ring_closed');
+    return createRefusal('ring_closed');
   }
   switch (command.type) {
     case 'addCompetitors':

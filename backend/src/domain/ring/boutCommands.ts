@@ -2,7 +2,7 @@ import {findDependentBouts, isSamePair, overlapInRound} from './bouts.ts';
 import {canFightForThirdPlace, getBracket} from './bracket.ts';
 import type {CommandContext, RecordBoutAction, RingCommand} from './commands.ts';
 import type {Decision, RingChange} from './events.ts';
-import {isRefusal, refuse, type Refusal} from './refusals.ts';
+import {isRefusal, createRefusal, type Refusal} from './refusals.ts';
 import {
   checkCanCompete,
   checkNewResult,
@@ -24,16 +24,16 @@ export function createBoutResult(action: RecordBoutAction): BoutResult | Refusal
     isThirdPlace = false,
   } = action;
   if (redId === blueId) {
-    return refuse('invalid_pair');
+    return createRefusal('invalid_pair');
   }
   if (decision === 'points' && redPoints === bluePoints) {
-    return refuse('bout_drawn');
+    return createRefusal('bout_drawn');
   }
   const leaderId = redPoints > bluePoints ? redId : blueId;
   const possibleWinnerIds = decision === 'points' ? [leaderId] : [redId, blueId];
   const winnerId = action.winnerId ?? (decision === 'points' ? leaderId : undefined);
   if (winnerId === undefined || !possibleWinnerIds.includes(winnerId)) {
-    return refuse('invalid_winner');
+    return createRefusal('invalid_winner');
   }
   return {roundNo, redId, blueId, redPoints, bluePoints, winnerId, decision, isThirdPlace};
 }
@@ -59,7 +59,7 @@ export function recordBout(state: RingState, command: RingCommand<RecordBoutActi
       : overlapInRound(bout, result) && isSamePair(bout, result),
   );
   if (ownBouts.some(bout => bout !== replacedBout && overlapInRound(bout, result))) {
-    return refuse('competitor_already_in_round');
+    return createRefusal('competitor_already_in_round');
   }
 
   // A dependent bout that the scorer did not confirm is kept, and flagged if it is now contradictory.
@@ -88,7 +88,7 @@ export function supersedeBout(boutId: string): RingChange {
 
 function checkBout(state: RingState, {redId, blueId, isThirdPlace}: BoutResult): Refusal | null {
   if (state.ring.format !== 'bracket') {
-    return refuse('wrong_format');
+    return createRefusal('wrong_format');
   }
   const refusal = checkCanCompete(state, redId) ?? checkCanCompete(state, blueId);
   if (refusal || !isThirdPlace) {
@@ -96,5 +96,5 @@ function checkBout(state: RingState, {redId, blueId, isThirdPlace}: BoutResult):
   }
   return canFightForThirdPlace(getBracket(state), [redId, blueId])
     ? null
-    : refuse('invalid_third_place');
+    : createRefusal('invalid_third_place');
 }

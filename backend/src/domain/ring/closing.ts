@@ -2,7 +2,7 @@ import {getBracket} from './bracket.ts';
 import type {ExpectedPlacement} from './commands.ts';
 import {getOpenConflicts} from './conflicts.ts';
 import type {Decision} from './events.ts';
-import {refuse, type Refusal} from './refusals.ts';
+import {createRefusal, type Refusal} from './refusals.ts';
 import {getActiveResults, getParticipantIds} from './results.ts';
 import type {Placement, RingState} from './state.ts';
 
@@ -40,11 +40,11 @@ export function closeRing(
 ): Decision {
   const blocker = findCloseBlocker(state);
   if (blocker) {
-    return refuse(blocker);
+    return createRefusal(blocker);
   }
   const placements = getPlacements(state);
   if (expectedPlacements && !arePlacementsExpected(placements, expectedPlacements)) {
-    return refuse('placements_changed');
+    return createRefusal('placements_changed');
   }
   return [{type: 'ring.closed', closedAt, placements}];
 }
@@ -68,10 +68,10 @@ function arePlacementsExpected(
 
 export function checkRingDeletion(state: RingState, userId: string): Refusal | null {
   if (state.ring.createdBy !== userId) {
-    return refuse('not_creator');
+    return createRefusal('not_creator');
   }
   if (getActiveResults([...state.entries, ...state.bouts]).length > 0) {
-    return refuse('ring_has_results');
+    return createRefusal('ring_has_results');
   }
-  return state.ring.status === 'closed' ? refuse('ring_closed') : null;
+  return state.ring.status === 'closed' ? createRefusal('ring_closed') : null;
 }

@@ -3,7 +3,7 @@ import {MAX_COMPETITOR_COUNT} from '../limits.ts';
 import {isPlaceholderName, isValidName, normalizeName} from '../names.ts';
 import type {NewCompetitor, RingAction} from './commands.ts';
 import type {Decision} from './events.ts';
-import {refuse, type Refusal} from './refusals.ts';
+import {createRefusal, type Refusal} from './refusals.ts';
 import {hasResult} from './results.ts';
 import type {Competitor, RingState} from './state.ts';
 
@@ -17,12 +17,12 @@ export function checkNewCompetitors(
   added: readonly NewCompetitor[],
 ): Refusal | null {
   if (existing.length + added.length > MAX_COMPETITOR_COUNT) {
-    return refuse('too_many_competitors');
+    return createRefusal('too_many_competitors');
   }
   if (hasDuplicates([...existing, ...added].map(({id}) => id))) {
-    return refuse('duplicate_id');
+    return createRefusal('duplicate_id');
   }
-  return added.every(({name}) => isValidName(name)) ? null : refuse('invalid_name');
+  return added.every(({name}) => isValidName(name)) ? null : createRefusal('invalid_name');
 }
 
 export function createCompetitor(
@@ -55,16 +55,16 @@ export function editCompetitor(state: RingState, edit: CompetitorEdit): Decision
   const {competitorId} = edit;
   const competitor = state.competitors.find(({id}) => id === competitorId);
   if (!competitor) {
-    return refuse('competitor_not_found');
+    return createRefusal('competitor_not_found');
   }
   switch (edit.type) {
     case 'renameCompetitor':
       if (state.ring.status === 'closed' && !isPlaceholderName(competitor.name)) {
-        return refuse('ring_closed');
+        return createRefusal('ring_closed');
       }
       return isValidName(edit.name)
         ? [{type: 'competitor.renamed', competitorId, name: normalizeName(edit.name)}]
-        : refuse('invalid_name');
+        : createRefusal('invalid_name');
     case 'moveCompetitor':
       return [
         {
@@ -76,12 +76,12 @@ export function editCompetitor(state: RingState, edit: CompetitorEdit): Decision
     case 'setWithdrawal':
       // A competitor who has fought loses the next bout by withdrawal instead, and keeps a placement.
       if (edit.isWithdrawn && state.ring.format === 'bracket' && hasResult(state, competitorId)) {
-        return refuse('competitor_has_result');
+        return createRefusal('competitor_has_result');
       }
       return [{type: 'competitor.withdrawal_changed', competitorId, isWithdrawn: edit.isWithdrawn}];
     case 'removeCompetitor':
       return hasResult(state, competitorId)
-        ? refuse('competitor_has_result')
+        ? createRefusal('competitor_has_result')
         : [{type: 'competitor.removed', competitorId}];
   }
 }

@@ -4,7 +4,7 @@ import type {ResolveConflictAction, RingCommand} from './commands.ts';
 import {createContradictionTest, findDisagreements} from './disagreements.ts';
 import {addEntry, supersedeEntry} from './entryCommands.ts';
 import type {Decision, RingChange} from './events.ts';
-import {isRefusal, refuse} from './refusals.ts';
+import {isRefusal, createRefusal} from './refusals.ts';
 import type {Conflict, Disagreement, RingState} from './state.ts';
 
 type ResolveCommand = RingCommand<ResolveConflictAction>;
@@ -58,7 +58,7 @@ export function resolveConflict(state: RingState, command: ResolveCommand): Deci
       haveSameIds(entryIds, command.entryIds),
   );
   if (!conflict) {
-    return refuse('conflict_changed');
+    return createRefusal('conflict_changed');
   }
   const changes = command.judgeScores
     ? replaceEntries(state, conflict, command, command.judgeScores)
@@ -82,7 +82,7 @@ function replaceEntries(
   judgeScores: number[],
 ): Decision {
   if (conflict.kind !== 'score') {
-    return refuse('invalid_resolution');
+    return createRefusal('invalid_resolution');
   }
   const changes = addEntry(state, {
     ...command,
@@ -113,7 +113,7 @@ function keepChosenResult(state: RingState, conflict: Conflict, chosenId: string
   const entries = state.entries.filter(({id}) => conflict.entryIds.includes(id));
   const chosenEntry = entries.find(({id}) => id === chosenId);
   if (!chosenEntry) {
-    return refuse('invalid_resolution');
+    return createRefusal('invalid_resolution');
   }
   // Choosing scores over a pick keeps the scores of the whole group.
   const keepsAllScores = conflict.kind === 'pick' && !chosenEntry.isPick;

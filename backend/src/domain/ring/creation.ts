@@ -3,7 +3,7 @@ import {getRingFormat, type EventType, type RingFormat} from '../eventTypes.ts';
 import {isValidName, normalizeName} from '../names.ts';
 import type {CommandContext, NewCompetitor} from './commands.ts';
 import {checkNewCompetitors, createCompetitor} from './competitorCommands.ts';
-import {refuse, type Refusal} from './refusals.ts';
+import {createRefusal, type Refusal} from './refusals.ts';
 import {computeStandings} from './standings.ts';
 import type {JudgeCount, RingState, Tournament} from './state.ts';
 
@@ -36,7 +36,7 @@ export function createRingState(
 ): RingState | Refusal {
   const {id, tournament, label, eventType, division, judgeCount} = draft;
   if (![tournament.name, label, division.ageBand, division.rankBand].every(isValidName)) {
-    return refuse('invalid_name');
+    return createRefusal('invalid_name');
   }
   const refusal = checkNewCompetitors([], draft.competitors);
   if (refusal) {

@@ -3,7 +3,7 @@ import {MAX_TIEBREAK_ROUND} from '../limits.ts';
 import {isValidScore} from '../scores.ts';
 import type {AddEntryAction, AddPickAction, CommandContext, RingCommand} from './commands.ts';
 import type {Decision, RingChange} from './events.ts';
-import {refuse, type Refusal} from './refusals.ts';
+import {createRefusal, type Refusal} from './refusals.ts';
 import {checkCanCompete, checkNewResult, checkOwnResult, createAuthoredResult} from './results.ts';
 import type {RingState, ScoreEntry} from './state.ts';
 
@@ -18,7 +18,7 @@ export function addEntry(state: RingState, command: EntryCommand): Decision {
   const {competitorId, round, authorId} = command;
   const groupIds = round === 0 && !isPick ? [] : findGroupIds(state, command);
   if (!groupIds) {
-    return refuse('tiebreak_not_found');
+    return createRefusal('tiebreak_not_found');
   }
 
   // A pick decides the whole group, so it replaces the author's scores for it, and the reverse.
@@ -55,16 +55,16 @@ export function supersedeEntry(entryId: string): RingChange {
 
 function checkEntry(state: RingState, command: EntryCommand): Refusal | null {
   if (state.ring.format !== 'scored') {
-    return refuse('wrong_format');
+    return createRefusal('wrong_format');
   }
   if (command.round > MAX_TIEBREAK_ROUND) {
-    return refuse('too_many_rounds');
+    return createRefusal('too_many_rounds');
   }
   if (command.type === 'addEntry' && command.judgeScores.length !== state.ring.judgeCount) {
-    return refuse('wrong_score_count');
+    return createRefusal('wrong_score_count');
   }
   if (command.type === 'addEntry' && !command.judgeScores.every(isValidScore)) {
-    return refuse('invalid_score');
+    return createRefusal('invalid_score');
   }
   return checkCanCompete(state, command.competitorId) ?? checkNewResult(state.entries, command.id);
 }

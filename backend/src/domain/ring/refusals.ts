@@ -45,7 +45,7 @@ export interface Refusal {
   refusal: RefusalCode;
 }
 
-export function refuse(refusal: RefusalCode): Refusal {
+export function createRefusal(refusal: RefusalCode): Refusal {
   return {refusal};
 }
 

@@ -1,6 +1,6 @@
 import {MAX_RESULT_COUNT} from '../limits.ts';
 import type {CommandContext} from './commands.ts';
-import {refuse, type Refusal} from './refusals.ts';
+import {createRefusal, type Refusal} from './refusals.ts';
 import type {AuthoredResult, RingState} from './state.ts';
 
 /** Returns the entries or bouts that are not superseded, in order of precedence. */
@@ -28,9 +28,9 @@ export function createAuthoredResult(
 
 export function checkNewResult(results: readonly AuthoredResult[], id: string): Refusal | null {
   if (results.some(result => result.id === id)) {
-    return refuse('duplicate_id');
+    return createRefusal('duplicate_id');
   }
-  return results.length >= MAX_RESULT_COUNT ? refuse('too_many_results') : null;
+  return results.length >= MAX_RESULT_COUNT ? createRefusal('too_many_results') : null;
 }
 
 export function checkOwnResult(
@@ -40,17 +40,17 @@ export function checkOwnResult(
 ): Refusal | null {
   const result = results.find(candidate => candidate.id === id);
   if (!result || result.superseded) {
-    return refuse('result_not_found');
+    return createRefusal('result_not_found');
   }
-  return result.authorId === authorId ? null : refuse('not_author');
+  return result.authorId === authorId ? null : createRefusal('not_author');
 }
 
 export function checkCanCompete(state: RingState, competitorId: string): Refusal | null {
   const competitor = state.competitors.find(({id}) => id === competitorId);
   if (!competitor) {
-    return refuse('competitor_not_found');
+    return createRefusal('competitor_not_found');
   }
-  return competitor.status === 'withdrawn' ? refuse('competitor_withdrawn') : null;
+  return competitor.status === 'withdrawn' ? createRefusal('competitor_withdrawn') : null;
 }
 
 export function hasResult(state: RingState, competitorId: string): boolean {

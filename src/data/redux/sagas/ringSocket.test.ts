@@ -165,7 +165,7 @@ describe('the connection', () => {
   });
 
   test('backs off from a server that closes each socket at its join', async () => {
-    socketServer.answer = () => {
+    socketServer.getResponses = () => {
       void Promise.resolve().then(() => socketServer.disconnect());
       return [];
     };

@@ -13,7 +13,7 @@ import {Text} from 'components/Text';
 import {Touchable} from 'components/Touchable';
 import {t} from 'i18n';
 import {formatPlace, formatScore} from 'i18n/format';
-import {useIsCramped} from 'theme';
+import {useIsCompactLayout} from 'theme';
 import type {CompetitorItem} from './listItems';
 import {styles} from './styles';
 import {useRankSlide} from './useRankSlide';
@@ -101,7 +101,7 @@ export const CompetitorRow = memo(function CompetitorRow({
 }: CompetitorRowProps): ReactElement {
   const {id, name, place, total, isOwnAthlete} = item;
   const slide = useRankSlide(item.rankIndex);
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   return (
     <Animated.View
       onLayout={slide.onLayout}
@@ -111,11 +111,11 @@ export const CompetitorRow = memo(function CompetitorRow({
         slide.style,
       ]}>
       <Touchable label={describeRow(item)} onPress={() => onPress(id)} style={styles.row}>
-        {isCramped && <Name name={name} isOwnAthlete={isOwnAthlete} />}
+        {isCompactLayout && <Name name={name} isOwnAthlete={isOwnAthlete} />}
         <Row>
           {place !== undefined && <PlaceBadge place={place} />}
           <Details
-            name={isCramped ? undefined : name}
+            name={isCompactLayout ? undefined : name}
             isOwnAthlete={isOwnAthlete}
             scoresText={item.scoresText}
             tiebreakText={item.tiebreakText}

@@ -13,7 +13,7 @@ import {canScore, type RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {formatScore, formatScores, formatShortName} from 'i18n/format';
 import {formatTiebreakTitle, getShortName} from 'i18n/formatRing';
-import {useIsCramped} from 'theme';
+import {useIsCompactLayout} from 'theme';
 import {listTargetEntries, listTiebreakEntries, type ScoreTarget} from './scoreTargets';
 import {styles} from './styles';
 import {useScoreActions} from './useScoreActions';
@@ -35,7 +35,7 @@ export function TiebreakSheet({
   const showToast = useToast();
   const {authorId, findOwnEntry, savePick, retractEntry} = useScoreActions(view);
   const [method, setMethod] = useState<'scores' | 'pick'>(pickedId === null ? 'scores' : 'pick');
-  const isCramped = useIsCramped();
+  const isCompactLayout = useIsCompactLayout();
   const isEditable = canScore(view);
   const members = view.competitors.filter(({id}) => groupIds.includes(id));
   const ownPick = listTiebreakEntries(view, {round, groupIds}).find(
@@ -54,7 +54,7 @@ export function TiebreakSheet({
     return (
       <Row key={id} gap="xs">
         <ListRow
-          title={isCramped ? formatShortName(name, members) : name}
+          title={isCompactLayout ? formatShortName(name, members) : name}
           subtitle={entry && formatScores(entry.judgeScores)}
           label={t(entry ? 'ringLive.editScoreFor' : 'ringLive.enterScoreFor', {name})}
           trailing={
