@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {Pairing} from '@domain';
-import {signedOut} from './session';
+import {isUserSignOut} from './session';
 
 export interface PointAward {
   competitorId: string;
@@ -37,7 +37,7 @@ export const boutDraftsSlice = createSlice({
       delete state.byRingId[ringId];
     },
   },
-  extraReducers: builder => builder.addCase(signedOut, () => initialState),
+  extraReducers: builder => builder.addMatcher(isUserSignOut, () => initialState),
 });
 
 export const {boutDraftSet, pointsAwarded, lastAwardUndone, boutDraftCleared} =

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import type {RingView} from './rings';
-import {signedOut} from './session';
+import {isUserSignOut} from './session';
 
 export interface PracticeState {
   /** Never queued or sent. */
@@ -18,8 +18,7 @@ export const practiceSlice = createSlice({
     },
   },
   // A user may have typed real names into a practice ring.
-  extraReducers: builder =>
-    builder.addCase(signedOut, (state, {payload}) => (payload.userId ? initialState : state)),
+  extraReducers: builder => builder.addMatcher(isUserSignOut, () => initialState),
 });
 
 export const {practiceRingsChanged} = practiceSlice.actions;

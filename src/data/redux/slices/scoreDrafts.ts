@@ -2,7 +2,7 @@ import {createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
 import type {RingState} from '@domain';
 import {practiceRingsChanged} from './practice';
 import {eventsApplied, ringRemoved, ringResynchronized, snapshotReceived} from './rings';
-import {signedOut} from './session';
+import {isUserSignOut} from './session';
 
 export const MAX_SCORE_DRAFT_COUNT = 50;
 
@@ -60,8 +60,6 @@ export const scoreDraftsSlice = createSlice({
   },
   extraReducers: builder =>
     builder
-      // A start without a session has no `userId`, and keeps the drafts of practice rings.
-      .addCase(signedOut, (state, {payload}) => (payload.userId ? initialState : state))
       .addCase(ringRemoved, (state, {payload}) =>
         removeDrafts(state, ({ringId}) => ringId === payload),
       )
@@ -69,6 +67,7 @@ export const scoreDraftsSlice = createSlice({
       .addCase(practiceRingsChanged, (state, {payload}) =>
         Object.values(payload).forEach(view => removeDraftsIfClosed(state, view)),
       )
+      .addMatcher(isUserSignOut, () => initialState)
       .addMatcher(isAnyOf(snapshotReceived, ringResynchronized), (state, {payload}) =>
         removeDraftsIfClosed(state, payload),
       ),

@@ -1,4 +1,10 @@
-import {createAction, createSlice, isAnyOf, type PayloadAction} from '@reduxjs/toolkit';
+import {
+  createAction,
+  createSlice,
+  isAnyOf,
+  type Action,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 import type {User} from 'data/api/types';
 
 export interface SessionState {
@@ -38,3 +44,8 @@ export const {signedIn, sessionExpired, userReceived} = sessionSlice.actions;
 
 /** Every slice that holds a user's data resets on this. */
 export const isSessionEnd = isAnyOf(signedOut, sessionExpired);
+
+/** False for the `signedOut` of a start without a session, which must keep the practice rings and their drafts. */
+export function isUserSignOut(action: Action): boolean {
+  return signedOut.match(action) && action.payload.userId !== undefined;
+}
