@@ -13,7 +13,7 @@ import {
 } from 'mediabunny';
 import {readFixture} from './clips.ts';
 
-const FRAME_RATE = 30;
+const FRAME_RATE = 60;
 const FILLER_NAL_TYPE = 12;
 
 export function openVideo(video: Buffer): Input {
@@ -44,9 +44,9 @@ function padFrame(frame: Uint8Array, sizeBytes: number): Buffer {
   return Buffer.concat([frame, filler]);
 }
 
-/** One minute in exactly `sizeBytes`, of which 99% are media data and so reach the storage. */
-export async function createLargeVideo(sizeBytes: number): Promise<Buffer> {
-  const frameCount = 60 * FRAME_RATE;
+/** A video of exactly `sizeBytes`, of which 99% are media data and so reach the storage. */
+export async function createLargeVideo(sizeBytes: number, durationSec = 30): Promise<Buffer> {
+  const frameCount = durationSec * FRAME_RATE;
   const track = await getVideoTrack(readFixture('h264.mp4'));
   const keyPacket = await new EncodedPacketSink(track).getFirstPacket();
   const decoderConfig = await track.getDecoderConfig();
