@@ -10,7 +10,7 @@ import {
 } from '../src/domain/index.ts';
 import {createResolution} from './ringDriver.ts';
 
-export const SCORER_COUNT = 3;
+const SCORER_COUNT = 3;
 
 const STEP_KINDS = [
   'result',

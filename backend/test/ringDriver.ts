@@ -25,7 +25,7 @@ interface EntryOptions {
 }
 type BoutOptions = Partial<RecordBoutAction> & {authorId?: string};
 
-export function createRingDraft(names: string[], fields: Partial<RingDraft> = {}): RingDraft {
+function createRingDraft(names: string[], fields: Partial<RingDraft> = {}): RingDraft {
   return {
     id: 'ring',
     tournament: {id: 'tournament', name: 'Spring Regional', date: '2027-03-13'},

@@ -1,5 +1,5 @@
 /** The rows of the in-memory server. Rows are never mutated, so a shallow copy can roll them back. */
-export class MemoryTables {
+class MemoryTables {
   private rowsByTable = new Map<string, readonly object[]>();
 
   getTable<Row extends object>(name: string): MemoryTable<Row> {

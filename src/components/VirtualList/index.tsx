@@ -1,11 +1,9 @@
-import {FlashList, type FlashListProps, type FlashListRef} from '@shopify/flash-list';
-import {useLayoutEffect, useRef, type ReactElement, type Ref} from 'react';
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import {useLayoutEffect, useRef, type ReactElement} from 'react';
 import {View, type ViewProps} from 'react-native';
 
 /** FlashList would otherwise scroll to follow the old first row, and hide a new one. */
 const KEEP_SCROLL_OFFSET = {disabled: true};
-
-export type VirtualListRef<Item> = FlashListRef<Item>;
 
 /** FlashList throws when a cell's layout event arrives after the list has shrunk below that cell's old index. */
 function Cell({onLayout, index: _index, ...props}: ViewProps & {index: number}): ReactElement {
@@ -20,9 +18,7 @@ function Cell({onLayout, index: _index, ...props}: ViewProps & {index: number}):
 }
 
 /** Every long list of the app, except those that use ReorderingList. */
-export function VirtualList<Item>(
-  props: FlashListProps<Item> & {ref?: Ref<VirtualListRef<Item>>},
-): ReactElement {
+export function VirtualList<Item>(props: FlashListProps<Item>): ReactElement {
   return (
     <FlashList
       CellRendererComponent={Cell}
