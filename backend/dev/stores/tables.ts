@@ -1,5 +1,5 @@
 /** The rows of the in-memory server. Rows are never mutated, so a shallow copy can roll them back. */
-class MemoryTables {
+export class MemoryTables {
   private rowsByTable = new Map<string, readonly object[]>();
 
   getTable<Row extends object>(name: string): MemoryTable<Row> {
@@ -31,7 +31,7 @@ function isMatchingRow<Row extends object>(row: Row, filter: Filter<Row>): boole
     : Object.entries(filter).every(([column, value]) => row[column as keyof Row] === value);
 }
 
-export class MemoryTable<Row extends object> {
+class MemoryTable<Row extends object> {
   constructor(
     private readonly readRows: () => readonly Row[],
     private readonly writeRows: (rows: readonly Row[]) => void,
