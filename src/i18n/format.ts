@@ -1,6 +1,6 @@
 import {format} from 'date-fns/format';
 import {parseISO} from 'date-fns/parseISO';
-import {getAgeGroup, isPlaceholderName, type Division, type EventType, type Ring} from '@domain';
+import {getAgeGroup, type Division, type EventType, type Ring} from '@domain';
 import {t} from 'i18n';
 
 const SEPARATOR = ' · ';
@@ -44,40 +44,6 @@ export function formatRingSubtitle({
   division,
 }: Pick<Ring, 'eventType' | 'division'>): string {
   return joinDetails(formatEventType(eventType), formatDivision(division));
-}
-
-/** A title or an initial, which does not identify anyone by itself. */
-const NAME_PREFIX_PATTERN = /^(\S+\.|mr|mrs|ms|miss|dr|master|coach|grandma|grandpa) /i;
-
-function getFirstName(name: string): string {
-  return isPlaceholderName(name) || NAME_PREFIX_PATTERN.test(name)
-    ? name
-    : (name.split(' ')[0] ?? name);
-}
-
-/** As `formatShortName`, for many names: it reads `competitors` only once. */
-export function createShortNameFormatter(
-  competitors: readonly {name: string}[],
-): (name: string) => string {
-  const namesByFirstName = new Map<string, Set<string>>();
-  for (const {name} of competitors) {
-    const firstName = getFirstName(name);
-    namesByFirstName.set(
-      firstName,
-      (namesByFirstName.get(firstName) ?? new Set<string>()).add(name),
-    );
-  }
-  return name => {
-    const firstName = getFirstName(name);
-    const names = namesByFirstName.get(firstName) ?? new Set();
-    const otherNameCount = names.size - (names.has(name) ? 1 : 0);
-    return otherNameCount > 0 ? name : firstName;
-  };
-}
-
-/** The first name, or the whole name when another of `competitors` shares the first name. */
-export function formatShortName(name: string, competitors: readonly {name: string}[] = []): string {
-  return createShortNameFormatter(competitors)(name);
 }
 
 /** `date` is YYYY-MM-DD. parseISO reads it as a local date, so it is the same day in every time zone. */

@@ -1,6 +1,7 @@
 import type {RingState, Tiebreak} from '@domain';
 import {t} from 'i18n';
-import {formatPlace, formatScore, formatShortName} from 'i18n/format';
+import {formatPlace, formatScore} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 
 export function getCompetitorName({competitors}: RingState, competitorId: string): string {
   return competitors.find(({id}) => id === competitorId)?.name ?? '';

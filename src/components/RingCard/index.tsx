@@ -11,7 +11,8 @@ import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {canScore} from 'data/redux/slices/rings';
 import {isOpenRing, type ListedRing} from 'data/ringList';
-import {formatRingSubtitle, formatScore, formatShortName} from 'i18n/format';
+import {formatRingSubtitle, formatScore} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {useIsCompactLayout} from 'theme';
 import {styles} from './styles';
 

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Banner} from 'components/Banner';
 import {useAddClip} from 'data/hooks/useAddClip';
 import {t} from 'i18n';
-import {formatShortName} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {useMarkedAthletes} from 'scenes/marks/useMarkedAthletes';
 
 /** For the Podium: one banner per own athlete in the ring. */

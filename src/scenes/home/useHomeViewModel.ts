@@ -7,7 +7,8 @@ import {selectIsOffline} from 'data/redux/selectors';
 import {canScore} from 'data/redux/slices/rings';
 import {isOpenRing, sortOpenFirst, type ListedRing} from 'data/ringList';
 import {t} from 'i18n';
-import {formatCalendarDate, formatShortName} from 'i18n/format';
+import {formatCalendarDate} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {useOpenRing} from 'navigation/useOpenRing';
 import {isCurrentRing} from './currentRings';
 

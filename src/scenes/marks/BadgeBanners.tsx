@@ -3,7 +3,7 @@ import {Banner} from 'components/Banner';
 import {useListAthletesQuery} from 'data/api/athletes';
 import type {Schemas} from 'data/api/types';
 import {t} from 'i18n';
-import {formatShortName} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 
 /** One banner per athlete to whom the ring awarded badges, named after the first of them. */

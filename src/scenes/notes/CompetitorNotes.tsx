@@ -9,7 +9,7 @@ import {useAppSelector} from 'data/redux/hooks';
 import {selectPlanStatus} from 'data/redux/selectors';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
-import {formatShortName} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {formatRecord} from 'scenes/opponents/opponentText';
 import {SavedNoteRow} from './SavedNoteRow';

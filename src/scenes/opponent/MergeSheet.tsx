@@ -6,7 +6,7 @@ import {Text} from 'components/Text';
 import {useMergeOpponentMutation, type Opponent} from 'data/api/opponents';
 import {t} from 'i18n';
 import {describeRequestError} from 'i18n/describeRequestError';
-import {formatShortName} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {OpponentRow} from 'scenes/opponents/OpponentRow';
 import {OpponentSearchField} from 'scenes/opponents/OpponentSearchField';
 import {useOpponentSearch} from 'scenes/opponents/useOpponentSearch';

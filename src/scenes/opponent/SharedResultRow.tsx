@@ -3,13 +3,8 @@ import {ListRow} from 'components/List';
 import type {OpponentDetails} from 'data/api/opponents';
 import type {Schemas} from 'data/api/types';
 import {t} from 'i18n';
-import {
-  formatCalendarDate,
-  formatEventType,
-  formatOrdinal,
-  formatShortName,
-  joinDetails,
-} from 'i18n/format';
+import {formatCalendarDate, formatEventType, formatOrdinal, joinDetails} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 
 interface SharedResultRowProps {

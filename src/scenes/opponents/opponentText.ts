@@ -1,7 +1,8 @@
 import type {Note, Opponent} from 'data/api/opponents';
 import type {Schemas} from 'data/api/types';
 import {t} from 'i18n';
-import {formatCalendarDate, formatEventType, formatShortName, joinDetails} from 'i18n/format';
+import {formatCalendarDate, formatEventType, joinDetails} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 
 const DATE_PATTERN = 'MMM d, yyyy';
 

@@ -2,7 +2,8 @@ import type {ReactElement} from 'react';
 import {getActiveResults, type Competitor, type RingState} from '@domain';
 import {Banner} from 'components/Banner';
 import {t} from 'i18n';
-import {formatScores, formatShortName} from 'i18n/format';
+import {formatScores} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {getSuggestedScores} from './samples';
 
 /** Returns undefined in a real ring, and for a competitor whom the user added. */

@@ -1,12 +1,7 @@
 import {getBracket, suggestPair, type Pairing, type RingState} from '@domain';
 import {t} from 'i18n';
-import {
-  formatEventType,
-  formatOrdinal,
-  formatScore,
-  formatShortName,
-  joinDetails,
-} from 'i18n/format';
+import {formatEventType, formatOrdinal, formatScore, joinDetails} from 'i18n/format';
+import {formatShortName} from 'i18n/formatName';
 import {isStillToFinish} from 'scenes/ring-bracket/runningBout';
 
 /** From the most to the least urgent for someone who wants to be at the right ring. */

@@ -5,8 +5,8 @@ import {Avatar} from 'components/Avatar';
 import {FittedText} from 'components/FittedText';
 import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {Text} from 'components/Text';
+import {abbreviateName} from 'i18n/formatName';
 import type {ColorName} from 'theme';
-import {abbreviateName} from '../abbreviateName';
 import {describePlacement, fitsPodiumStep, type PlacementRow} from '../placements';
 import {styles} from './styles';
 

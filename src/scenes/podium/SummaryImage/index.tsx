@@ -6,7 +6,7 @@ import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {t} from 'i18n';
 import {formatCalendarDate, formatDivision, formatEventType, joinDetails} from 'i18n/format';
-import {abbreviateName} from '../abbreviateName';
+import {abbreviateName} from 'i18n/formatName';
 import {isMedalist, type PlacementRow} from '../placements';
 import {PodiumStand} from '../PodiumStand';
 import {styles} from './styles';

@@ -4,7 +4,7 @@ import type {Competitor} from '@domain';
 import {Chip} from 'components/Chip';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {t} from 'i18n';
-import {createShortNameFormatter} from 'i18n/format';
+import {createShortNameFormatter} from 'i18n/formatName';
 import {styles} from './styles';
 import {useChipCentering} from './useChipCentering';
 

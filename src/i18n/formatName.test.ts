@@ -1,4 +1,4 @@
-import {abbreviateName} from './abbreviateName';
+import {abbreviateName, formatShortName, getInitials} from './formatName';
 
 test.each([
   ['Maya Okafor', 'Maya O.'],
@@ -34,4 +34,30 @@ test.each([
   ['佐々木 花', '○○○ 花'],
 ])('%s becomes %s', (name, expected) => {
   expect(abbreviateName(name)).toBe(expected);
+});
+
+test.each([
+  ['Maya Okafor', 'Maya'],
+  ['Missy Lee', 'Missy'],
+  ['Ms. Navarro', 'Ms. Navarro'],
+  ['mr Lee', 'mr Lee'],
+  ['Master Kim', 'Master Kim'],
+  ['Grandma Pat', 'Grandma Pat'],
+  ['J. Smith', 'J. Smith'],
+  ['Okafor, Emma', 'Emma'],
+  ['OKAFOR Emma', 'Emma'],
+])('the short name of "%s" is "%s"', (name, expectedName) => {
+  expect(formatShortName(name)).toBe(expectedName);
+});
+
+test.each([
+  ['Maya Okafor', 'MO'],
+  ['Maya', 'M'],
+  ['Okafor, Emma', 'EO'],
+  ['María Fernández-Villaseñor Jr.', 'MF'],
+  ['Maya Okafor (2)', 'MO'],
+  ['Competitor 12', '#12'],
+  ['🥋', '🥋'],
+])('the initials of "%s" are "%s"', (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
 });

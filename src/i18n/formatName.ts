@@ -49,3 +49,49 @@ export function abbreviateName(name: string): string {
   const initial = otherWords.at(-1)?.replace(ATTACHED_PARTICLE, '').match(LETTER)?.[0];
   return initial ? `${givenName} ${initial.toUpperCase()}.` : givenName;
 }
+
+/** A title or an initial, which does not identify anyone by itself. */
+const NAME_PREFIX_PATTERN = /^(\S+\.|mr|mrs|ms|miss|dr|master|coach|grandma|grandpa) /i;
+
+function getFirstName(name: string): string {
+  return isPlaceholderName(name) || NAME_PREFIX_PATTERN.test(name)
+    ? name
+    : (getOrderedWords(name)[0] ?? name);
+}
+
+/** As `formatShortName`, for many names: it reads `competitors` only once. */
+export function createShortNameFormatter(
+  competitors: readonly {name: string}[],
+): (name: string) => string {
+  const namesByFirstName = new Map<string, Set<string>>();
+  for (const {name} of competitors) {
+    const firstName = getFirstName(name);
+    namesByFirstName.set(
+      firstName,
+      (namesByFirstName.get(firstName) ?? new Set<string>()).add(name),
+    );
+  }
+  return name => {
+    const firstName = getFirstName(name);
+    const names = namesByFirstName.get(firstName) ?? new Set();
+    const otherNameCount = names.size - (names.has(name) ? 1 : 0);
+    return otherNameCount > 0 ? name : firstName;
+  };
+}
+
+/** The first name, or the whole name when another of `competitors` shares the first name. */
+export function formatShortName(name: string, competitors: readonly {name: string}[] = []): string {
+  return createShortNameFormatter(competitors)(name);
+}
+
+/** The first letters of the given name and the surname, or a placeholder's number. */
+export function getInitials(name: string): string {
+  if (isPlaceholderName(name)) {
+    return `#${name.split(' ').at(-1)}`;
+  }
+  const [givenName = name, ...otherWords] = getOrderedWords(name);
+  return [givenName, otherWords.at(-1) ?? '']
+    .map(word => [...word][0])
+    .join('')
+    .toUpperCase();
+}
