@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useMemo, type ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {EmptyState, ErrorState} from 'components/EmptyState';
 import {Header} from 'components/Header';
@@ -12,6 +12,7 @@ import {retryRequested} from 'data/redux/slices/connection';
 import type {RingView} from 'data/redux/slices/rings';
 import {t} from 'i18n';
 import {useAppNavigation} from 'navigation/useAppNavigation';
+import {numberDuplicateNames} from './duplicateNames';
 
 interface RingLoaderProps {
   ringId: string;
@@ -20,7 +21,13 @@ interface RingLoaderProps {
 
 /** Renders a ring's screen once the ring is on this phone, and until then its loading or error state. */
 export function RingLoader({ringId, children}: RingLoaderProps): ReactElement {
-  const view = useRing(ringId);
+  const storedView = useRing(ringId);
+  const storedCompetitors = storedView?.competitors;
+  const competitors = useMemo(
+    () => numberDuplicateNames(storedCompetitors ?? []),
+    [storedCompetitors],
+  );
+  const view = useMemo(() => storedView && {...storedView, competitors}, [storedView, competitors]);
   return view ? children(view) : <MissingRing ringId={ringId} />;
 }
 

@@ -22,6 +22,7 @@ export const rings = {
     later: '%{number}th',
   },
   place: '%{ordinal} place',
+  duplicateName: '%{name} (%{number})',
   pending: 'Pending',
   practice: 'Practice',
   final: 'Final',
