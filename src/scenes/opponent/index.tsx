@@ -79,12 +79,8 @@ export function OpponentScreen({route}: ScreenProps<'Opponent'>): ReactElement {
       )}
       <Section title={t('opponents.sharedResults')}>
         <ListGroup>
-          {results.map(result => (
-            <SharedResultRow
-              key={`${result.ring.id} ${result.athleteId}`}
-              details={details}
-              result={result}
-            />
+          {results.map((result, index) => (
+            <SharedResultRow key={index} details={details} result={result} />
           ))}
         </ListGroup>
       </Section>
