@@ -1,4 +1,4 @@
-import {summarizeRing, type RingSummary, type Tournament} from '@domain';
+import {isPlaceholderName, summarizeRing, type RingSummary, type Tournament} from '@domain';
 import type {RingView} from 'data/redux/slices/rings';
 
 export interface ListedRing extends RingSummary {
@@ -6,17 +6,29 @@ export interface ListedRing extends RingSummary {
   view?: RingView;
 }
 
+function countNamedLeaders({leaders}: RingSummary): number {
+  return leaders.filter(({name}) => !isPlaceholderName(name)).length;
+}
+
+/** A closed ring is not subscribed to, and its placeholders can still be named. */
+function isOutdated(local: RingSummary, server: RingSummary): boolean {
+  return (
+    !isOpenRing(server) &&
+    (isOpenRing(local) || countNamedLeaders(local) < countNamedLeaders(server))
+  );
+}
+
 /**
  * Returns the rings of both sources, newest first. A view holds pending commands and live events,
- * so it replaces the server's summary, unless it has missed the close.
+ * so it replaces the server's summary, unless it has missed the close or a later name.
  */
 export function mergeRingLists(serverRings: RingSummary[], views: RingView[]): ListedRing[] {
   const ringsById = new Map<string, ListedRing>(serverRings.map(item => [item.ring.id, item]));
   for (const view of views) {
-    const hasMissedClose =
-      view.ring.status === 'open' && ringsById.get(view.ring.id)?.ring.status === 'closed';
-    if (!hasMissedClose) {
-      ringsById.set(view.ring.id, {...summarizeRing(view, view.role), view});
+    const local = summarizeRing(view, view.role);
+    const server = ringsById.get(view.ring.id);
+    if (!server || !isOutdated(local, server)) {
+      ringsById.set(view.ring.id, {...local, view});
     }
   }
   return [...ringsById.values()].sort(
