@@ -4,14 +4,14 @@ import {Card} from 'components/Card';
 import {FittedText} from 'components/FittedText';
 import {OwnAthleteStar} from 'components/OwnAthleteStar';
 import {PlaceBadge} from 'components/PlaceBadge';
-import {getRingLabel, RingStatusPill} from 'components/RingRow';
+import {getRingLabel, RingStatusPill, type ListedRingProps} from 'components/RingRow';
 import {getRingProgress} from 'components/RingRow/progress';
 import {Row} from 'components/Row';
 import {Text} from 'components/Text';
 import {useMarkedCompetitorIds} from 'data/hooks/useMarks';
 import {canScore} from 'data/redux/slices/rings';
 import {isOpenRing, type ListedRing} from 'data/ringList';
-import {formatRingSubtitle, formatScore} from 'i18n/format';
+import {formatRingSubtitle, formatScore, joinDetails} from 'i18n/format';
 import {formatShortName} from 'i18n/formatName';
 import {useIsCompactLayout} from 'theme';
 import {styles} from './styles';
@@ -48,17 +48,17 @@ function Progress({item}: {item: ListedRing}): ReactElement {
   );
 }
 
-export function RingCard({item, onPress}: {item: ListedRing; onPress: () => void}): ReactElement {
+export function RingCard({item, dateText, onPress}: ListedRingProps): ReactElement {
   const isCompactLayout = useIsCompactLayout();
   const {ring} = item;
   const markedIds = useMarkedCompetitorIds(ring.id);
   return (
-    <Card isHighlighted={canScore(item)} label={getRingLabel(item)} onPress={onPress}>
+    <Card isHighlighted={canScore(item)} label={getRingLabel(item, dateText)} onPress={onPress}>
       <Row>
         <View style={styles.fill}>
           <Text variant="title">{ring.label}</Text>
           <Text variant="caption" color="textSecondary">
-            {formatRingSubtitle(ring)}
+            {joinDetails(dateText, formatRingSubtitle(ring))}
           </Text>
         </View>
         <RingStatusPill item={item} />

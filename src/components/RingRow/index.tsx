@@ -12,6 +12,13 @@ import {getRingProgress} from './progress';
 /** On a narrower phone the text needs the icon's room. */
 const MIN_WINDOW_WIDTH_FOR_ICON = 360;
 
+export interface ListedRingProps {
+  item: ListedRing;
+  /** For a ring whose date differs from the screen's. */
+  dateText?: string;
+  onPress: () => void;
+}
+
 function getIcon({ring}: ListedRing): IconName {
   if (ring.status === 'closed') {
     return 'podium';
@@ -27,9 +34,15 @@ function describeStatus(item: ListedRing): string | undefined {
 }
 
 /** What a screen reader says for a ring in a list. */
-export function getRingLabel(item: ListedRing): string {
+export function getRingLabel(item: ListedRing, dateText?: string): string {
   const {label, eventType, division} = item.ring;
-  return [label, formatEventType(eventType), formatDivision(division), describeStatus(item)]
+  return [
+    label,
+    dateText,
+    formatEventType(eventType),
+    formatDivision(division),
+    describeStatus(item),
+  ]
     .filter(Boolean)
     .join(', ');
 }
@@ -43,15 +56,15 @@ export function RingStatusPill({item}: {item: ListedRing}): ReactElement {
 }
 
 /** One ring of a list, with its progress or its winner. */
-export function RingRow({item, onPress}: {item: ListedRing; onPress: () => void}): ReactElement {
+export function RingRow({item, dateText, onPress}: ListedRingProps): ReactElement {
   const {ring} = item;
   const {width} = useWindowDimensions();
   return (
     <ListRow
       icon={width >= MIN_WINDOW_WIDTH_FOR_ICON ? getIcon(item) : undefined}
       title={joinDetails(ring.label, formatEventType(ring.eventType))}
-      subtitle={joinDetails(formatDivision(ring.division), describeStatus(item))}
-      label={getRingLabel(item)}
+      subtitle={joinDetails(dateText, formatDivision(ring.division), describeStatus(item))}
+      label={getRingLabel(item, dateText)}
       trailing={<RingStatusPill item={item} />}
       onPress={onPress}
     />

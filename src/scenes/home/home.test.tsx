@@ -122,3 +122,13 @@ test('lists the athletes above the introduction', async () => {
   await advanceTime(100);
   expect(screen.getAllByText(/^(Maya Okafor|Create a ring)$/)[0]).toHaveTextContent('Maya Okafor');
 });
+
+test.each(['scorer', 'watcher'])('a ring of another day shows its date to a %s', async role => {
+  const tournament = {id: 'nationals', name: 'Nationals', date: '2027-03-20'};
+  serveRingList(phone, new ScriptedRing({tournament, role}));
+
+  await renderApp(phone);
+  await advanceTime();
+
+  expect(screen.getByText(/^Mar 20 · /)).toBeOnTheScreen();
+});

@@ -18,7 +18,7 @@ import {useHomeViewModel} from './useHomeViewModel';
 
 export function HomeScreen(): ReactElement {
   const viewModel = useHomeViewModel();
-  const {scoredRings, followedRings, errorCode, openRing} = viewModel;
+  const {scoredRings, followedRings, errorCode, formatRingDate, openRing} = viewModel;
   const athletes = useYourAthletesViewModel();
   const activeAthleteCount = athletes.activeItems.length;
   // With several athletes competing, their positions matter more than the list of rings.
@@ -40,7 +40,12 @@ export function HomeScreen(): ReactElement {
       {scoredRings.length > 0 && (
         <Section title={t('home.scoring')}>
           {scoredRings.map(item => (
-            <RingCard key={item.ring.id} item={item} onPress={() => openRing(item.ring)} />
+            <RingCard
+              key={item.ring.id}
+              item={item}
+              dateText={formatRingDate(item.ring)}
+              onPress={() => openRing(item.ring)}
+            />
           ))}
         </Section>
       )}
@@ -49,7 +54,12 @@ export function HomeScreen(): ReactElement {
         <Section title={t('home.following')}>
           <ListGroup>
             {followedRings.map(item => (
-              <RingRow key={item.ring.id} item={item} onPress={() => openRing(item.ring)} />
+              <RingRow
+                key={item.ring.id}
+                item={item}
+                dateText={formatRingDate(item.ring)}
+                onPress={() => openRing(item.ring)}
+              />
             ))}
           </ListGroup>
         </Section>

@@ -20,6 +20,8 @@ interface HomeViewModel {
   status: 'loading' | 'empty' | 'ready';
   /** Not set while offline, which has a banner of its own. */
   errorCode: string | undefined;
+  /** Undefined for a ring of today. */
+  formatRingDate: (ring: Ring) => string | undefined;
   refreshRings: () => void;
   openRing: (ring: Ring) => void;
 }
@@ -41,6 +43,8 @@ export function useHomeViewModel(): HomeViewModel {
     followedRings: sortOpenFirst(currentRings.filter(item => !canScore(item))),
     status: currentRings.length > 0 ? 'ready' : statusWithoutRings,
     errorCode: isOffline ? undefined : errorCode,
+    formatRingDate: ({tournament: {date}}) =>
+      date === today ? undefined : formatCalendarDate(date),
     refreshRings,
     openRing: useOpenRing(),
   };
