@@ -48,7 +48,8 @@ export function formatRingSubtitle({
 
 /** `date` is YYYY-MM-DD. parseISO reads it as a local date, so it is the same day in every time zone. */
 export function formatCalendarDate(date: string, pattern = 'MMM d'): string {
-  return format(parseISO(date), pattern);
+  // A no-break space keeps the day on the line of its month.
+  return format(parseISO(date), pattern).replace(/([a-z]) (\d)/, '$1\u00A0$2');
 }
 
 export function toCalendarDate(date: Date): string {

@@ -4,7 +4,7 @@ import {colors, radii, spacing} from 'theme';
 export const styles = StyleSheet.create({
   viewfinder: {
     flex: 1,
-    minHeight: 140,
+    minHeight: 96,
     borderRadius: radii.sheet,
     borderWidth: 1,
     borderColor: colors.divider,
