@@ -15,7 +15,7 @@ export const errors = {
   too_many_athletes: 'A roster holds up to 200 athletes.',
   athlete_not_found: 'That athlete is no longer on your roster.',
   premium_lapsed: 'Premium has ended, so this is read-only.',
-  invalid_birth_year: 'Enter the year with four digits, like 2014.',
+  invalid_birth_year: 'Enter the year with four digits, like 2014. It can’t be in the future.',
   invalid_today: 'Check the date on this phone.',
   own_email: 'That’s your own address. Enter theirs.',
   link_not_found: 'That request was withdrawn.',
