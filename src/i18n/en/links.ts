@@ -24,6 +24,8 @@ export const links = {
   sharedBy: 'Shared by %{name}',
   accept: 'Accept',
   decline: 'Decline',
+  declineTitle: 'Decline this link?',
+  declineMessage: '%{name} will see that you declined.',
   pending: 'Pending',
   declined: 'Declined',
   accepted: 'Linked to %{name}',

@@ -36,7 +36,8 @@ export const opponents = {
   merge: 'Merge with a duplicate',
   mergeHint: 'Pick the other spelling of %{name}.',
   mergeTitle: 'Merge %{duplicate} into %{name}?',
-  mergeMessage: 'Their results and notes are combined. This can’t be undone.',
+  mergeMessage:
+    'Merge only two spellings of one person. Their results and notes are combined, and this can’t be undone.',
   mergeConfirm: 'Merge',
   delete: 'Delete opponent',
   deleteTitle: 'Delete %{name}?',

@@ -4,6 +4,7 @@ import {AthleteRow} from 'components/AthleteRow';
 import {Avatar} from 'components/Avatar';
 import {Button} from 'components/Button';
 import {Card} from 'components/Card';
+import {ConfirmSheet} from 'components/ConfirmSheet';
 import {FittedText} from 'components/FittedText';
 import {ListGroup} from 'components/List';
 import {Row} from 'components/Row';
@@ -15,6 +16,7 @@ import {getErrorCode} from 'data/api/client';
 import {useAcceptLinkMutation, useDeclineLinkMutation, type Link} from 'data/api/links';
 import {useAddAthlete} from 'data/hooks/useAddAthlete';
 import {describeError, t} from 'i18n';
+import {describeRequestError} from 'i18n/describeRequestError';
 import {useAppNavigation} from 'navigation/useAppNavigation';
 import {formatOtherParty, formatRelationship} from './formatLink';
 import {styles} from './styles';
@@ -30,6 +32,7 @@ export function IncomingLinkCard({link, athletes}: IncomingLinkCardProps): React
   const showToast = useToast();
   const addAthlete = useAddAthlete();
   const [isPicking, setIsPicking] = useState(false);
+  const [isDeclining, setIsDeclining] = useState(false);
   const [acceptLink, acceptance] = useAcceptLinkMutation();
   const [declineLink, decline] = useDeclineLinkMutation();
   const isRequest = link.kind === 'request';
@@ -74,8 +77,7 @@ export function IncomingLinkCard({link, athletes}: IncomingLinkCardProps): React
           label={t('links.decline')}
           variant="secondary"
           isFlexible
-          isLoading={decline.isLoading}
-          onPress={() => void declineLink(link.id).unwrap().catch(showError)}
+          onPress={() => setIsDeclining(true)}
         />
         <Button
           label={t('links.accept')}
@@ -84,6 +86,17 @@ export function IncomingLinkCard({link, athletes}: IncomingLinkCardProps): React
           onPress={() => (isRequest ? setIsPicking(true) : submitAcceptance())}
         />
       </Row>
+      {isDeclining && !decline.isSuccess && (
+        <ConfirmSheet
+          title={t('links.declineTitle')}
+          message={t('links.declineMessage', {name: person})}
+          confirmLabel={t('links.decline')}
+          isLoading={decline.isLoading}
+          errorMessage={describeRequestError(decline.error)}
+          onConfirm={() => void declineLink(link.id)}
+          onClose={() => setIsDeclining(false)}
+        />
+      )}
       {isPicking && (
         <Sheet
           title={t('links.pickAthlete', {name: person})}

@@ -64,10 +64,18 @@ test('the owner picks the athlete when accepting a request', async () => {
   });
 });
 
-test('a decline that fails is reported', async () => {
+test('Decline asks first', async () => {
   await openLinks([], [createLink()]);
 
   await pressButtons('Decline');
+
+  expect(screen.getByText('Decline this link?')).toBeOnTheScreen();
+});
+
+test('a decline that fails is reported', async () => {
+  await openLinks([], [createLink()]);
+
+  await pressButtons('Decline', 'Decline');
 
   expect(screen.getByText(/Can’t reach RingTally/)).toBeOnTheScreen();
 });
