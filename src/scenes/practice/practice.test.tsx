@@ -83,3 +83,13 @@ test('Reset clears the samples after a confirmation', async () => {
 
   expect(screen.getByRole('button', {name: 'Traditional Forms, Start'})).toBeOnTheScreen();
 });
+
+test('the keypad opens in 9.0–9.9 although 0–9 was last used', async () => {
+  const phone = createFakePhone(null);
+  phone.storedItems.set('persist:preferences', JSON.stringify({keypadMode: '"digit"'}));
+  await startFormsSample(phone);
+
+  await pressButtons('Enter score for Priya');
+
+  expect(screen.getByRole('radio', {name: '9.0–9.9'})).toBeChecked();
+});

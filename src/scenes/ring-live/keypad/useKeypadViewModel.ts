@@ -28,10 +28,14 @@ export function useKeypadViewModel(
   const dispatch = useAppDispatch();
   const {haptics} = useServices();
   const lastMode = useAppSelector(({preferences}) => preferences.keypadMode);
+  // A practice ring suggests 9.x scores.
+  const defaultNotation = ringState.ring.isPractice ? 'nine_point' : lastMode;
   const [mode, setMode] = useState(() =>
     lastMode === 'typed'
       ? lastMode
-      : (getRingNotation(ringState) ?? detectNotation(getScores(initialState) ?? []) ?? lastMode),
+      : (getRingNotation(ringState) ??
+        detectNotation(getScores(initialState) ?? []) ??
+        defaultNotation),
   );
   const [state, applyInput] = useReducer(applyKeypadInput, initialState);
   const [openedState] = useState(initialState);
