@@ -1,14 +1,11 @@
 import type {ReactElement} from 'react';
 import {FlatList, type FlatListProps} from 'react-native';
 
-/** In screen heights. Every row that is mounted beyond the screen also renders when the order changes. */
-const WINDOW_SIZE = 2;
-
 /**
  * A list whose rows change order while it is shown. VirtualList moves its cells without reordering
  * them, so a screen reader would read them in their earlier order.
  */
 export function ReorderingList<Item>(props: FlatListProps<Item>): ReactElement {
   // Android would clip a sliding row by its final position.
-  return <FlatList windowSize={WINDOW_SIZE} removeClippedSubviews={false} {...props} />;
+  return <FlatList removeClippedSubviews={false} {...props} />;
 }
