@@ -5,6 +5,7 @@ import {
   selectIsOffline,
   selectIsPracticeRing,
   selectPendingRingCommands,
+  selectRingView,
 } from 'data/redux/selectors';
 import {t} from 'i18n';
 
@@ -14,11 +15,12 @@ interface ConnectionPillProps {
   isCompact?: boolean;
 }
 
-/** Live, Offline or Practice. Shows nothing during the first attempt to connect. */
+/** Live, Final, Offline or Practice. Shows nothing during the first attempt to connect. */
 export function ConnectionPill({ringId, isCompact}: ConnectionPillProps): ReactElement | null {
   const isPractice = useAppSelector(state => selectIsPracticeRing(state, ringId));
   const isOffline = useAppSelector(selectIsOffline);
   const isOpen = useAppSelector(state => state.connection.socketStatus === 'open');
+  const isFinal = useAppSelector(state => selectRingView(state, ringId)?.ring.status === 'closed');
   const commands = useAppSelector(state => selectPendingRingCommands(state, ringId));
 
   if (isPractice) {
@@ -37,6 +39,9 @@ export function ConnectionPill({ringId, isCompact}: ConnectionPillProps): ReactE
         text={isCompact || commands.length === 0 ? t('common.connection.offline') : detailedText}
       />
     );
+  }
+  if (isFinal) {
+    return <Pill text={t('rings.final')} />;
   }
   return isOpen ? <Pill tone="success" icon="circle" text={t('common.connection.live')} /> : null;
 }

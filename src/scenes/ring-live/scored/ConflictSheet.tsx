@@ -64,7 +64,8 @@ function EntryScores({
 export function ConflictSheet({view, conflict, onClose}: ConflictSheetProps): ReactElement {
   const {kind, competitorId, round, entryIds} = conflict;
   const submitAction = useSubmitRingAction(view.ring.id);
-  const [isTyping, setIsTyping] = useState(false);
+  // While a score is typed: the entries that the scorer saw, which the keypad hides.
+  const [seenEntryIds, setSeenEntryIds] = useState<string[]>();
   const entries = entryIds.flatMap(entryId => view.entries.find(({id}) => id === entryId) ?? []);
   const getAuthorName = useAuthorNames(
     view.ring.id,
@@ -86,10 +87,18 @@ export function ConflictSheet({view, conflict, onClose}: ConflictSheetProps): Re
   );
 
   function resolveConflict(chosenId: string, judgeScores?: number[]): void {
-    if (
-      submitAction({type: 'resolveConflict', competitorId, round, entryIds, chosenId, judgeScores})
-    ) {
+    const isApplied = submitAction({
+      type: 'resolveConflict',
+      competitorId,
+      round,
+      entryIds: seenEntryIds ?? entryIds,
+      chosenId,
+      judgeScores,
+    });
+    if (isApplied) {
       onClose();
+    } else {
+      setSeenEntryIds(undefined);
     }
   }
 
@@ -100,7 +109,7 @@ export function ConflictSheet({view, conflict, onClose}: ConflictSheetProps): Re
     return t('ringLive.conflict.use', {total: formatScore(sumScores(entry.judgeScores))});
   }
 
-  if (isTyping) {
+  if (seenEntryIds) {
     return (
       <Sheet title={title} isTitleHidden isScrollable={false} onClose={onClose}>
         <Keypad
@@ -125,7 +134,7 @@ export function ConflictSheet({view, conflict, onClose}: ConflictSheetProps): Re
       footer={
         isEditable &&
         kind === 'score' && (
-          <Button variant="text" label={typeLabel} onPress={() => setIsTyping(true)} />
+          <Button variant="text" label={typeLabel} onPress={() => setSeenEntryIds(entryIds)} />
         )
       }>
       {entries.map(entry => {

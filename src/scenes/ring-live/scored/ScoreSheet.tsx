@@ -6,13 +6,20 @@ import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
 import {useToast, type Toast} from 'components/Toast';
 import type {RingView} from 'data/redux/slices/rings';
-import {t} from 'i18n';
+import {describeError, t} from 'i18n';
 import {formatEventType, joinDetails} from 'i18n/format';
 import {formatPosition, formatTiebreakName, getCompetitorName} from 'i18n/formatRing';
 import {describeSuggestedScores} from 'scenes/practice/PracticeHint';
 import {Keypad} from '../keypad';
 import {createKeypadState} from '../keypad/keypadState';
-import {findNextTarget, getTargetKey, listTargetEntries, type ScoreTarget} from './scoreTargets';
+import {ObsoleteSheet} from './ObsoleteSheet';
+import {
+  findNextTarget,
+  findTargetBlocker,
+  getTargetKey,
+  listTargetEntries,
+  type ScoreTarget,
+} from './scoreTargets';
 import {styles} from './styles';
 import {useScoreActions} from './useScoreActions';
 import {useScoreDraft} from './useScoreDraft';
@@ -76,6 +83,10 @@ export function ScoreSheet({
     }
   }
 
+  const blocker = findTargetBlocker(view, target);
+  if (blocker) {
+    return <ObsoleteSheet message={describeError(blocker)} onClose={onClose} />;
+  }
   return (
     <Sheet
       title={t('ringLive.keypad.title', {name})}

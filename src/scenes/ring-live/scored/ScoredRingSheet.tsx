@@ -1,26 +1,15 @@
-import {useEffect, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {getOpenConflicts, type Conflict} from '@domain';
-import {useToast} from 'components/Toast';
 import type {RingView} from 'data/redux/slices/rings';
-import {t} from 'i18n';
 import {AddCompetitorsSheet} from 'scenes/competitors/AddCompetitorsSheet';
 import {CompetitorSheet} from 'scenes/competitors/CompetitorSheet';
 import {CompetitorScores} from './CompetitorScores';
 import {ConflictSheet} from './ConflictSheet';
+import {ObsoleteSheet} from './ObsoleteSheet';
 import {ScoreSheet} from './ScoreSheet';
 import {createMainTarget, findTiebreak, getTargetKey} from './scoreTargets';
 import {TiebreakSheet} from './TiebreakSheet';
 import type {ScoredRingViewModel} from './useScoredRingViewModel';
-
-/** Closes a sheet whose subject another scorer has settled or removed meanwhile. */
-function ObsoleteSheet({onClose}: {onClose: () => void}): null {
-  const showToast = useToast();
-  useEffect(() => {
-    showToast({message: t('ringLive.conflict.settled')});
-    onClose();
-  }, [onClose, showToast]);
-  return null;
-}
 
 /** A conflict's id changes when the server confirms it, so it is found by its subject. */
 function findCurrentConflict(view: RingView, conflict: Conflict): Conflict | undefined {

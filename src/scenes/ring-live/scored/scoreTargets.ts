@@ -1,6 +1,7 @@
 import {
   getActiveResults,
   haveSameIds,
+  type RefusalCode,
   type RingState,
   type ScoreEntry,
   type Tiebreak,
@@ -42,6 +43,21 @@ export function findTiebreak(
   return tiebreaks.find(
     tiebreak => tiebreak.round === round && haveSameIds(tiebreak.competitorIds, groupIds),
   );
+}
+
+/** Returns the error code of the change that has made `target` impossible to score, if any. */
+export function findTargetBlocker(state: RingState, target: ScoreTarget): RefusalCode | undefined {
+  const competitor = state.competitors.find(({id}) => id === target.competitorId);
+  if (state.ring.status === 'closed') {
+    return 'ring_closed';
+  }
+  if (!competitor) {
+    return 'competitor_not_found';
+  }
+  if (competitor.status === 'withdrawn') {
+    return 'competitor_withdrawn';
+  }
+  return target.round > 0 && !findTiebreak(state, target) ? 'tiebreak_not_found' : undefined;
 }
 
 /** The first waiting competitor after `competitorId` in the order, continuing from the top. */
