@@ -50,6 +50,9 @@ test('a season and its links', async ({server, openPhone, isSmallPhone}) => {
   await phone.pressButtons('Accept');
   await phone.captureScreenshot('links-accept');
   await phone.closeSheet();
+  await phone.pressButtons('Decline');
+  await phone.captureScreenshot('links-decline');
+  await phone.closeSheet();
   await phone.pressButtons('Invite someone');
   await phone.captureScreenshot('links-invite');
 });

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {createRing, joinRing, recordBout} from '../../backend/test/rings.ts';
 import {test} from './support/fixtures.ts';
 import {openRingFromHome} from './support/scoring.ts';
@@ -109,3 +110,20 @@ for (const count of [1, 2, 29, 128]) {
     await phone.captureScreenshot(`bracket-size-${count}`);
   });
 }
+
+test('two competitors of one name, on another day', async ({server, openPhone}) => {
+  const user = await server.createUser();
+  await createRing(user, {
+    eventType: 'point_sparring',
+    tournament: {id: randomUUID(), name: 'Nationals', date: '2099-07-09'},
+    names: ['Maya Okafor', 'Maya Okafor', 'Lindqvist, Emma', 'Priya Nair'],
+  });
+  const phone = await openPhone(user);
+  await phone.getButton(/^Ring 14/).waitFor();
+  await phone.captureScreenshot('home-other-day');
+
+  await phone.pressButtons(/^Ring 14/, 'Pick the next pair');
+  await phone.captureScreenshot('bracket-same-name-pair');
+  await phone.closeSheet();
+  await phone.captureScreenshot('bracket-same-name');
+});

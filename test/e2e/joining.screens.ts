@@ -36,6 +36,10 @@ test('join', async ({server, openPhone}) => {
   await phone.getByTestId('camera').waitFor();
   await phone.captureScreenshot('join');
   await phone.pressButtons('Back');
+  await joinByCode(phone, 'K7M4QX', 'Watcher');
+  await phone.getByText('Ring not found or closed').waitFor();
+  await phone.captureScreenshot('join-unknown-code');
+  await phone.pressButtons('Back');
   await joinByCode(phone, otherRing.joinCode, 'Scorer');
   await phone.getButton('Switch').waitFor();
   await phone.captureScreenshot('join-scoring-limit');

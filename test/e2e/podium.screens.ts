@@ -54,6 +54,9 @@ test('close, podium, share and next event', async ({server, openPhone, isSmallPh
   await phone.captureScreenshot('podium');
   await scrollToEnd(phone);
   await phone.captureScreenshot('podium-ties');
+  await phone.pressButtons('See all scores');
+  await phone.captureScreenshot('ring-closed');
+  await phone.pressButtons('See final results');
 
   await phone.pressButtons('Next event');
   await phone.captureScreenshot('next-event');

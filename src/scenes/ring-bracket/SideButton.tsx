@@ -48,7 +48,7 @@ export function SideButton({
           isShort
           align="center"
           maxScale={1.15}
-          numberOfLines={1}
+          numberOfLines={2}
         />
       ) : (
         <Text maxScale={1.15}>{name}</Text>
