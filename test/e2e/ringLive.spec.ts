@@ -119,8 +119,8 @@ test('acceptance check 8: a score entered in airplane mode is pending, then sync
   await expect(phone.getByText('Pending', {exact: true})).toBeHidden();
 });
 
-async function openLongRanking({server, openPhone}) {
-  const names = Array.from({length: 24}, (_unused, index) => `Girl${index + 1}`);
+async function openLongRanking({server, openPhone}, competitorCount = 24) {
+  const names = Array.from({length: competitorCount}, (_unused, index) => `Girl${index + 1}`);
   const setup = await openTwoPhones({server, openPhone}, 'watcher', names);
   for (const [index, name] of names.slice(0, 20).entries()) {
     await enterScore(setup.scorer, setup.ring, name, [9.5, 9.5, (95 - index) / 10]).expect(200);
@@ -130,27 +130,49 @@ async function openLongRanking({server, openPhone}) {
   return {...setup, phone, list: phone.getByTestId('ranking')};
 }
 
-test('a new leader is visible when the ranking is scrolled to the top', async ({
-  server,
-  openPhone,
-}) => {
-  const {scorer, ring, phone, list} = await openLongRanking({server, openPhone});
+// ReorderingList has one implementation for each of these sizes.
+for (const competitorCount of [24, 48]) {
+  test.describe(`with ${competitorCount} competitors`, () => {
+    test('regression case 13: a new leader is visible when the ranking is scrolled to the top', async ({
+      server,
+      openPhone,
+    }) => {
+      const {scorer, ring, phone, list} = await openLongRanking(
+        {server, openPhone},
+        competitorCount,
+      );
 
-  await enterScore(scorer, ring, 'Girl8', [9.9, 9.9, 9.9]).expect(200);
+      await enterScore(scorer, ring, 'Girl8', [9.9, 9.9, 9.9]).expect(200);
 
-  await expect(getRankingRow(phone, '1st place, Girl8')).toBeInViewport({ratio: 1});
-  expect(await list.evaluate(element => element.scrollTop)).toBe(0);
-});
+      await expect(getRankingRow(phone, '1st place, Girl8')).toBeInViewport({ratio: 1});
+      expect(await list.evaluate(element => element.scrollTop)).toBe(0);
+    });
 
-test('switching competitors keeps the scroll position', async ({server, openPhone}) => {
-  const {phone, list} = await openLongRanking({server, openPhone});
-  await list.evaluate(element => (element.scrollTop = 400));
+    test('switching competitors keeps the scroll position', async ({server, openPhone}) => {
+      const {phone, list} = await openLongRanking({server, openPhone}, competitorCount);
+      await list.evaluate(element => (element.scrollTop = 400));
 
-  await phone.chooseOption('Girl22');
+      await phone.chooseOption('Girl22');
 
-  await phone.getButton('Enter score for Girl22').waitFor();
-  expect(await list.evaluate(element => element.scrollTop)).toBe(400);
-});
+      await phone.getButton('Enter score for Girl22').waitFor();
+      expect(await list.evaluate(element => element.scrollTop)).toBe(400);
+    });
+
+    test('the last competitor of a long ranking can be scrolled into view', async ({
+      server,
+      openPhone,
+    }) => {
+      const {phone, list} = await openLongRanking({server, openPhone}, competitorCount);
+
+      await expect(async () => {
+        await list.evaluate(element => (element.scrollTop = element.scrollHeight));
+        await expect(getRankingRow(phone, `Girl${competitorCount}, Waiting`)).toBeInViewport({
+          timeout: 500,
+        });
+      }).toPass();
+    });
+  });
+}
 
 test('the chip of the competitor who is up is in view', async ({server, openPhone}) => {
   const {phone} = await openLongRanking({server, openPhone});
@@ -168,18 +190,6 @@ test('the chip of the competitor who is up is in view when the ring opens', asyn
   await openRingFromHome(phone);
 
   await expect(phone.getByRole('radio', {name: 'Girl21'})).toBeInViewport({ratio: 1});
-});
-
-test('the last competitor of a long ranking can be scrolled into view', async ({
-  server,
-  openPhone,
-}) => {
-  const {phone, list} = await openLongRanking({server, openPhone});
-
-  await expect(async () => {
-    await list.evaluate(element => (element.scrollTop = element.scrollHeight));
-    await expect(getRankingRow(phone, 'Girl24, Waiting')).toBeInViewport({timeout: 500});
-  }).toPass();
 });
 
 test('Home shows a score that was entered while the ring covered it', async ({

@@ -17,7 +17,7 @@ function Cell({onLayout, index: _index, ...props}: ViewProps & {index: number}):
   return <View {...props} onLayout={event => currentHandler.current?.(event)} />;
 }
 
-/** Every long list of the app, except those that use ReorderingList. */
+/** Every long list of the app. */
 export function VirtualList<Item>(props: FlashListProps<Item>): ReactElement {
   return (
     <FlashList

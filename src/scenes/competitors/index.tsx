@@ -108,6 +108,7 @@ function CompetitorList({view}: {view: RingView}): ReactElement {
         <NoCompetitors view={view} />
       ) : (
         <ReorderingList
+          competitorCount={competitors.length}
           data={competitors}
           keyExtractor={({id}) => id}
           renderItem={renderCompetitor}

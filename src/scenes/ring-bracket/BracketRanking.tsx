@@ -107,6 +107,7 @@ export function BracketRanking({view, model, header}: BracketRankingProps): Reac
   );
   return (
     <ReorderingList
+      competitorCount={view.competitors.length}
       data={listRankingItems(view)}
       keyExtractor={item => item.competitorId}
       renderItem={renderItem}

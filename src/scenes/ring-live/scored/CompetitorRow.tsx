@@ -100,7 +100,7 @@ export const CompetitorRow = memo(function CompetitorRow({
   ...item
 }: CompetitorRowProps): ReactElement {
   const {id, name, place, total, isOwnAthlete} = item;
-  const slide = useRankSlide(item.rankIndex);
+  const slide = useRankSlide(id, item.rankIndex);
   const isCompactLayout = useIsCompactLayout();
   return (
     <Animated.View

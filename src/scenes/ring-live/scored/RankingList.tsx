@@ -10,9 +10,6 @@ import {buildListItems, type ListItem} from './listItems';
 import {RankingHeader, type RankingHeaderProps} from './RankingHeader';
 import {styles} from './styles';
 
-/** In screen heights. A larger window scrolls further at once, and renders more rows for each score. */
-const WINDOW_SIZE = 5;
-
 const getItemKey = ({id}: ListItem): string => id;
 
 export const RankingList = memo(function RankingList(props: RankingHeaderProps): ReactElement {
@@ -49,7 +46,7 @@ export const RankingList = memo(function RankingList(props: RankingHeaderProps):
   return (
     <ReorderingList
       testID="ranking"
-      windowSize={WINDOW_SIZE}
+      competitorCount={view.competitors.length}
       data={items}
       keyExtractor={getItemKey}
       renderItem={renderItem}

@@ -15,17 +15,18 @@ interface RankSlide {
 }
 
 /**
- * Slides a row from its previous rank. A layout transition would also fire when the list's header
- * or another row changes height. Reanimated skips the slide under reduced motion.
+ * Slides a row from its previous rank. FlashList positions and recycles its cells itself, so layout
+ * transitions would also fire while scrolling. Reanimated skips the slide under reduced motion.
  */
-export function useRankSlide(rankIndex: number | undefined): RankSlide {
+export function useRankSlide(competitorId: string, rankIndex: number | undefined): RankSlide {
   const offset = useSharedValue(0);
   const rowHeight = useRef(0);
-  const renderedIndex = useRef(rankIndex);
+  const previous = useRef({competitorId, rankIndex});
 
   useLayoutEffect(() => {
-    const previousIndex = renderedIndex.current;
-    renderedIndex.current = rankIndex;
+    const previousIndex =
+      previous.current.competitorId === competitorId ? previous.current.rankIndex : undefined;
+    previous.current = {competitorId, rankIndex};
     if (previousIndex !== undefined && rankIndex !== undefined && previousIndex !== rankIndex) {
       const startOffset = (previousIndex - rankIndex) * rowHeight.current;
       offset.set(
@@ -35,7 +36,7 @@ export function useRankSlide(rankIndex: number | undefined): RankSlide {
         ),
       );
     }
-  }, [rankIndex, offset]);
+  }, [competitorId, rankIndex, offset]);
 
   return {
     style: useAnimatedStyle(() => ({transform: [{translateY: offset.get()}]})),
