@@ -1,4 +1,3 @@
-import {act} from '@testing-library/react-native';
 import {v4 as generateUuid} from 'uuid';
 import type {RingEvent} from '@domain';
 import {createFakePhone, TEST_USER, type FakePhone} from './fakeServices';
@@ -39,14 +38,4 @@ export async function openBracketRing(
 
 export function listQueuedActions({store}: RenderedApp): unknown[] {
   return store.getState().queue.commands.map(({action}) => action);
-}
-
-/** Delivers `events` of `ring` over the socket, as if another phone had caused them. */
-export function pushEvents(
-  phone: FakePhone,
-  ring: ScriptedRing,
-  events: RingEvent[],
-): Promise<void> {
-  act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events}));
-  return advanceTime();
 }

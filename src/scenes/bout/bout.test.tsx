@@ -6,12 +6,12 @@ import {
   createBracketRing,
   listQueuedActions,
   openBracketRing,
-  pushEvents,
   scriptBout,
 } from '../../../test/bracketRing';
 import {pressButtons} from '../../../test/controls';
 import {createFakePhone} from '../../../test/fakeServices';
 import {advanceTime, renderApp} from '../../../test/render';
+import {pushEvents} from '../../../test/ringScreen';
 import {OTHER_SCORER_ID} from '../../../test/scriptedRing';
 
 async function startBout(options = {}) {

@@ -3,11 +3,11 @@ import {
   createBracketRing,
   listQueuedActions,
   openBracketRing,
-  pushEvents,
   scriptBout,
 } from '../../../test/bracketRing';
 import {chooseOption, pressButtons} from '../../../test/controls';
 import {advanceTime} from '../../../test/render';
+import {pushEvents} from '../../../test/ringScreen';
 import {OTHER_SCORER_ID} from '../../../test/scriptedRing';
 import {REPORT_LIFETIME_MS} from './useRunningBout';
 

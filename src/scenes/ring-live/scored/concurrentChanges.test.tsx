@@ -1,7 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {chooseOption, pressByLabels} from '../../../../test/controls';
-import {advanceTime} from '../../../../test/render';
-import {openRingScreen} from '../../../../test/ringScreen';
+import {openRingScreen, pushEvents} from '../../../../test/ringScreen';
 import {OTHER_SCORER_ID, ScriptedRing} from '../../../../test/scriptedRing';
 
 let ring, phone, store;
@@ -10,11 +9,6 @@ async function openRing(scoresByName) {
   ring = new ScriptedRing({names: ['Ava', 'Maya']});
   Object.entries(scoresByName).forEach(([name, scores]) => ring.enterScore(name, scores));
   ({phone, store} = await openRingScreen(ring));
-}
-
-async function pushEvents(events) {
-  act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events}));
-  await advanceTime();
 }
 
 function expectKeypadClosedWith(message) {
@@ -30,7 +24,11 @@ describe('the keypad closes with the reason', () => {
     await openRing({});
     await pressByLabels('Enter score for Ava');
 
-    await pushEvents(ring.apply({...action, competitorId: ring.ids.Ava}, OTHER_SCORER_ID));
+    await pushEvents(
+      phone,
+      ring,
+      ring.apply({...action, competitorId: ring.ids.Ava}, OTHER_SCORER_ID),
+    );
 
     expectKeypadClosedWith(expectedMessage);
   });
@@ -39,7 +37,7 @@ describe('the keypad closes with the reason', () => {
     await openRing({Ava: [9.5, 9.5, 9.5], Maya: [9.5, 9.5, 9.5]});
     await pressByLabels(/^Run-off for 1st place/, 'Enter score for Ava');
 
-    await pushEvents(ring.enterScore('Maya', [9.1, 9.1, 9.1]));
+    await pushEvents(phone, ring, ring.enterScore('Maya', [9.1, 9.1, 9.1]));
 
     expectKeypadClosedWith('That tie no longer stands.');
   });
@@ -48,7 +46,7 @@ describe('the keypad closes with the reason', () => {
     await openRing({Ava: [9.5, 9.5, 9.5], Maya: [9.1, 9.1, 9.1]});
     await pressByLabels(/^1st place, Ava/, 'Edit score');
 
-    await pushEvents(ring.apply({type: 'closeRing'}, OTHER_SCORER_ID));
+    await pushEvents(phone, ring, ring.apply({type: 'closeRing'}, OTHER_SCORER_ID));
 
     expect(screen.queryByLabelText(/^Judge 1/)).toBeNull();
     expect(screen.getByText('The ring has closed.')).toBeOnTheScreen();
@@ -58,7 +56,7 @@ describe('the keypad closes with the reason', () => {
 test('a closed ring is labelled Final, not Live', async () => {
   await openRing({Ava: [9.5, 9.5, 9.5], Maya: [9.1, 9.1, 9.1]});
 
-  await pushEvents(ring.apply({type: 'closeRing'}, OTHER_SCORER_ID));
+  await pushEvents(phone, ring, ring.apply({type: 'closeRing'}, OTHER_SCORER_ID));
 
   expect(screen.getByText('Final')).toBeOnTheScreen();
   expect(screen.queryByText('Live')).toBeNull();
@@ -67,10 +65,18 @@ test('a closed ring is labelled Final, not Live', async () => {
 describe('a typed resolution, when an entry changed during typing', () => {
   beforeEach(async () => {
     await openRing({Ava: [9.4, 9.5, 9.4]});
-    await pushEvents(ring.enterScore('Ava', [9.4, 9.8, 9.4], {authorId: OTHER_SCORER_ID}));
+    await pushEvents(
+      phone,
+      ring,
+      ring.enterScore('Ava', [9.4, 9.8, 9.4], {authorId: OTHER_SCORER_ID}),
+    );
     await pressByLabels(/^Scores differ/, 'Neither, type the score');
     await chooseOption('9.0–9.9');
-    await pushEvents(ring.enterScore('Ava', [9.4, 9.9, 9.4], {authorId: OTHER_SCORER_ID}));
+    await pushEvents(
+      phone,
+      ring,
+      ring.enterScore('Ava', [9.4, 9.9, 9.4], {authorId: OTHER_SCORER_ID}),
+    );
 
     await pressByLabels('9.4', '9.6', '9.4', 'Save');
   });

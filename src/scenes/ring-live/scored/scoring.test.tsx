@@ -2,7 +2,7 @@ import {act, screen} from '@testing-library/react-native';
 import {AccessibilityInfo} from 'react-native';
 import {chooseOption, pressByLabels} from '../../../../test/controls';
 import {advanceTime} from '../../../../test/render';
-import {openRingScreen} from '../../../../test/ringScreen';
+import {openRingScreen, pushEvents} from '../../../../test/ringScreen';
 import {OTHER_SCORER_ID, ScriptedRing} from '../../../../test/scriptedRing';
 
 const getButton = name => screen.getByRole('button', {name});
@@ -181,8 +181,7 @@ describe('conflicts', () => {
       {type: 'resolveConflict', competitorId, round: 0, entryIds, chosenId: entryIds[1]},
       OTHER_SCORER_ID,
     );
-    act(() => phone.socketServer.push({type: 'ring.events', ringId: ring.id, events}));
-    await advanceTime();
+    await pushEvents(phone, ring, events);
 
     expect(queryButton(/^Use /)).toBeNull();
   });
