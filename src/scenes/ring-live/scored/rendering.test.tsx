@@ -44,7 +44,7 @@ test('an event renders only the rows that it changes', async () => {
 
   await receiveReorderingScore(phone, ring);
 
-  const renderedIndexes = new Set(rowRenderSpy.mock.calls.map(([rankIndex]) => rankIndex));
+  const renderedIndexes = new Set(rowRenderSpy.mock.calls.map(([_id, rankIndex]) => rankIndex));
   expect(renderedIndexes).toEqual(new Set([1, 2]));
 });
 
