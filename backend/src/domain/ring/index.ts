@@ -9,7 +9,7 @@ export {getOpenConflicts} from './conflicts.ts';
 export * from './creation.ts';
 export type {RingEvent} from './events.ts';
 export * from './refusals.ts';
-export {getActiveResults, getParticipantIds, hasResult} from './results.ts';
+export {checkCanCompete, getActiveResults, getParticipantIds, hasResult} from './results.ts';
 export {getCountedEntries, getRingNotation, getTotalForTopThree} from './scoredRanking.ts';
 export type * from './state.ts';
 export * from './suggestions.ts';

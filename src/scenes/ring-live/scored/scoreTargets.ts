@@ -1,4 +1,5 @@
 import {
+  checkCanCompete,
   getActiveResults,
   haveSameIds,
   type RefusalCode,
@@ -47,15 +48,12 @@ export function findTiebreak(
 
 /** Returns the error code of the change that has made `target` impossible to score, if any. */
 export function findTargetBlocker(state: RingState, target: ScoreTarget): RefusalCode | undefined {
-  const competitor = state.competitors.find(({id}) => id === target.competitorId);
   if (state.ring.status === 'closed') {
     return 'ring_closed';
   }
-  if (!competitor) {
-    return 'competitor_not_found';
-  }
-  if (competitor.status === 'withdrawn') {
-    return 'competitor_withdrawn';
+  const competitorRefusal = checkCanCompete(state, target.competitorId);
+  if (competitorRefusal) {
+    return competitorRefusal.refusal;
   }
   return target.round > 0 && !findTiebreak(state, target) ? 'tiebreak_not_found' : undefined;
 }
