@@ -79,9 +79,14 @@ export function createShortNameFormatter(
   };
 }
 
+/** A bracket formats one name per row against the same list, which is never mutated. */
+const formattersByList = new WeakMap<object, (name: string) => string>();
+
 /** The first name, or the whole name when another of `competitors` shares the first name. */
 export function formatShortName(name: string, competitors: readonly {name: string}[] = []): string {
-  return createShortNameFormatter(competitors)(name);
+  const formatName = formattersByList.get(competitors) ?? createShortNameFormatter(competitors);
+  formattersByList.set(competitors, formatName);
+  return formatName(name);
 }
 
 /** The first letters of the given name and the surname, or a placeholder's number. */
