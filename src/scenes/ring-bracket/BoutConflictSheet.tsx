@@ -1,10 +1,10 @@
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {View} from 'react-native';
 import {getOpenConflicts, type Conflict} from '@domain';
 import {Banner} from 'components/Banner';
+import {ObsoleteSheet} from 'components/ObsoleteSheet';
 import {SectionLabel} from 'components/Section';
 import {Sheet} from 'components/Sheet';
-import {useToast} from 'components/Toast';
 import {useAuthorNames} from 'data/hooks/useAuthorNames';
 import {useSubmitRingAction} from 'data/hooks/useRing';
 import {canScore, type RingView} from 'data/redux/slices/rings';
@@ -27,7 +27,6 @@ export function BoutConflictSheet({
   onClose,
 }: BoutConflictSheetProps): ReactElement | null {
   const submitAction = useSubmitRingAction(view.ring.id);
-  const showToast = useToast();
   const [isResolvedHere, setIsResolvedHere] = useState(false);
   // A conflict's id changes when the server confirms it, so it is found by its bouts.
   const conflict = getOpenConflicts(view).find(({entryIds}) =>
@@ -40,15 +39,8 @@ export function BoutConflictSheet({
     view.ring.id,
     bouts.map(({authorId}) => authorId),
   );
-  const isResolvedElsewhere = !conflict && !isResolvedHere;
-  useEffect(() => {
-    if (isResolvedElsewhere) {
-      showToast({message: t('ringLive.conflict.settled')});
-      onClose();
-    }
-  }, [isResolvedElsewhere, onClose, showToast]);
   if (!conflict) {
-    return null;
+    return isResolvedHere ? null : <ObsoleteSheet onClose={onClose} />;
   }
 
   const {competitorId, round, entryIds} = conflict;

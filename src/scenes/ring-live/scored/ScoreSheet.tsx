@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Button} from 'components/Button';
 import {Icon} from 'components/Icon';
+import {ObsoleteSheet} from 'components/ObsoleteSheet';
 import {Row} from 'components/Row';
 import {Sheet} from 'components/Sheet';
 import {Text} from 'components/Text';
@@ -12,7 +13,6 @@ import {formatPosition, formatTiebreakName, getCompetitorName} from 'i18n/format
 import {describeSuggestedScores} from 'scenes/practice/PracticeHint';
 import {Keypad} from '../keypad';
 import {createKeypadState} from '../keypad/keypadState';
-import {ObsoleteSheet} from './ObsoleteSheet';
 import {
   findNextTarget,
   findTargetBlocker,

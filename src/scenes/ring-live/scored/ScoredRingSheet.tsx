@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {getOpenConflicts, type Conflict} from '@domain';
+import {ObsoleteSheet} from 'components/ObsoleteSheet';
 import type {RingView} from 'data/redux/slices/rings';
 import {AddCompetitorsSheet} from 'scenes/competitors/AddCompetitorsSheet';
 import {CompetitorSheet} from 'scenes/competitors/CompetitorSheet';
 import {CompetitorScores} from './CompetitorScores';
 import {ConflictSheet} from './ConflictSheet';
-import {ObsoleteSheet} from './ObsoleteSheet';
 import {ScoreSheet} from './ScoreSheet';
 import {createMainTarget, findTiebreak, getTargetKey} from './scoreTargets';
 import {TiebreakSheet} from './TiebreakSheet';
